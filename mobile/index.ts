@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { FleetApp } from './src/navigation/FleetApp';
+
+registerRootComponent(FleetApp);

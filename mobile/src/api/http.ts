@@ -1,0 +1,84 @@
+import { SECOND } from '@fleet/domain/time';
+import type { ErrorAnswer } from '@fleet/domain/wire/fields';
+import { say } from '@fleet/domain/wording/say';
+import { create, type AxiosResponse } from 'axios';
+import { spokenLanguage } from '../locales';
+import { readCredentials } from '../services/credentials';
+import { readServerAddress } from '../services/server-address';
+import { announceExpiry } from './expiry';
+import { CallFailure } from './failure';
+
+type Verb = 'GET' | 'POST' | 'PATCH' | 'DELETE';
+
+export interface Caller {
+  server: string;
+  token: string | null;
+}
+
+export interface CallOptions {
+  /** JSON, or a FormData. */
+  body?: unknown;
+  /** Empty values are left out. */
+  query?: Record<string, string | number | boolean | null | undefined>;
+  /** Defaults to whoever is signed in. */
+  as?: Caller;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+  /** For a file. The default is JSON. */
+  responseType?: 'arraybuffer' | 'blob';
+}
+
+export interface Answer<Body> {
+  status: number;
+  body: Body;
+  /** With lower-case names. */
+  headers: Record<string, string>;
+}
+
+// Pinned, because XMLHttpRequest and Expo's fetch want a form's file in opposite shapes.
+const transport = create({ adapter: 'xhr', validateStatus: null });
+
+const usualCaller = async (): Promise<Caller> =>
+  (await readCredentials()) ?? { server: await readServerAddress(), token: null };
+
+function refusalIn({ data, status }: AxiosResponse): ErrorAnswer {
+  if (typeof data?.code === 'string') return data as ErrorAnswer;
+  // A file's refusal arrives as bytes.
+  const code = status === 401 ? 'no_session' : status === 404 ? 'not_found' : 'server_fault';
+  return { code, message: say(spokenLanguage(), { key: `refusal.${code}` }) };
+}
+
+/** The whole answer. Rejects with a CallFailure unless our server accepted the request. */
+export async function exchange<Body>(verb: Verb, path: string, options: CallOptions = {}): Promise<Answer<Body>> {
+  const { server, token } = options.as ?? (await usualCaller());
+  const response = await transport
+    .request({
+      method: verb,
+      url: server + path,
+      params: Object.fromEntries(Object.entries(options.query ?? {}).filter(([, value]) => value !== '')),
+      data: options.body,
+      timeout: options.timeoutMs ?? 20 * SECOND,
+      signal: options.signal,
+      responseType: options.responseType,
+      headers: {
+        'Accept-Language': spokenLanguage(),
+        ...(token !== null && { Authorization: `Bearer ${token}` }),
+        ...(verb !== 'GET' && { 'X-Device-Time': new Date().toISOString() }),
+        ...(options.body === undefined && { 'Content-Type': false }),
+      },
+    })
+    .catch(() => {
+      throw new CallFailure('offline');
+    });
+
+  const { status } = response;
+  const headers = { ...response.headers } as Record<string, string>;
+  if (headers['x-fleet-api'] === undefined) throw new CallFailure('not_ours', { status, headers });
+  if (status < 400) return { status, headers, body: response.data as Body };
+  if (status === 401 && token !== null) announceExpiry(token);
+  throw new CallFailure('refused', { status, headers, body: refusalIn(response) });
+}
+
+/** The answer's body. */
+export const callServer = async <Body = void>(verb: Verb, path: string, options?: CallOptions): Promise<Body> =>
+  (await exchange<Body>(verb, path, options)).body;

@@ -1,0 +1,3 @@
+import type { accountEn } from '../en/account';
+
+export const accountEs: typeof accountEn = {};

@@ -1,0 +1,3 @@
+import type { checkInEn } from '../en/check-in';
+
+export const checkInEs: typeof checkInEn = {};

@@ -1,0 +1,3 @@
+import type { crewEn } from '../en/crew';
+
+export const crewEs: typeof crewEn = {};

@@ -1,0 +1,3 @@
+import type { customerEn } from '../en/customer';
+
+export const customerEs: typeof customerEn = {};

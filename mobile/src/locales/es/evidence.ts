@@ -1,0 +1,3 @@
+import type { evidenceEn } from '../en/evidence';
+
+export const evidenceEs: typeof evidenceEn = {};

@@ -1,0 +1,3 @@
+import type { fleetEn } from '../en/fleet';
+
+export const fleetEs: typeof fleetEn = {};

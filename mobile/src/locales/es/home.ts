@@ -1,0 +1,3 @@
+import type { homeEn } from '../en/home';
+
+export const homeEs: typeof homeEn = {};

@@ -1,0 +1,3 @@
+import type { mapEn } from '../en/map';
+
+export const mapEs: typeof mapEn = {};

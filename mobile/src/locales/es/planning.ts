@@ -1,0 +1,3 @@
+import type { planningEn } from '../en/planning';
+
+export const planningEs: typeof planningEn = {};

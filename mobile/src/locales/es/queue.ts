@@ -1,0 +1,3 @@
+import type { queueEn } from '../en/queue';
+
+export const queueEs: typeof queueEn = {};

@@ -1,0 +1,3 @@
+import type { reportsEn } from '../en/reports';
+
+export const reportsEs: typeof reportsEn = {};

@@ -1,0 +1,3 @@
+import type { trackingEn } from '../en/tracking';
+
+export const trackingEs: typeof trackingEn = {};

@@ -1,0 +1,1 @@
+export const FleetApp = (): null => null;

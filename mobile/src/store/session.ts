@@ -1,0 +1,64 @@
+import type { Profile, Session } from '@fleet/domain/wire/accounts';
+import { create } from 'zustand';
+import { speak } from '../locales';
+import { readCredentials, writeCredentials, type Credentials } from '../services/credentials';
+import { eraseSecret } from '../services/secret-slot';
+import { writeServerAddress } from '../services/server-address';
+import { eraseAccount, readAccount, writeAccount, type Account } from './stored-account';
+
+export interface SessionState {
+  /** False until the device's storage has been read. */
+  restored: boolean;
+  account: Account | null;
+  /** The server ended the last session, and Sign-in says so. */
+  expired: boolean;
+}
+
+export const useSession = create<SessionState>(() => ({ restored: false, account: null, expired: false }));
+
+function show(account: Account | null, expired = false): void {
+  if (account) speak(account.user.language);
+  useSession.setState({ restored: true, account, expired });
+}
+
+/** The token, if it is this account's. Rejects while the phone keeps its secrets locked. */
+export async function credentialsOf({ server, user }: Account): Promise<Credentials | null> {
+  const credentials = await readCredentials();
+  return credentials?.server === server && credentials.userId === user.id ? credentials : null;
+}
+
+/** Uses only the device, so that starting without a signal keeps the person signed in. */
+export async function restoreSession(): Promise<void> {
+  const account = await readAccount();
+  const signedIn = account !== null && (await credentialsOf(account).then(Boolean, () => true));
+  show(signedIn ? account : null);
+}
+
+export async function beginSession(server: string, { token, user, company }: Session): Promise<void> {
+  const account = { server, user, company };
+  await writeServerAddress(server);
+  await writeAccount(account);
+  await writeCredentials({ server, userId: user.id, token });
+  show(account);
+}
+
+/** Takes the server's latest word on the person who is signed in. */
+export async function keepProfile({ user, company }: Profile): Promise<void> {
+  const current = useSession.getState().account;
+  if (current?.user.id !== user.id) return;
+  const account = { server: current.server, user, company };
+  show(account);
+  await writeAccount(account);
+}
+
+/** Forgets the token and the profile. The queue stays. */
+export async function endSession({ expired = false } = {}): Promise<void> {
+  await eraseAccount();
+  await eraseSecret();
+  show(null, expired);
+}
+
+/** A late refusal of an older token must not end a newer session. */
+export async function expireSession(token: string): Promise<void> {
+  if ((await readCredentials())?.token === token) await endSession({ expired: true });
+}
