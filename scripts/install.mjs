@@ -1,0 +1,3 @@
+import { installWhatIsMissing } from './lib/install.mjs';
+
+await installWhatIsMissing();
