@@ -1,0 +1,100 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { corners, extents, gaps, lettering, useLook } from '../../theme';
+import type { PlacedMark } from './map-model';
+
+export const CAPTION_WIDTH = 150;
+
+type FaceProps = Pick<PlacedMark, 'shape' | 'stance' | 'tone' | 'icon' | 'glyph' | 'caption' | 'badge' | 'selected'>;
+
+/** Plain values only, so that a mark which merely moves is not drawn again. */
+export function faceOf({ shape, stance, tone, icon, glyph, caption, badge, selected }: PlacedMark): FaceProps {
+  return { shape, stance, tone, icon, glyph, caption, badge, selected };
+}
+
+/** One drawing of a mark for every platform. It fills the target, and its words hang outside. */
+export const MarkFace = memo(function MarkFace(face: FaceProps): ReactElement {
+  const { shape, stance, tone, icon, glyph, caption, badge, selected } = face;
+  const { paints, tones } = useLook();
+  const { ink, wash } = tones[tone];
+  const hollow = shape === 'dot' || shape === 'group';
+  const content = { color: hollow ? ink : paints.panel };
+  const body = {
+    backgroundColor: hollow ? wash : ink,
+    borderColor: hollow ? ink : paints.panel,
+    boxShadow: selected ? `0 0 0 3px ${paints.ink}` : paints.lift,
+  };
+  return (
+    <View style={[sheet.target, stanceSheet[stance]]}>
+      <View style={[sheet.body, shapeSheet[shape], tipSheet[stance], body]}>
+        <View style={stance === 'above' && sheet.upright}>
+          {glyph === undefined ? (
+            <Ionicons name={icon ?? 'ellipse'} size={icon && shape !== 'dot' ? 18 : 13} {...content} />
+          ) : (
+            <Text allowFontScaling={false} style={[shape === 'group' ? lettering.strong : lettering.tag, content]}>
+              {glyph}
+            </Text>
+          )}
+        </View>
+      </View>
+      {caption || badge ? (
+        <View style={[sheet.words, stance === 'left' ? sheet.wordsLeft : sheet.wordsRight]}>
+          {caption ? (
+            <Text
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={[sheet.word, { color: paints.ink, backgroundColor: paints.panel, borderColor: paints.hairline }]}
+            >
+              {caption}
+            </Text>
+          ) : null}
+          {badge ? <MarkBadge text={badge} tone={shape === 'group' ? 'red' : tone} /> : null}
+        </View>
+      ) : null}
+    </View>
+  );
+});
+
+function MarkBadge({ text, tone }: { text: string; tone: PlacedMark['tone'] }): ReactElement {
+  const { ink, wash } = useLook().tones[tone];
+  const paint = { color: ink, backgroundColor: wash, borderColor: ink };
+  return (
+    <Text numberOfLines={1} allowFontScaling={false} style={[sheet.word, paint]}>
+      {text}
+    </Text>
+  );
+}
+
+const sheet = StyleSheet.create({
+  target: { width: extents.target, height: extents.target },
+  body: { alignItems: 'center', justifyContent: 'center', borderWidth: 2 },
+  upright: { transform: [{ rotate: '-45deg' }] },
+  words: { position: 'absolute', top: 0, bottom: 0, width: CAPTION_WIDTH, justifyContent: 'center', gap: 2, pointerEvents: 'none' },
+  wordsLeft: { right: extents.target - 2, alignItems: 'flex-end' },
+  wordsRight: { left: extents.target - 2, alignItems: 'flex-start' },
+  word: { ...lettering.tag, maxWidth: CAPTION_WIDTH, paddingHorizontal: gaps.tight - 2, borderRadius: 7, borderWidth: 1, overflow: 'hidden' },
+});
+
+const shapeSheet = StyleSheet.create({
+  square: { width: 38, height: 38, borderRadius: 8 },
+  round: { width: 38, height: 38, borderRadius: 19 },
+  pin: { width: 34, height: 34, borderRadius: 17 },
+  dot: { minWidth: 26, height: 26, paddingHorizontal: 2, borderRadius: corners.round },
+  group: { minWidth: 40, height: 40, paddingHorizontal: 2, borderRadius: corners.round },
+});
+
+const stanceSheet = StyleSheet.create({
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  above: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 6 },
+  left: { alignItems: 'flex-end', justifyContent: 'flex-end' },
+  right: { alignItems: 'flex-start', justifyContent: 'flex-end' },
+});
+
+/** The sharp corner rests on the point. */
+const tipSheet = StyleSheet.create({
+  centre: {},
+  above: { borderBottomRightRadius: 2, transform: [{ rotate: '45deg' }] },
+  left: { borderBottomRightRadius: 1 },
+  right: { borderBottomLeftRadius: 1 },
+});

@@ -1,0 +1,42 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Marker } from 'react-native-maps';
+import { extents } from '../../theme';
+import { layerOf, STANCE_ANCHORS, type PlacedMark } from './map-model';
+import { CAPTION_WIDTH, faceOf, MarkFace } from './MarkFace';
+
+/** Long enough for the face's fonts to be drawn. Redrawing every marker on every frame makes the map stutter. */
+const SETTLE_MS = 800;
+/** Keeps the selection ring inside the picture. */
+const EDGE = 4;
+
+export function PhoneMark({ mark, onPress }: { mark: PlacedMark; onPress: (id: string) => void }): ReactElement {
+  const [settling, setSettling] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettling(false), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const words = mark.caption || mark.badge ? CAPTION_WIDTH : 0;
+  const [width, height] = [extents.target + words + 2 * EDGE, extents.target + 2 * EDGE];
+  const paddingLeft = EDGE + (mark.stance === 'left' ? words : 0);
+  const share = STANCE_ANCHORS[mark.stance];
+  const [x, y] = [paddingLeft + share.x * extents.target, EDGE + share.y * extents.target];
+  return (
+    <Marker
+      coordinate={{ latitude: mark.at.lat, longitude: mark.at.lon }}
+      anchor={{ x: x / width, y: y / height }}
+      centerOffset={{ x: width / 2 - x, y: height / 2 - y }}
+      zIndex={layerOf(mark)}
+      tracksViewChanges={settling}
+      stopPropagation
+      accessibilityRole="button"
+      accessibilityLabel={mark.label}
+      onPress={() => onPress(mark.id)}
+    >
+      <View collapsable={false} style={{ width, height, paddingLeft, paddingTop: EDGE }}>
+        <MarkFace {...faceOf(mark)} />
+      </View>
+    </Marker>
+  );
+}

@@ -1,0 +1,89 @@
+import Supercluster from 'supercluster';
+import { widen } from './map-bounds';
+import { CLOSEST_ZOOM, type MapMark, type MapWindow, type PlacedMark, type Stance } from './map-model';
+
+const CROWDED_ABOVE = 60;
+const CAPTIONS_UP_TO = 20;
+/** Partners swap sides only past this many points, so that GPS noise does not shuffle them. */
+const SWAP_BEYOND = 8;
+
+export interface MarkGroup {
+  id: string;
+  at: MapMark['at'];
+  size: number;
+  badges: number;
+  /** The zoom at which it comes apart. Past the closest zoom it never does. */
+  opensAt: number;
+  firstId: string;
+}
+
+export interface Arrangement {
+  marks: PlacedMark[];
+  groups: MarkGroup[];
+}
+
+function stancesOf(marks: readonly MapMark[], zoom: number): Map<string, Stance> {
+  const pointsPerDegree = (256 * 2 ** zoom) / 360;
+  const stances = new Map<string, Stance>();
+  const firstOfPair = new Map<string, MapMark>();
+  for (const mark of marks) {
+    if (mark.pair === undefined) continue;
+    const first = firstOfPair.get(mark.pair) ?? mark;
+    firstOfPair.set(mark.pair, first);
+    const swapped = (first.at.lon - mark.at.lon) * pointsPerDegree > SWAP_BEYOND;
+    stances.set(mark.id, swapped ? 'left' : 'right');
+    stances.set(first.id, swapped ? 'right' : 'left');
+  }
+  return stances;
+}
+
+function groupCrowd(crowd: MapMark[], window: MapWindow): { singles: MapMark[]; groups: MarkGroup[] } {
+  const zoom = Math.min(CLOSEST_ZOOM, Math.floor(window.zoom));
+  const index = new Supercluster<{ mark: MapMark }, { badges: number }>({
+    extent: 256,
+    radius: 72,
+    minPoints: 3,
+    minZoom: zoom,
+    maxZoom: Math.min(CLOSEST_ZOOM, zoom + 3),
+    map: ({ mark }) => ({ badges: mark.badge ? 1 : 0 }),
+    reduce: (sum, { badges }) => void (sum.badges += badges),
+  }).load(
+    crowd.map((mark) => ({
+      type: 'Feature',
+      properties: { mark },
+      geometry: { type: 'Point', coordinates: [mark.at.lon, mark.at.lat] },
+    })),
+  );
+  const { west, south, east, north } = widen(window);
+  const [singles, groups]: [MapMark[], MarkGroup[]] = [[], []];
+  for (const { properties, geometry } of index.getClusters([west, south, east, north], zoom)) {
+    if ('mark' in properties) singles.push(properties.mark);
+    else {
+      const [lon = 0, lat = 0] = geometry.coordinates;
+      const firstId = index.getLeaves(properties.cluster_id, 1)[0]?.properties.mark.id ?? '';
+      const opensAt = index.getClusterExpansionZoom(properties.cluster_id);
+      const { point_count: size, badges } = properties;
+      groups.push({ id: `group:${firstId}`, at: { lat, lon }, size, badges, opensAt, firstId });
+    }
+  }
+  return { singles, groups };
+}
+
+/** Decides what a window shows, so that a thousand marks cost no more to draw than a hundred. */
+export function arrangeMarks(all: readonly MapMark[], window: MapWindow): Arrangement {
+  const merges = ({ groupable, selected }: MapMark): boolean => Boolean(groupable) && !selected;
+  // In a fixed order, since groups form around whichever mark comes first.
+  const crowd = all.filter(merges).sort((a, b) => (a.id < b.id ? -1 : 1));
+  const { singles, groups } = crowd.length > CROWDED_ABOVE ? groupCrowd(crowd, window) : { singles: crowd, groups: [] };
+  const stances = stancesOf(all, window.zoom);
+  const inSight = singles.filter(
+    ({ at }) => at.lat > window.south && at.lat < window.north && at.lon > window.west && at.lon < window.east,
+  );
+  const busy = inSight.length + groups.length > CAPTIONS_UP_TO;
+  const marks = [...all.filter((mark) => !merges(mark)), ...singles].map((mark) => ({
+    ...mark,
+    caption: busy && merges(mark) ? undefined : mark.caption,
+    stance: stances.get(mark.id) ?? (mark.shape === 'pin' ? 'above' : 'centre'),
+  }));
+  return { marks, groups };
+}

@@ -1,0 +1,1 @@
+export const canDrawMap: boolean = true;
