@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const appId = process.env.APP_ID ?? 'org.example.fleettracking';
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 const expoConfig: ExpoConfig = {
   name: 'Fleet Tracking',
@@ -21,7 +22,9 @@ const expoConfig: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single' },
   experiments: { baseUrl: '/app' },
+  extra: { hasMapKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
+    ['react-native-maps', { androidGoogleMapsApiKey }],
     'expo-font',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { faceIDPermission: false }],

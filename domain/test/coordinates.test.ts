@@ -3,7 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { readCoordinates } from '../src/coordinates.ts';
 
 function expectPoint(typed, lat, lon) {
-  expect(readCoordinates(typed), typed).toEqual({ point: { lat: expect.closeTo(lat, 5), lon: expect.closeTo(lon, 5) } });
+  expect(readCoordinates(typed), typed).toEqual({
+    point: { lat: expect.closeTo(lat, 5), lon: expect.closeTo(lon, 5) },
+  });
 }
 
 describe('typed coordinates', () => {

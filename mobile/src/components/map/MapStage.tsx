@@ -32,18 +32,16 @@ export function MapStage(props: GeoMapProps): ReactElement {
   const [lateMarks, lateWindow] = [useDeferredValue(marks), useDeferredValue(window)];
   const { placed, groups } = useMemo(() => {
     const arranged = lateWindow ? arrangeMarks(lateMarks, lateWindow) : { marks: [], groups: [] };
-    const bubbles = arranged.groups.map(
-      ({ id, at, size, badges }): PlacedMark => ({
-        id,
-        at,
-        shape: 'group',
-        stance: 'centre',
-        tone: 'violet',
-        glyph: String(size),
-        badge: badges > 0 ? `${badges} !` : undefined,
-        label: t('map.group', { size, badges }),
-      }),
-    );
+    const bubbles = arranged.groups.map(({ id, at, size, badges }): PlacedMark => ({
+      id,
+      at,
+      shape: 'group',
+      stance: 'centre',
+      tone: 'violet',
+      glyph: String(size),
+      badge: badges > 0 ? `${badges} !` : undefined,
+      label: t('map.group', { size, badges }),
+    }));
     return { placed: [...arranged.marks, ...bubbles], groups: arranged.groups };
   }, [lateMarks, lateWindow, t]);
 

@@ -10,7 +10,11 @@ import { PhoneMark } from './PhoneMark';
 const WHOLE_WORLD: Region = { latitude: 20, longitude: 0, latitudeDelta: 120, longitudeDelta: 120 };
 
 const toLatLng = ({ lat, lon }: Point): LatLng => ({ latitude: lat, longitude: lon });
-const faded = (hex: string, opacity: number): string => hex + Math.round(opacity * 255).toString(16).padStart(2, '0');
+const faded = (hex: string, opacity: number): string =>
+  hex +
+  Math.round(opacity * 255)
+    .toString(16)
+    .padStart(2, '0');
 
 export function MapSurface(props: MapSurfaceProps): ReactElement {
   const { night, tones } = useLook();

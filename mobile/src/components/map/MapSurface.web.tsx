@@ -36,7 +36,13 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
     if (!map) return;
     const drawn = layerGroup([
       ...rings.map(({ centre, radiusM, tone }) =>
-        circle(toLeaflet(centre), { radius: radiusM, color: tones[tone].ink, weight: 2, fillOpacity: 0.1, interactive: false }),
+        circle(toLeaflet(centre), {
+          radius: radiusM,
+          color: tones[tone].ink,
+          weight: 2,
+          fillOpacity: 0.1,
+          interactive: false,
+        }),
       ),
       ...lines.map((line) => {
         const { width: weight, opacity, dashes: dashArray } = strokeOf(line);
@@ -63,7 +69,13 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
       </div>
       {map &&
         props.marks.map((mark) => (
-          <BrowserMark key={mark.id} map={map} mark={mark} pressable={props.isPressable(mark)} onPress={props.onMarkPress} />
+          <BrowserMark
+            key={mark.id}
+            map={map}
+            mark={mark}
+            pressable={props.isPressable(mark)}
+            onPress={props.onMarkPress}
+          />
         ))}
       {(tileUrl === null || tilesFailed) && (
         <Text style={sheet.hint}>{t(tilesFailed ? 'map.tilesFailed' : 'map.noTiles')}</Text>

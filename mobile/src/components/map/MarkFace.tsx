@@ -70,10 +70,25 @@ const sheet = StyleSheet.create({
   target: { width: extents.target, height: extents.target },
   body: { alignItems: 'center', justifyContent: 'center', borderWidth: 2 },
   upright: { transform: [{ rotate: '-45deg' }] },
-  words: { position: 'absolute', top: 0, bottom: 0, width: CAPTION_WIDTH, justifyContent: 'center', gap: 2, pointerEvents: 'none' },
+  words: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: CAPTION_WIDTH,
+    justifyContent: 'center',
+    gap: 2,
+    pointerEvents: 'none',
+  },
   wordsLeft: { right: extents.target - 2, alignItems: 'flex-end' },
   wordsRight: { left: extents.target - 2, alignItems: 'flex-start' },
-  word: { ...lettering.tag, maxWidth: CAPTION_WIDTH, paddingHorizontal: gaps.tight - 2, borderRadius: 7, borderWidth: 1, overflow: 'hidden' },
+  word: {
+    ...lettering.tag,
+    maxWidth: CAPTION_WIDTH,
+    paddingHorizontal: gaps.tight - 2,
+    borderRadius: 7,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
 });
 
 const shapeSheet = StyleSheet.create({

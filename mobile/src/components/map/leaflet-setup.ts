@@ -48,13 +48,19 @@ export function cameraOf(map: LeafletMap): MapCamera {
 }
 
 /** The grid always lies underneath, so that a missing tile leaves no hole. Returns the way to take both off. */
-export function addGround(map: LeafletMap, tileUrl: string | null | undefined, onFailed: (failed: boolean) => void): () => void {
+export function addGround(
+  map: LeafletMap,
+  tileUrl: string | null | undefined,
+  onFailed: (failed: boolean) => void,
+): () => void {
   const grid = gridLayer({ className: 'geo-map-grid', zIndex: 0 }).addTo(map);
   const streets = tileUrl
     ? tileLayer(tileUrl, { className: 'geo-map-streets', maxZoom: CLOSEST_ZOOM, referrerPolicy: 'strict-origin' })
     : null;
   let loaded = 0;
-  streets?.on({ loading: () => (loaded = 0), tileload: () => (loaded += 1), load: () => onFailed(loaded === 0) }).addTo(map);
+  streets
+    ?.on({ loading: () => (loaded = 0), tileload: () => (loaded += 1), load: () => onFailed(loaded === 0) })
+    .addTo(map);
   return () => {
     grid.remove();
     streets?.remove();

@@ -16,7 +16,8 @@ export const mapEn = {
     rough: 'Your position is only good to {{metres}} m. Check the pin.',
     noPosition: 'Your position is not available. Turn location on and allow it, or type the coordinates',
     unreadable: 'Enter latitude and longitude, like 52.52, 13.40',
-    ambiguous: 'This can be read in two ways. Put a semicolon between the numbers (52,52; 13,40), and write east and west as E and W',
+    ambiguous:
+      'This can be read in two ways. Put a semicolon between the numbers (52,52; 13,40), and write east and west as E and W',
     latitude_range: 'Latitude comes first, and lies between -90 and 90',
     longitude_range: 'Longitude lies between -180 and 180',
     null_island: '0, 0 is in the ocean, and usually means that the position is missing',
@@ -34,7 +35,8 @@ export const mapEn = {
     emptyTitle: 'No trip is active',
     emptyBody: 'Driver and helper appear here as soon as a driver starts a trip.',
     seeTrips: 'See trips',
-    cutOff: 'This screen has lost its connection to the server. Positions are from {{time}}; the crews’ phones may be fine.',
+    cutOff:
+      'This screen has lost its connection to the server. Positions are from {{time}}; the crews’ phones may be fine.',
     cutOffMember: 'Not updated, because this screen has no connection',
     awaited: 'No new position for over 2 min',
     marker: '{{role}} {{name}}, {{vehicle}}: {{status}}',

@@ -18,7 +18,8 @@ export const mapEs: typeof mapEn = {
     rough: 'Tu posición tiene un margen de {{metres}} m. Revisa el punto.',
     noPosition: 'Tu posición no está disponible. Activa y permite la ubicación, o escribe las coordenadas',
     unreadable: 'Escribe la latitud y la longitud, como 40.42, -3.70',
-    ambiguous: 'Se puede leer de dos formas. Separa los números con punto y coma (40,42; -3,70) y escribe este y oeste como E y W',
+    ambiguous:
+      'Se puede leer de dos formas. Separa los números con punto y coma (40,42; -3,70) y escribe este y oeste como E y W',
     latitude_range: 'La latitud va primero y está entre -90 y 90',
     longitude_range: 'La longitud está entre -180 y 180',
     null_island: '0, 0 está en el océano y suele indicar que falta la posición',
@@ -36,7 +37,8 @@ export const mapEs: typeof mapEn = {
     emptyTitle: 'No hay viajes activos',
     emptyBody: 'El conductor y el ayudante aparecen aquí en cuanto se inicia un viaje.',
     seeTrips: 'Ver viajes',
-    cutOff: 'Esta pantalla perdió la conexión con el servidor. Las posiciones son de las {{time}}; los teléfonos de los equipos pueden estar bien.',
+    cutOff:
+      'Esta pantalla perdió la conexión con el servidor. Las posiciones son de las {{time}}; los teléfonos de los equipos pueden estar bien.',
     cutOffMember: 'Sin actualizar, porque esta pantalla no tiene conexión',
     awaited: 'Sin posición nueva desde hace más de 2 min',
     marker: '{{role}} {{name}}, {{vehicle}}: {{status}}',
