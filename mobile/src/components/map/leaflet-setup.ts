@@ -19,7 +19,7 @@ export function openLeaflet(host: HTMLElement, inPage: boolean): LeafletMap {
     zoomAnimation: false,
   });
   control.scale({ imperial: false, maxWidth: 90 }).addTo(map);
-  if (inPage) map.on({ focus: () => map.scrollWheelZoom.enable(), blur: () => map.scrollWheelZoom.disable() });
+  if (inPage) map.on('focus', () => map.scrollWheelZoom.enable()).on('blur', () => map.scrollWheelZoom.disable());
   // A screen that another covers has no size, and must keep its view.
   const resizes = new ResizeObserver(() => host.clientWidth > 0 && map.invalidateSize());
   resizes.observe(host);
