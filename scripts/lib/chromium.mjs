@@ -1,10 +1,6 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { findOnPath } from './find-on-path.mjs';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
-
-export const findOnPath = (names) =>
-  names.flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name))).find(existsSync);
 
 /** Undefined leaves the choice to Playwright, which then takes its own browser. */
 export const findChromium = () => process.env.CHROMIUM_PATH ?? findOnPath(NAMES);

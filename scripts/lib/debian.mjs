@@ -1,4 +1,4 @@
-import { findOnPath } from './chromium.mjs';
+import { findOnPath } from './find-on-path.mjs';
 import { announce, run } from './run.mjs';
 
 export const isRoot = () => process.getuid?.() === 0;

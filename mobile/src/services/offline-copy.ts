@@ -1,0 +1,2 @@
+/** An installed app opens without a network as it is. */
+export async function keepOfflineCopy(): Promise<void> {}
