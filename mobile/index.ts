@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { FleetApp } from './src/navigation/FleetApp';
+import { keepOfflineCopy } from './src/services/offline-copy';
 
 registerRootComponent(FleetApp);
+void keepOfflineCopy();
