@@ -11,6 +11,7 @@ import { fleetEn } from './fleet';
 import { homeEn } from './home';
 import { evidenceEn } from './evidence';
 import { reportsEn } from './reports';
+import { noticesEn } from './notices';
 import { customerEn } from './customer';
 
 export const englishAreas = {
@@ -27,5 +28,6 @@ export const englishAreas = {
   home: homeEn,
   evidence: evidenceEn,
   reports: reportsEn,
+  notices: noticesEn,
   customer: customerEn,
 };

@@ -11,6 +11,7 @@ import { fleetEs } from './fleet';
 import { homeEs } from './home';
 import { evidenceEs } from './evidence';
 import { reportsEs } from './reports';
+import { noticesEs } from './notices';
 import { customerEs } from './customer';
 
 export const spanishAreas = {
@@ -27,5 +28,6 @@ export const spanishAreas = {
   home: homeEs,
   evidence: evidenceEs,
   reports: reportsEs,
+  notices: noticesEs,
   customer: customerEs,
 };

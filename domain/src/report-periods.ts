@@ -1,0 +1,48 @@
+import { shiftDate } from './time.ts';
+import type { Report, ReportQuery } from './wire/reports.ts';
+
+export const RANGE_PRESETS = ['today', 'week', 'month', 'lastMonth', 'quarter', 'year'] as const;
+export type RangePreset = (typeof RANGE_PRESETS)[number];
+
+const PRESET_DAYS = { today: 1, week: 7, month: 30, quarter: 90, year: 365 };
+
+export function presetRange(preset: RangePreset, today: string): ReportQuery {
+  if (preset !== 'lastMonth') return { from: shiftDate(today, 1 - PRESET_DAYS[preset]), to: today };
+  const to = shiftDate(`${today.slice(0, 7)}-01`, -1);
+  return { from: `${to.slice(0, 7)}-01`, to };
+}
+
+type Day = Report['byDay'][number];
+
+export type PeriodUnit = 'day' | 'week' | 'month';
+
+export interface ReportPeriod extends Omit<Day, 'date'> {
+  from: string;
+  to: string;
+}
+
+/** The finest unit that keeps a chart to about a dozen bars. */
+export const periodUnitFor = (days: number): PeriodUnit => (days <= 14 ? 'day' : days <= 92 ? 'week' : 'month');
+
+/** A day weighs as much as it has deliveries. */
+function weightedMean(days: readonly Day[], figure: 'onTimeRate' | 'avgDwellSec'): number | null {
+  const known = days.filter((day) => day[figure] !== null);
+  const weight = known.reduce((sum, day) => sum + day.delivered, 0);
+  return weight === 0 ? null : known.reduce((sum, day) => sum + (day[figure] ?? 0) * day.delivered, 0) / weight;
+}
+
+/** Weeks are counted back from the range's last day, so that the newest one is whole. */
+export function groupIntoPeriods(days: readonly Day[], unit: PeriodUnit): ReportPeriod[] {
+  const groups = new Map<string | number, Day[]>();
+  days.forEach((day, index) => {
+    const key = { day: day.date, week: Math.floor((days.length - 1 - index) / 7), month: day.date.slice(0, 7) }[unit];
+    groups.set(key, [...(groups.get(key) ?? []), day]);
+  });
+  return [...groups.values()].map((group) => ({
+    from: group[0]?.date ?? '',
+    to: group[group.length - 1]?.date ?? '',
+    delivered: group.reduce((sum, day) => sum + day.delivered, 0),
+    onTimeRate: weightedMean(group, 'onTimeRate'),
+    avgDwellSec: weightedMean(group, 'avgDwellSec'),
+  }));
+}

@@ -1,0 +1,4 @@
+import { definePeriodicCheck } from '../../services/periodic-check';
+import { announceNewNotices } from './announce';
+
+definePeriodicCheck(announceNewNotices);

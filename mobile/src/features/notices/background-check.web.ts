@@ -1,0 +1,2 @@
+// A browser has no background check, and so its first script holds nothing of the notices.
+export {};
