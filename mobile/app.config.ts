@@ -14,6 +14,8 @@ const expoConfig: ExpoConfig = {
     package: appId,
     // Queued signatures must not be copied to a cloud backup.
     allowBackup: false,
+    // The task manager's jobs persist, and crash without it.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -29,6 +31,20 @@ const expoConfig: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
+    'expo-background-task',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your position is shared with your dispatcher during a trip, and confirms your check-in at each stop.',
+        // The trail begins on screen and shows itself while it runs, so "always" is never asked for.
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
   ],
 };
 

@@ -1,0 +1,29 @@
+import { arrivalOf } from '@fleet/domain/clock';
+import type { LocationObject } from 'expo-location';
+import { Platform } from 'react-native';
+import { readValue, writeValue } from './key-value';
+import type { DeviceReading } from './location-types';
+
+const OFFSET_KEY = 'fleet.gps-clock-offset';
+
+let offsetMs: number | null = null;
+
+/** Android stamps a position with the satellites' time. A fresh one shows how far the phone's clock is from that. */
+export async function learnGpsClock(fresh: LocationObject): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  offsetMs = arrivalOf(Date.now(), Math.round(fresh.timestamp)).skewMs;
+  // Stored for a run with no screen. On a full phone, this run still has it.
+  await writeValue(OFFSET_KEY, offsetMs).catch(() => undefined);
+}
+
+export async function toDeviceReading({ coords, timestamp, mocked }: LocationObject): Promise<DeviceReading> {
+  offsetMs ??= (await readValue<number>(OFFSET_KEY)) ?? 0;
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyM: coords.accuracy ?? -1,
+    speedMps: coords.speed !== null && coords.speed >= 0 ? coords.speed : null,
+    mocked: mocked ?? false,
+    recordedAt: Math.min(Math.round(timestamp) + offsetMs, Date.now()),
+  };
+}

@@ -1,0 +1,5 @@
+export function onValueChangedElsewhere(listener: (key: string) => void): () => void {
+  const onStorage = ({ key }: StorageEvent): void => listener(key ?? '');
+  window.addEventListener('storage', onStorage);
+  return () => window.removeEventListener('storage', onStorage);
+}

@@ -1,0 +1,39 @@
+import { isCrewRole } from '@fleet/domain/statuses';
+import { SECOND } from '@fleet/domain/time';
+import { BackgroundTaskResult } from 'expo-background-task';
+import type { LocationObject } from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { toDeviceReading } from '../services/gps-clock';
+import { LATER_UPLOAD_TASK, wantLaterUpload } from '../services/later-upload';
+import { within } from '../services/time-limit';
+import { stopTrail, TRAIL_TASK } from '../services/trail';
+import { readAccount } from '../store/stored-account';
+import { engineFor } from './current-engine';
+import type { CrewEngine } from './engine';
+
+// The entry file imports this one, since an event for a task that is not defined unregisters it.
+
+/** Android gives a task 15 s. */
+const TASK_BUDGET_MS = 8 * SECOND;
+
+async function signedInCrew(): Promise<CrewEngine | null> {
+  const account = await readAccount();
+  return account && isCrewRole(account.user.role) ? engineFor(account) : null;
+}
+
+// iOS calls it with an error and no data, which is the cue to look at GPS and permission.
+defineTask<{ locations?: LocationObject[] } | null>(TRAIL_TASK, async ({ data }) => {
+  const engine = await signedInCrew();
+  // The registration outlives a session.
+  if (engine === null) return stopTrail();
+  const readings = await Promise.all((data?.locations ?? []).map(toDeviceReading));
+  await within(TASK_BUDGET_MS, engine.takeReadings(readings));
+});
+
+defineTask(LATER_UPLOAD_TASK, async () => {
+  const engine = await signedInCrew();
+  if (engine) await within(TASK_BUDGET_MS, engine.reload().then(engine.uploader.now));
+  const { waitingCount = 0, waitingPositions = 0 } = engine?.state.getState() ?? {};
+  if (waitingCount + waitingPositions === 0) await wantLaterUpload(false);
+  return BackgroundTaskResult.Success;
+});

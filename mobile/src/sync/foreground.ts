@@ -1,0 +1,76 @@
+import { SECOND } from '@fleet/domain/time';
+import { wantLaterUpload } from '../services/later-upload';
+import { onLocationAccessChange, promptForLocation, readLocationAccess } from '../services/location-access';
+import type { LocationAccess, TrailNotice } from '../services/location-types';
+import { onConnectionChange } from '../services/network';
+import { onValueChangedElsewhere } from '../services/other-tabs';
+import { isOnScreen, onReturnToScreen } from '../services/screen-presence';
+import type { CrewState } from '../store/crew';
+import { useSession } from '../store/session';
+import { ownerKeyOf, type Account } from '../store/stored-account';
+import { coalesced } from './coalesce';
+import { engineFor, releaseEngine } from './current-engine';
+import type { CrewEngine } from './engine';
+import { rootOf } from './queue/keys';
+import { attendSignOut } from './sign-out';
+
+const POLL_EVERY_MS = 15 * SECOND;
+const RETRY_CHECK_MS = SECOND;
+
+/** Prompts if the system still will, and answers with how things then stand. */
+export async function requestLocation(engine: CrewEngine): Promise<LocationAccess> {
+  if (!(await readLocationAccess()).permitted) await promptForLocation();
+  await engine.reload();
+  return readLocationAccess();
+}
+
+function every(intervalMs: number, work: () => unknown): () => void {
+  const timer = setInterval(work, intervalMs);
+  return () => clearInterval(timer);
+}
+
+/** A helper has no Start to tap, so their phone asks by itself, once, when it finds the trip under way. */
+function promptWhenNeeded(engine: CrewEngine): () => void {
+  const stopWatching = engine.state.subscribe(({ sharing }) => {
+    if (sharing.state !== 'fault' || sharing.problem !== 'not_asked' || !isOnScreen()) return;
+    stopWatching();
+    void requestLocation(engine);
+  });
+  return stopWatching;
+}
+
+const hasBacklog = ({ upload }: CrewState): boolean => upload === 'failing';
+
+/** Keeps the engine going while a crew member's screens are open. The notice is what Android shows while sharing. */
+export function runCrewSync(owner: Account, notice: TrailNotice): () => void {
+  const engine = engineFor(owner);
+  const reload = coalesced(() => engine.reload());
+  const catchUp = (): unknown => Promise.all([engine.uploader.now(), engine.refresh()]);
+  const resume = (): unknown => {
+    engine.tracker.allowStart(notice);
+    return reload().then(catchUp);
+  };
+
+  const stops = [
+    attendSignOut(engine),
+    promptWhenNeeded(engine),
+    onReturnToScreen(resume),
+    onLocationAccessChange(reload),
+    onConnectionChange(catchUp),
+    onValueChangedElsewhere((key) => key.startsWith(rootOf(owner)) && void reload()),
+    every(POLL_EVERY_MS, () => isOnScreen() && Promise.all([engine.uploader.whenDue(), engine.refresh()])),
+    every(RETRY_CHECK_MS, () => engine.uploader.isRetryDue() && engine.uploader.now()),
+    engine.state.subscribe((now, before) => hasBacklog(now) && !hasBacklog(before) && wantLaterUpload(true)),
+  ];
+  resume();
+
+  return () => {
+    stops.forEach((stop) => stop());
+    engine.tracker.allowStart(null);
+    // Android closes the screens of an app that is swiped away, and the trail must outlive that.
+    const { account } = useSession.getState();
+    if (account && ownerKeyOf(account) === ownerKeyOf(owner)) return;
+    void engine.tracker.end({ signingOut: false });
+    releaseEngine(engine);
+  };
+}

@@ -1,0 +1,56 @@
+import type { FixesAnswer } from '@fleet/domain/wire/tracking';
+import { isUnsent } from '../../store/queue-items';
+import { callAsOwner, type CrewContext } from '../context';
+import { eraseFixBatch, readFixBatch, type FixBatch } from '../queue/fix-chunks';
+import { listSlots, readItems, type StoredItem } from '../queue/items';
+import { withStorageLock } from '../queue/room';
+import { activeTripIn, recountPositions } from '../view/crew-view';
+import { isVerdict } from './retry';
+import { sendItem } from './send-item';
+
+export interface DrainHooks {
+  onSending(): void;
+  /** The server has changed, or knows something that the stored schedule does not. */
+  onNews(): void;
+}
+
+/** Sends fixes, or none. Either way the answer says which trip is active, so a phone in a pocket learns of changes. */
+export async function postFixes(context: CrewContext, fixes: FixBatch['fixes']): Promise<{ hasNews: boolean }> {
+  const { activeTripId } = await callAsOwner<FixesAnswer>(context.owner, 'POST', '/fixes', { body: { fixes } });
+  return { hasNews: activeTripId !== (activeTripIn(context.state.getState().trips)?.id ?? null) };
+}
+
+/** The first thing to send, passing over trips that are held back. A later Start joins them, to keep its turn. */
+async function nextUp({ owner }: CrewContext, heldBack: Set<string>): Promise<StoredItem | FixBatch | null> {
+  const slots = (await listSlots(owner)).filter(({ tripId }) => !heldBack.has(tripId));
+  for (const [index, slot] of slots.entries()) {
+    if (heldBack.has(slot.tripId)) continue;
+    if (slot.kind === 'fixes') return readFixBatch(slots.slice(index));
+    const [stored] = await readItems([slot]);
+    if (!stored || !isUnsent(stored.item)) continue;
+    if (stored.item.kind !== 'start' || heldBack.size === 0) return stored;
+    heldBack.add(slot.tripId);
+  }
+  return null;
+}
+
+/** Sends the queue in order, one request at a time. Rejects at the first that gets no verdict. */
+export async function drainQueue(context: CrewContext, hooks: DrainHooks): Promise<{ blocked: boolean }> {
+  const heldBack = new Set<string>();
+  for (;;) {
+    const next = await withStorageLock(() => nextUp(context, heldBack));
+    if (next === null) return { blocked: heldBack.size > 0 };
+    hooks.onSending();
+    if ('item' in next) {
+      if ((await sendItem(context, next)) === 'blocked') heldBack.add(next.item.tripId);
+      else hooks.onNews();
+    } else {
+      const { hasNews } = await postFixes(context, next.fixes).catch((failure: unknown) =>
+        isVerdict(failure) ? { hasNews: true } : Promise.reject(failure),
+      );
+      await eraseFixBatch(next);
+      await recountPositions(context);
+      if (hasNews) hooks.onNews();
+    }
+  }
+}

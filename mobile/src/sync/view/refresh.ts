@@ -1,0 +1,50 @@
+import { arrivalOf, CLOCK_TOLERANCE_MS } from '@fleet/domain/clock';
+import { DAY, fromIso, SECOND } from '@fleet/domain/time';
+import type { CrewSchedule } from '@fleet/domain/wire/trips';
+import { withLock } from '../../services/lock';
+import { callAsOwner, type CrewContext } from '../context';
+import { amendItem, eraseItem, listSlots, readItems, type StoredItem } from '../queue/items';
+import { withStorageLock, writeMakingRoom } from '../queue/room';
+import { scheduleKeyOf, showStored, type StoredSchedule } from './crew-view';
+
+const REFRESH_TIMEOUT_MS = 12 * SECOND;
+
+async function retire(stored: StoredItem): Promise<void> {
+  const { progress, at, shownByServer } = stored.item;
+  if (progress === 'sent' || Date.now() - at > DAY) await eraseItem(stored);
+  else if (!shownByServer) await amendItem(stored, { shownByServer: true });
+}
+
+async function fetchSchedule(context: CrewContext): Promise<void> {
+  const { owner, state } = context;
+  // Only what the server had before we asked is sure to be in its answer. The rest stays applied on top.
+  const received = (await readItems(await listSlots(owner)))
+    .filter(({ item }) => item.progress === 'sent' || item.progress === 'held')
+    .map(({ key }) => key);
+
+  const askedAt = Date.now();
+  const { trips, serverTime } = await callAsOwner<CrewSchedule>(owner, 'GET', '/me/trips', {
+    timeoutMs: REFRESH_TIMEOUT_MS,
+  });
+  const refreshedAt = Date.now();
+  // An app that was suspended in between has measured nothing.
+  const measured = Math.abs(refreshedAt - askedAt) < CLOCK_TOLERANCE_MS;
+  const skewMs = measured ? arrivalOf(refreshedAt, fromIso(serverTime)).skewMs : state.getState().skewMs;
+
+  await withStorageLock(async () => {
+    await writeMakingRoom(scheduleKeyOf(owner), { trips, refreshedAt, skewMs } satisfies StoredSchedule);
+    const slots = (await listSlots(owner)).filter(({ key }) => received.includes(key));
+    for (const stored of await readItems(slots)) await retire(stored);
+    await showStored(context);
+  });
+}
+
+/** One at a time, across tabs too, so that an older answer never replaces a newer one. It never rejects. */
+export function refreshSchedule(context: CrewContext): Promise<void> {
+  return withLock(scheduleKeyOf(context.owner), () =>
+    fetchSchedule(context).then(
+      () => context.state.setState({ refreshFailure: null }),
+      (refreshFailure: unknown) => context.state.setState({ refreshFailure }),
+    ),
+  );
+}
