@@ -39,14 +39,16 @@ export const email = z
     problem({ key: 'field.email' }),
   );
 export const password = z.string().min(8).max(128);
-export const time = z.iso.datetime({ offset: true });
-export const date = z.iso.date();
+// Outside these years, a shift by a time zone or a clock correction could leave the four digits that ISO 8601 allows.
+const hasRealYear = (value: string): boolean => value >= '1900' && value < '9000';
+export const time = z.iso.datetime({ offset: true }).refine(hasRealYear, problem({ key: 'field.time' }));
+export const date = z.iso.date().refine(hasRealYear, problem({ key: 'field.date' }));
 export const lat = z.number().min(-90).max(90);
 export const lon = z.number().min(-180).max(180);
 
 export const pageQuery = z.object({
   limit: z.coerce.number<number | string>().int().min(1).max(500).default(100),
-  cursor: text(1, 600).optional(),
+  cursor: text(1, 2400).optional(),
 });
 export type PageRequest = z.output<typeof pageQuery>;
 

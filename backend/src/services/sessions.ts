@@ -1,0 +1,59 @@
+import type { Role } from '@fleet/domain/statuses';
+import { DAY, HOUR } from '@fleet/domain/time';
+import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
+import { randomBytes } from 'node:crypto';
+import { deleteSession, findSessionHolder, insertSession, touchSession } from '../repositories/accounts.ts';
+import { newId } from '../repositories/scope.ts';
+import { settleSetting } from '../repositories/server-state.ts';
+import type { Db } from './call.ts';
+import { Refusal } from './refusal.ts';
+
+const SESSION_LASTS_MS = 30 * DAY;
+
+/** What a token says. Each call checks it against the database. */
+export interface Identity {
+  sessionId: string;
+  userId: string;
+  companyId: string | null;
+  role: Role;
+}
+
+export interface Sessions {
+  open(user: { id: string; companyId: string | null; role: Role }): Promise<string>;
+  identify(token: string): Promise<Identity>;
+  close(identity: Identity): Promise<void>;
+}
+
+export async function createSessions(db: Db): Promise<Sessions> {
+  const key = await settleSetting(db, 'signing secret', randomBytes(32).toString('hex'));
+  const sign = createSigner({ key, algorithm: 'HS256' });
+  const verify = createVerifier({ key, algorithms: ['HS256'] });
+  const verified = new LRUCache<string, Identity>({ max: 20_000, memoMethod: (token) => verify(token) as Identity });
+
+  function read(token: string): Identity {
+    try {
+      return verified.memo(token);
+    } catch {
+      throw new Refusal('no_session');
+    }
+  }
+
+  return {
+    async open({ id: userId, companyId, role }) {
+      const identity: Identity = { sessionId: newId(), userId, companyId, role };
+      await insertSession(db, identity.sessionId, userId, Date.now());
+      return sign(identity);
+    },
+    async identify(token) {
+      const identity = read(token);
+      const [holder] = await findSessionHolder(db, identity);
+      const idleMs = Date.now() - (holder?.lastUsedAt ?? 0);
+      const stands = holder?.active && holder.role === identity.role && holder.companyId === identity.companyId;
+      if (!stands || idleMs > SESSION_LASTS_MS) throw new Refusal('no_session');
+      if (idleMs > HOUR) await touchSession(db, identity.sessionId, Date.now());
+      return identity;
+    },
+    close: ({ sessionId }) => deleteSession(db, sessionId),
+  };
+}
