@@ -1,4 +1,4 @@
-import { sql, type Kysely } from 'kysely';
+import { sql } from 'kysely';
 import { engineOf, type Db } from './engine.ts';
 import { up as firstRelease } from './migrations/0001-first-release.ts';
 
@@ -17,7 +17,7 @@ export async function migrate(db: Db): Promise<void> {
     }
     for (const [index, up] of MIGRATIONS.entries()) {
       if (index < applied.length) continue;
-      await up(tx as Kysely<unknown>, engineOf(tx));
+      await up(tx, engineOf(tx));
       await sql`insert into migrations values (${index + 1})`.execute(tx);
     }
   });

@@ -66,7 +66,7 @@ export function knownFixes(db: Db, keys: readonly [clientId: string, trailId: nu
   return selectKnown(db, { keys: JSON.stringify(keys) });
 }
 
-const FIX_COLUMNS: Columns & Record<keyof FixRow, unknown> = {
+const FIX_COLUMNS: Record<keyof FixRow, Columns[string]> = {
   trailId: 'bigint',
   recordedAt: 'bigint',
   clientId: 'text',

@@ -1,5 +1,5 @@
-import { sql, type Kysely } from 'kysely';
-import type { Engine } from '../engine.ts';
+import { sql } from 'kysely';
+import type { Db, Engine } from '../engine.ts';
 
 /** The few words in which the engines differ. Text keys sort by their bytes in both. */
 const WORDS = {
@@ -12,7 +12,7 @@ const WORDS = {
   },
 };
 
-export async function up(db: Kysely<unknown>, engine: Engine): Promise<void> {
+export async function up(db: Db, engine: Engine): Promise<void> {
   const { key, serial, bytes, clustered } = WORDS[engine];
   const owned = `id ${key} primary key, "companyId" ${key} not null`;
   const point = 'lat double precision not null, lon double precision not null';
