@@ -13,7 +13,14 @@ const backendOn = (database: string) => ({
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'domain', include: ['domain/test/**/*.test.ts'], testTimeout: 30_000 } },
+      {
+        test: {
+          name: 'domain',
+          include: ['domain/test/**/*.test.ts'],
+          setupFiles: 'domain/test/support/seed.ts',
+          testTimeout: 30_000,
+        },
+      },
       backendOn('sqlite'),
       ...(process.env.TEST_POSTGRES_URL ? [backendOn('postgres')] : []),
     ],
