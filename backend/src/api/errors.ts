@@ -15,6 +15,7 @@ const STATUSES: Partial<Record<RefusalCode, number>> = {
   bad_credentials: 401,
   wrong_role: 403,
   no_company: 403,
+  has_company: 403,
   sign_up_closed: 403,
   not_found: 404,
   too_large: 413,
