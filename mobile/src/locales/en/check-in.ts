@@ -1,1 +1,22 @@
-export const checkInEn = {};
+export const checkInEn = {
+  action: 'Check In',
+  prompt: 'You are at {{name}}. Check in',
+  ring: 'Your position against the 200 m check-in ring',
+  metres: '{{metres}} m',
+  accuracy: 'GPS accuracy ±{{metres}} m',
+  range: {
+    accepted: 'In range',
+    too_far: 'Out of range',
+    weak_gps: 'Weak GPS',
+    searching: 'Looking for GPS…',
+    blind: 'No location',
+  },
+  sampling: 'Getting a better position… {{seconds}} s',
+  noPosition: 'No GPS position. Step outside or near a window',
+  remembered: 'No new GPS reading, so this phone’s last position was used',
+  wrongPin: 'At the right door? Ask your dispatcher to move the pin, then retry.',
+  forReview: 'Take signature for review',
+  formerHelper: 'The helper',
+  byYou: 'You checked in at {{time}}',
+  byOther: '{{name}} checked in at {{time}}',
+};

@@ -1,1 +1,46 @@
-export const trackingEn = {};
+export const trackingEn = {
+  notice: { title: 'Sharing your location', body: 'Only while your trip is active.' },
+  line: {
+    good: 'Sharing your location',
+    searching: 'Sharing, looking for GPS…',
+    weak: 'Sharing, but GPS is weak',
+    paused: 'Sharing is paused',
+    fault: 'Not sharing',
+  },
+  goodHint: 'Your dispatcher sees you until the trip stops.',
+  faultHint: 'Your dispatcher cannot see where you are.',
+  weakHint: 'Keep the phone near a window.',
+  browser: 'A browser shares only while this page is open. The screen stays awake.',
+  problem: {
+    gps_off: 'GPS is off. Turn on location on this device',
+    not_asked: 'This app has not been allowed your location yet',
+    denied: 'Location permission is denied',
+    approximate: 'Only approximate location is allowed. Turn on precise location',
+    insecure: 'This page is not on HTTPS, so the browser hides your location. Ask your dispatcher for the secure address',
+    not_started: 'The phone did not let sharing start',
+  },
+  browserSettings: 'Tap the icon beside the address bar, open the site’s settings and allow Location.',
+  mend: { allow: 'Allow location', settings: 'Open settings', again: 'Try again' },
+  pause: {
+    title: 'Pause sharing?',
+    body: 'Your dispatcher sees what you write. Check-in still works while paused.',
+    field: 'Why are you pausing?',
+    confirm: 'Pause',
+  },
+  ready: {
+    title: 'Before you go',
+    permitted: 'Location allowed',
+    gps: 'GPS is on',
+    clock: 'Clock is right',
+    clockAhead: 'This device’s clock is {{by}} ahead. Turn on automatic time',
+    clockBehind: 'This device’s clock is {{by}} behind. Turn on automatic time',
+    battery: 'Battery saving can cut sharing off. Turn it off for this app, and keep the phone charging.',
+  },
+  mate: {
+    call: 'Call {{name}}',
+    noDialler: 'No phone app could be opened. The number is {{phone}}',
+    distance: '{{distance}} from you',
+    apart: 'You and {{name}} are {{distance}} apart',
+    unknown: 'Position not known yet',
+  },
+};

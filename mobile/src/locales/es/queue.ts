@@ -1,3 +1,37 @@
 import type { queueEn } from '../en/queue';
 
-export const queueEs: typeof queueEn = {};
+export const queueEs: typeof queueEn = {
+  title: 'Cola de envío',
+  waiting_one: '{{count}} elemento en cola',
+  waiting_other: '{{count}} elementos en cola',
+  positions_one: '{{count}} posición en espera',
+  positions_other: '{{count}} posiciones en espera',
+  rejected_one: '{{count}} elemento rechazado',
+  rejected_other: '{{count}} elementos rechazados',
+  held_one: '{{count}} firma enviada a revisión',
+  held_other: '{{count}} firmas enviadas a revisión',
+  blocked: 'El inicio de un viaje espera a otro viaje',
+  storageFailing: 'Este teléfono no puede guardar. Libera espacio',
+  notSaved: 'No se guardó: el almacenamiento está lleno o falla. Libera espacio e inténtalo de nuevo',
+  safe: 'Está todo guardado en este teléfono y se enviará en orden cuando haya señal.',
+  sendNow: 'Enviar ahora',
+  emptyTitle: 'Todo está enviado',
+  emptyBody: 'Lo que hagas sin señal espera aquí y se envía solo.',
+  kind: {
+    start: 'Inicio del viaje',
+    stop: 'Fin del viaje',
+    status: 'Estado de la ubicación',
+    check_in: 'Llegada',
+    cancel: 'Cancelación',
+    proof: 'Firma',
+  },
+  progress: { waiting: 'En espera', blocked: 'Retenido', sent: 'Enviado', held: 'Enviada a revisión', rejected: 'Rechazado' },
+  heldBody: 'Tu coordinador tiene esta firma y la revisará.',
+  blockedBody: 'El trabajo de este viaje se enviará en cuanto termine aquel.',
+  dismiss: 'Descartar',
+  giveUp: 'Enviar las firmas a revisión',
+  giveUpTitle: '¿Enviar a revisión?',
+  giveUpBody: 'Este viaje contará como no iniciado. Sus firmas irán a tu coordinador, que podrá aceptar cada una.',
+  giveUpConfirm: 'Enviar',
+  keepWaiting: 'Seguir esperando',
+};

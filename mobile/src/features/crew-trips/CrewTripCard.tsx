@@ -1,0 +1,50 @@
+import { isStillToVisit } from '@fleet/domain/stop-order';
+import type { Trip } from '@fleet/domain/wire/trips';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, IconSquare, Inline, ProgressBar, Words } from '../../components';
+import { useFormats } from '../format';
+import { TripPill } from '../status';
+import { useCrewmate } from './use-schedule';
+
+interface CrewTripCardProps {
+  trip: Trip;
+  onPress?: () => void;
+  /** Stands beside the progress. */
+  children?: ReactNode;
+}
+
+export function CrewTripCard({ trip, onPress, children }: CrewTripCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { day } = useFormats();
+  const mate = useCrewmate(trip);
+  const count = trip.stops.length;
+  const done = count - trip.stops.filter(isStillToVisit).length;
+  const progress = t('crew.trip.progress', { done, count });
+  const company = mate ? t('crew.trip.with', { name: mate.name }) : t('crew.trip.alone');
+  return (
+    <Card onPress={onPress}>
+      <Inline gap="snug">
+        <IconSquare name="bus-outline" size={44} />
+        <Column grow gap="hair">
+          <Inline spread>
+            <Words kind="headline" style={{ flexShrink: 1 }}>
+              {trip.vehicle.label}
+            </Words>
+            <TripPill status={trip.status} />
+          </Inline>
+          <Words kind="note" tone="soft">
+            {[day(trip.date), trip.vehicle.plate, company].join(' · ')}
+          </Words>
+        </Column>
+      </Inline>
+      <Inline gap="gutter">
+        <Column grow gap="hair">
+          <Words kind="label">{progress}</Words>
+          <ProgressBar label={progress} share={done / Math.max(count, 1)} />
+        </Column>
+        {children}
+      </Inline>
+    </Card>
+  );
+}

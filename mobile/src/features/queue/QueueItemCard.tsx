@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ask, Button, Card, Column, IconSquare, Inline, Notice, Pill, Words, type Glyph } from '../../components';
+import { useCrew } from '../../store/crew';
+import { isUnsent, type ItemProgress, type QueueItem } from '../../store/queue-items';
+import type { Tone } from '../../theme';
+import { useCrewWork } from '../crew-trips/use-crew-work';
+import { useFormats } from '../format';
+
+const KIND_GLYPHS: Record<QueueItem['kind'], Glyph> = {
+  start: 'play-outline',
+  stop: 'flag-outline',
+  status: 'radio-outline',
+  check_in: 'location-outline',
+  cancel: 'close-circle-outline',
+  proof: 'create-outline',
+};
+
+const PROGRESS_TONES: Record<ItemProgress, Tone> = { waiting: 'amber', blocked: 'amber', sent: 'green', held: 'violet', rejected: 'red' };
+
+export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
+  const { t } = useTranslation();
+  const { dayAndTime } = useFormats();
+  const { run, busy, problem } = useCrewWork();
+  const skewMs = useCrew((state) => state.skewMs);
+  const { kind, progress, refusal, clientId } = item;
+  const tone = PROGRESS_TONES[progress];
+
+  async function offerReview(): Promise<void> {
+    const sure = await ask({
+      title: t('queue.giveUpTitle'),
+      message: t('queue.giveUpBody'),
+      yes: t('queue.giveUpConfirm'),
+      no: t('queue.keepWaiting'),
+    });
+    if (sure) run((engine) => engine.sendForReviewInstead(clientId));
+  }
+
+  return (
+    <Card>
+      <Inline gap="snug">
+        <IconSquare name={KIND_GLYPHS[kind]} tone={tone} />
+        <Column grow gap="hair">
+          <Words kind="strong">{item.subject}</Words>
+          <Words kind="note" tone="soft">
+            {t(`queue.kind.${kind}`)} · {dayAndTime(item.at - skewMs)}
+          </Words>
+        </Column>
+        <Pill label={t(`queue.progress.${progress}`)} tone={tone} />
+      </Inline>
+      {refusal && <Words tone={progress === 'rejected' ? 'red' : undefined}>{refusal.message}</Words>}
+      {(progress === 'held' || progress === 'blocked') && <Words tone="soft">{t(`queue.${progress}Body`)}</Words>}
+      <Notice tone="red" message={problem} />
+      {progress === 'blocked' && <Button small kind="tinted" label={t('queue.giveUp')} busy={busy} onPress={() => void offerReview()} />}
+      {!isUnsent(item) && (
+        <Button small kind="outline" label={t('queue.dismiss')} busy={busy} onPress={() => run((engine) => engine.dismiss(clientId))} />
+      )}
+    </Card>
+  );
+}
+
+/** What the server turned down or holds up, on the trip or the stop where it was done. */
+export function TurnedDown({ tripId, deliveryId }: { tripId: string; deliveryId?: string }): ReactElement[] {
+  return useCrew((state) => state.items)
+    .filter((item) => item.progress === 'rejected' || item.progress === 'blocked')
+    .filter((item) => item.tripId === tripId && ('deliveryId' in item ? item.deliveryId : undefined) === deliveryId)
+    .map((item) => <QueueItemCard key={item.clientId} item={item} />);
+}

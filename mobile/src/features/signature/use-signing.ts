@@ -1,0 +1,87 @@
+import { isFresh } from '@fleet/domain/check-in-sampling';
+import { hasEnoughPoints, holdReason, type HoldReason } from '@fleet/domain/proof';
+import { fromIso } from '@fleet/domain/time';
+import { receiverName } from '@fleet/domain/wire/crew-actions';
+import { problem } from '@fleet/domain/wording/field-problems';
+import { useCallback, useState, type RefObject } from 'react';
+import type { View } from 'react-native';
+import * as z from 'zod';
+import { useCrew } from '../../store/crew';
+import type { StopRef } from '../../sync/crew-actions';
+import { visitOf } from '../../sync/view/apply-item';
+import { knownReadings, usePositionWatch } from '../check-in/own-position';
+import { useCrewWork } from '../crew-trips/use-crew-work';
+import { stopAt, tripWithId, useCrewTrip } from '../crew-trips/use-schedule';
+import { useCheckedForm, type CheckedForm } from '../forms';
+import { captureSignature } from './capture-signature';
+import { PAPER, type InkLine } from './ink';
+
+const signingFields = z.object({
+  pointCount: z.number().refine(hasEnoughPoints, problem({ key: 'refusal.blank_signature' })),
+  receiverName,
+});
+
+export interface Signing {
+  form: CheckedForm<z.infer<typeof signingFields>>;
+  lines: InkLine[];
+  accepted: boolean;
+  addLine: (line: InkLine) => void;
+  clear: () => void;
+  accept: () => Promise<void>;
+  problem: string | null;
+}
+
+/** Confirm also accepts a signature that was not accepted yet, which saves a tap at every door. */
+export function useSigning(ref: StopRef, paper: RefObject<View | null>, onSigned: () => void): Signing {
+  const work = useCrewWork();
+  const [lines, setLines] = useState<InkLine[]>([]);
+  const [picture, setPicture] = useState<Promise<string | null> | null>(null);
+  usePositionWatch(useCrewTrip(ref.tripId)?.status === 'active');
+
+  const form = useCheckedForm({
+    schema: signingFields,
+    defaults: { pointCount: 0, receiverName: '' },
+    send: (fields) =>
+      work.send(async (engine) =>
+        engine.confirmDelivery(ref, {
+          receiverName: fields.receiverName,
+          strokes: { ...PAPER, lines },
+          pngBase64: await (picture ?? captureSignature(paper)),
+          position: knownReadings().find((reading) => isFresh(reading, Date.now())) ?? null,
+        }),
+      ),
+    onSaved: onSigned,
+  });
+  const { setValue, getValues, clearErrors } = form;
+
+  const addLine = useCallback(
+    (line: InkLine) => {
+      setLines((drawn) => [...drawn, line]);
+      setValue('pointCount', getValues('pointCount') + line.length, { shouldDirty: true });
+      clearErrors('pointCount');
+    },
+    [setValue, getValues, clearErrors],
+  );
+
+  function clear(): void {
+    setLines([]);
+    setPicture(null);
+    setValue('pointCount', 0, { shouldDirty: true });
+  }
+
+  async function accept(): Promise<void> {
+    if (!(await form.trigger('pointCount'))) return;
+    setPicture(captureSignature(paper));
+    if (getValues('receiverName') === '') form.setFocus('receiverName');
+  }
+
+  return { form, lines, accepted: picture !== null, addLine, clear, accept, problem: work.problem };
+}
+
+/** Why a signature taken now would go for review instead of delivering. */
+export const useHoldReason = (ref: StopRef): HoldReason | null =>
+  useCrew((state) => {
+    const [trip, stop] = [tripWithId(state, ref.tripId), stopAt(state, ref)];
+    if (!trip || !stop) return state.trips && 'not_on_trip';
+    return holdReason(visitOf(trip, stop, Date.now() - state.skewMs), fromIso(stop.checkInAt));
+  });
