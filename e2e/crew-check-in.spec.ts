@@ -4,10 +4,17 @@ import { button, checkIn, deliver, openStop, openTrip, sign, words } from './sup
 import { expect, test } from './support/fixtures.ts';
 
 const readerOf = (company, stop) => () => company.dispatcher.get(`/deliveries/${stop.id}`);
-const attemptsOf = (company, stop) => async () => (await readerOf(company, stop)()).checkIns.map(({ result }) => result);
+const attemptsOf = (company, stop) => async () =>
+  (await readerOf(company, stop)()).checkIns.map(({ result }) => result);
 
-test('acceptance check 6: a check-in 500 m from the stop is refused, and the distance is shown', async ({ company, openDevice }) => {
-  const { driver, stops: [stop] } = await company.activeTrip();
+test('acceptance check 6: a check-in 500 m from the stop is refused, and the distance is shown', async ({
+  company,
+  openDevice,
+}) => {
+  const {
+    driver,
+    stops: [stop],
+  } = await company.activeTrip();
   const phone = await openDevice(driver, { at: travel(stop, 180, 500) });
   await openTrip(phone);
   await openStop(phone, stop);
@@ -21,11 +28,18 @@ test('acceptance check 6: a check-in 500 m from the stop is refused, and the dis
 });
 
 test('walking in from 500 m, the distance falls and the button turns ready', async ({ company, openDevice }) => {
-  const { driver, stops: [stop] } = await company.activeTrip();
+  const {
+    driver,
+    stops: [stop],
+  } = await company.activeTrip();
   const phone = await openDevice(driver, { at: travel(stop, 180, 500) });
   await openTrip(phone);
   await button(phone, `Next stop: ${stop.customerName}`).click();
-  for (const [metres, range] of [[500, 'Out of range'], [201, 'Out of range'], [199, 'In range']]) {
+  for (const [metres, range] of [
+    [500, 'Out of range'],
+    [201, 'Out of range'],
+    [199, 'In range'],
+  ]) {
     await phone.moveTo(travel(stop, 180, metres), 12);
     await expect(words(phone, new RegExp(`^${metres} m$`))).toBeVisible();
     await expect(words(phone, range)).toBeVisible();
@@ -35,11 +49,20 @@ test('walking in from 500 m, the distance falls and the button turns ready', asy
   await button(phone, 'Back').click();
   await button(phone, `You are at ${stop.customerName}. Check in`).click();
   await expect(words(phone, 'You checked in at')).toBeVisible();
-  await expect.poll(readerOf(company, stop)).toMatchObject({ status: 'arrived', checkIns: [{ result: 'accepted', distanceM: 199 }] });
+  await expect
+    .poll(readerOf(company, stop))
+    .toMatchObject({ status: 'arrived', checkIns: [{ result: 'accepted', distanceM: 199 }] });
 });
 
-test('weak GPS can be cancelled, is refused after 20 s, and passes as soon as it improves', async ({ company, openDevice, passTime }) => {
-  const { driver, stops: [stop] } = await company.activeTrip();
+test('weak GPS can be cancelled, is refused after 20 s, and passes as soon as it improves', async ({
+  company,
+  openDevice,
+  passTime,
+}) => {
+  const {
+    driver,
+    stops: [stop],
+  } = await company.activeTrip();
   const phone = await openDevice(null, { clock: true });
   await phone.moveTo(stop, 140);
   await phone.signIn(driver);
@@ -62,7 +85,10 @@ test('weak GPS can be cancelled, is refused after 20 s, and passes as soon as it
 });
 
 test('a pin that the dispatcher moves reaches the retry', async ({ company, openDevice }) => {
-  const { driver, stops: [stop] } = await company.activeTrip();
+  const {
+    driver,
+    stops: [stop],
+  } = await company.activeTrip();
   const door = travel(stop, 0, 600);
   const phone = await openDevice(driver, { at: door, clock: true });
   await openTrip(phone);
@@ -78,7 +104,10 @@ test('a pin that the dispatcher moves reaches the retry', async ({ company, open
 });
 
 test('after a refusal the crew takes a signature for review, and moves on', async ({ company, openDevice }) => {
-  const { helper, stops: [stop, next] } = await company.activeTrip();
+  const {
+    helper,
+    stops: [stop, next],
+  } = await company.activeTrip();
   const phone = await openDevice(helper, { at: travel(stop, 0, 600) });
   await openTrip(phone);
   await openStop(phone, stop);
@@ -90,13 +119,19 @@ test('after a refusal the crew takes a signature for review, and moves on', asyn
 
   await expect(words(phone, 'Signed, waiting for dispatcher')).toBeVisible();
   await expect(button(phone, `Next stop: ${next.customerName}`)).toBeVisible();
-  await expect.poll(readerOf(company, stop)).toMatchObject({ proof: null, heldProofs: [{ receiverName: 'Rosa Vidal' }] });
+  await expect
+    .poll(readerOf(company, stop))
+    .toMatchObject({ proof: null, heldProofs: [{ receiverName: 'Rosa Vidal' }] });
   await button(phone, /1 signature sent for review/).click();
   await expect(words(phone, 'Your dispatcher has this signature')).toBeVisible();
 });
 
 test("the helper signs on the driver's check-in", async ({ company, openDevice }) => {
-  const { driver, helper, stops: [stop] } = await company.activeTrip();
+  const {
+    driver,
+    helper,
+    stops: [stop],
+  } = await company.activeTrip();
   const [drivers, helpers] = [await openDevice(driver, { at: stop }), await openDevice(helper, { at: stop })];
   for (const phone of [helpers, drivers]) {
     await openTrip(phone);

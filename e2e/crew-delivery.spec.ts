@@ -1,8 +1,24 @@
-import { button, cancelStop, checkIn, drawSignature, openStop, openTrip, stopRow, words } from './support/crew-steps.ts';
+import {
+  button,
+  cancelStop,
+  checkIn,
+  drawSignature,
+  openStop,
+  openTrip,
+  stopRow,
+  words,
+} from './support/crew-steps.ts';
 import { expect, test } from './support/fixtures.ts';
 
-test('acceptance check 7: a blank signature is blocked, and a drawn one delivers and tells the customer', async ({ server, company, openDevice }) => {
-  const { driver, stops: [stop, next] } = await company.activeTrip();
+test('acceptance check 7: a blank signature is blocked, and a drawn one delivers and tells the customer', async ({
+  server,
+  company,
+  openDevice,
+}) => {
+  const {
+    driver,
+    stops: [stop, next],
+  } = await company.activeTrip();
   const customer = await company.addCustomerOf(stop);
   const read = () => company.dispatcher.get(`/deliveries/${stop.id}`);
   const phone = await openDevice(driver, { at: stop });
@@ -48,8 +64,14 @@ test('acceptance check 7: a blank signature is blocked, and a drawn one delivers
   await expect(words(home, `Your delivery to ${stop.address} was delivered`).first()).toBeVisible();
 });
 
-test('acceptance check 8: the note "no" is refused, and a 25-character note cancels', async ({ company, openDevice }) => {
-  const { driver, stops: [stop] } = await company.activeTrip();
+test('acceptance check 8: the note "no" is refused, and a 25-character note cancels', async ({
+  company,
+  openDevice,
+}) => {
+  const {
+    driver,
+    stops: [stop],
+  } = await company.activeTrip();
   const read = () => company.dispatcher.get(`/deliveries/${stop.id}`);
   const phone = await openDevice(driver, { at: stop });
   await openTrip(phone);
@@ -66,8 +88,15 @@ test('acceptance check 8: the note "no" is refused, and a 25-character note canc
   await expect.poll(read).toMatchObject({ status: 'cancelled', cancellation: { reasonCode: 'customer_absent', note } });
 });
 
-test('acceptance check 10: stopping with an open stop warns, and the stop returns to assigned', async ({ company, openDevice }) => {
-  const { driver, trip, stops: [done, open] } = await company.activeTrip();
+test('acceptance check 10: stopping with an open stop warns, and the stop returns to assigned', async ({
+  company,
+  openDevice,
+}) => {
+  const {
+    driver,
+    trip,
+    stops: [done, open],
+  } = await company.activeTrip();
   const read = () => company.dispatcher.get(`/trips/${trip.id}`);
   await driver.deliver(done);
   const phone = await openDevice(driver, { at: done });
@@ -83,13 +112,23 @@ test('acceptance check 10: stopping with an open stop warns, and the stop return
   await button(phone, 'Stop Trip').click();
   await warning.getByRole('button', { name: 'Stop Trip' }).click();
   await expect(stopRow(phone, open)).toContainText('Assigned');
-  await expect.poll(read).toMatchObject({ status: 'stopped', stops: [{ status: 'delivered' }, { status: 'assigned' }] });
+  await expect
+    .poll(read)
+    .toMatchObject({ status: 'stopped', stops: [{ status: 'delivered' }, { status: 'assigned' }] });
 });
 
 test('a finger draws without scrolling a small screen, and leaving asks first', async ({ company, openDevice }) => {
-  const { driver, stops: [stop] } = await company.activeTrip();
+  const {
+    driver,
+    stops: [stop],
+  } = await company.activeTrip();
   await driver.checkIn(stop);
-  const phone = await openDevice(driver, { at: stop, hasTouch: true, isMobile: true, viewport: { width: 320, height: 480 } });
+  const phone = await openDevice(driver, {
+    at: stop,
+    hasTouch: true,
+    isMobile: true,
+    viewport: { width: 320, height: 480 },
+  });
   await openTrip(phone);
   await button(phone, `Deliver to ${stop.customerName}`).click();
   const pad = phone.page.getByRole('img', { name: 'Signature pad' });
@@ -98,7 +137,10 @@ test('a finger draws without scrolling a small screen, and leaving asks first', 
 
   const screen = await phone.context.newCDPSession(phone.page);
   const touch = (type, step) =>
-    screen.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: box.x + 60 + step * 3, y: box.y + 180 - step * 8 }] });
+    screen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [{ x: box.x + 60 + step * 3, y: box.y + 180 - step * 8 }],
+    });
   await touch('touchStart', 0);
   for (let step = 1; step <= 20; step++) await touch('touchMove', step);
   await touch('touchEnd', 20);
@@ -111,7 +153,10 @@ test('a finger draws without scrolling a small screen, and leaving asks first', 
   await expect(words(phone, 'Signature accepted')).toBeVisible();
 });
 
-test('a trip of 200 stops draws only the rows near the screen, and reaches the last', async ({ company, openDevice }) => {
+test('a trip of 200 stops draws only the rows near the screen, and reaches the last', async ({
+  company,
+  openDevice,
+}) => {
   const { driver, stops } = await company.activeTrip({ stops: 200 });
   const phone = await openDevice(driver, { at: stops[0] });
   await openTrip(phone);

@@ -1,7 +1,19 @@
 import { DAY, MINUTE, SECOND } from '../domain/src/time.ts';
 import { Caller } from '../testing/caller.ts';
 import { DEPOT } from '../testing/company.ts';
-import { button, cancelStop, checkIn, deliver, drawSignature, openStop, openTrip, startTrip, stopTrip, waitUntilInstalled, words } from './support/crew-steps.ts';
+import {
+  button,
+  cancelStop,
+  checkIn,
+  deliver,
+  drawSignature,
+  openStop,
+  openTrip,
+  startTrip,
+  stopTrip,
+  waitUntilInstalled,
+  words,
+} from './support/crew-steps.ts';
 import { Device } from './support/device.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -26,7 +38,10 @@ async function expectDeliveredOnce(company, stop) {
   await expect.poll(async () => (await notices()).filter(({ kind }) => kind === 'delivered')).toHaveLength(1);
 }
 
-test('acceptance check 9: a delivery confirmed offline is 1 queued item, outlasts a reload, and uploads once', async ({ company, openDevice }) => {
+test('acceptance check 9: a delivery confirmed offline is 1 queued item, outlasts a reload, and uploads once', async ({
+  company,
+  openDevice,
+}) => {
   const { phone, stop } = await offlineAtTheDoor(company, openDevice);
   await deliver(phone);
   await expect(words(phone, '1 item queued')).toBeVisible();
@@ -43,7 +58,12 @@ test('acceptance check 9: a delivery confirmed offline is 1 queued item, outlast
   expect(uploads).toEqual([200]);
 });
 
-test('a whole day offline: cold start, Start, 40 stops and Stop upload in order, with their own times', async ({ server, company, openDevice, passTime }) => {
+test('a whole day offline: cold start, Start, 40 stops and Stop upload in order, with their own times', async ({
+  server,
+  company,
+  openDevice,
+  passTime,
+}) => {
   test.setTimeout(10 * MINUTE);
   const { driver, trip, stops } = await company.planTrip({ stops: 40 });
   const phone = await openDevice(driver, { at: DEPOT, serviceWorkers: 'allow', clock: true });
@@ -82,7 +102,11 @@ test('a whole day offline: cold start, Start, 40 stops and Stop upload in order,
 });
 
 test('two tabs share one queue', async ({ server, company, openDevice }) => {
-  const { phone, trip, stops: [first, second] } = await offlineAtTheDoor(company, openDevice);
+  const {
+    phone,
+    trip,
+    stops: [first, second],
+  } = await offlineAtTheDoor(company, openDevice);
   const tab = new Device(phone.context, await phone.context.newPage(), server);
   await tab.open(`trips/${trip.id}/stops/${second.id}`);
   await deliver(phone);
@@ -104,7 +128,10 @@ test('an expired session returns to Sign-in and keeps the queue', async ({ serve
   await expect(button(phone, /^Sign in$/i)).toBeVisible();
 
   await phone.signIn(driver);
-  const { token } = await new Caller(server).post('/auth/sign-in', { email: company.dispatcher.email, password: company.dispatcher.password });
+  const { token } = await new Caller(server).post('/auth/sign-in', {
+    email: company.dispatcher.email,
+    password: company.dispatcher.password,
+  });
   const read = () => new Caller(server, token).get(`/deliveries/${stop.id}`);
   await expect.poll(read).toMatchObject({ status: 'delivered' });
   expect(Math.abs(Date.parse((await read()).deliveredAt) - signedAt)).toBeLessThan(DAY);
@@ -124,8 +151,15 @@ test('a rejected action says why, no longer shows as done, and can be dismissed'
   await expect(words(phone, 'Everything is uploaded')).toBeVisible();
 });
 
-test('a Start that another trip blocks names it, and offers to send the signatures for review', async ({ company, openDevice }) => {
-  const { driver, helper, stops: [stop] } = await company.planTrip();
+test('a Start that another trip blocks names it, and offers to send the signatures for review', async ({
+  company,
+  openDevice,
+}) => {
+  const {
+    driver,
+    helper,
+    stops: [stop],
+  } = await company.planTrip();
   const phone = await openDevice(driver, { at: DEPOT, serviceWorkers: 'allow' });
   await expect(button(phone, 'Open trip')).toBeVisible();
   await waitUntilInstalled(phone);
@@ -144,11 +178,14 @@ test('a Start that another trip blocks names it, and offers to send the signatur
   await expect.poll(readerOf(company, stop)).toMatchObject({ heldProofs: [{ receiverName: 'Rosa Vidal' }] });
 });
 
-test('full storage is told before any success, and the signature is still there to confirm', async ({ company, openDevice }) => {
+test('full storage is told before any success, and the signature is still there to confirm', async ({
+  company,
+  openDevice,
+}) => {
   const { phone, stop } = await offlineAtTheDoor(company, openDevice);
   await button(phone, 'Deliver').click();
   await phone.page.evaluate(() => {
-    for (let size = 2 ** 22, count = 0; size >= 1; )
+    for (let size = 2 ** 22, count = 0; size >= 1;)
       try {
         localStorage.setItem(`filler${count++}`, 'x'.repeat(size));
       } catch {

@@ -26,7 +26,10 @@ test('denied permission blocks Start Trip, and says how to allow it', async ({ c
 });
 
 test('denied permission at a stop has its own way out', async ({ company, openDevice }) => {
-  const { helper, stops: [stop] } = await company.activeTrip();
+  const {
+    helper,
+    stops: [stop],
+  } = await company.activeTrip();
   const phone = await openDevice(helper, { permissions: [] });
   await openTrip(phone);
   await expect(words(phone, 'Not sharing')).toBeVisible();
@@ -37,7 +40,11 @@ test('denied permission at a stop has its own way out', async ({ company, openDe
   await checkIn(phone, stop);
 });
 
-test('a helper joins, waits for the driver, and then shares without a tap', async ({ company, openDevice, passTime }) => {
+test('a helper joins, waits for the driver, and then shares without a tap', async ({
+  company,
+  openDevice,
+  passTime,
+}) => {
   const { driver, helper, trip } = await company.planTrip();
   const phone = await openDevice(helper, { at: DEPOT, clock: true });
   await openTrip(phone);
@@ -52,8 +59,14 @@ test('a helper joins, waits for the driver, and then shares without a tap', asyn
   await expect.poll(seenBy(company, helper)).toMatchObject({ state: 'online' });
 });
 
-test('pausing needs a description, which the dispatcher sees, and check-in still works', async ({ company, openDevice }) => {
-  const { driver, stops: [stop] } = await company.activeTrip();
+test('pausing needs a description, which the dispatcher sees, and check-in still works', async ({
+  company,
+  openDevice,
+}) => {
+  const {
+    driver,
+    stops: [stop],
+  } = await company.activeTrip();
   const phone = await openDevice(driver, { at: DEPOT });
   const toggle = phone.page.getByRole('switch');
   await openTrip(phone);
@@ -63,7 +76,9 @@ test('pausing needs a description, which the dispatcher sees, and check-in still
   await phone.page.getByRole('textbox', { name: 'Why are you pausing?' }).fill('Lunch break');
   await button(phone, 'Pause').click();
   await expect(toggle).not.toBeChecked();
-  await expect.poll(seenBy(company, driver)).toMatchObject({ state: 'paused', description: 'Sharing paused on driver phone: Lunch break' });
+  await expect
+    .poll(seenBy(company, driver))
+    .toMatchObject({ state: 'paused', description: 'Sharing paused on driver phone: Lunch break' });
 
   await openStop(phone, stop);
   await checkIn(phone, stop);

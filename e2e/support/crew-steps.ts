@@ -5,10 +5,12 @@ import type { Device } from './device.ts';
 type Stop = Pick<Delivery, 'customerName' | 'lat' | 'lon'>;
 
 /** A button of the screen in front. A string is its whole name. */
-export const button = ({ page }: Device, name: string | RegExp): Locator => page.getByRole('button', { name, exact: true });
+export const button = ({ page }: Device, name: string | RegExp): Locator =>
+  page.getByRole('button', { name, exact: true });
 
 /** Words on the screen in front: the ones behind it stay in the page. */
-export const words = ({ page }: Device, text: string | RegExp): Locator => page.getByText(text).filter({ visible: true });
+export const words = ({ page }: Device, text: string | RegExp): Locator =>
+  page.getByText(text).filter({ visible: true });
 
 export const stopRow = (phone: Device, stop: Stop): Locator =>
   phone.page.getByRole('button').filter({ has: phone.page.getByText(stop.customerName, { exact: true }) });
@@ -55,7 +57,10 @@ export async function drawSignature({ page }: Device, points = 14): Promise<void
   await page.mouse.move(x + width * 0.1, y + height * 0.45);
   await page.mouse.down();
   for (let point = 1; point < points; point++)
-    await page.mouse.move(x + width * (0.1 + (0.8 * point) / points), y + height * (0.45 + 0.25 * Math.sin(point * 1.7)));
+    await page.mouse.move(
+      x + width * (0.1 + (0.8 * point) / points),
+      y + height * (0.45 + 0.25 * Math.sin(point * 1.7)),
+    );
   await page.mouse.up();
 }
 
@@ -75,7 +80,11 @@ export async function deliver(phone: Device, receiver?: string): Promise<void> {
 }
 
 /** On Stop Detail. */
-export async function cancelStop(phone: Device, note = 'Shutters down, no answer.', reason = 'Customer absent'): Promise<void> {
+export async function cancelStop(
+  phone: Device,
+  note = 'Shutters down, no answer.',
+  reason = 'Customer absent',
+): Promise<void> {
   await button(phone, 'Cancel delivery').click();
   await phone.page.getByRole('radio', { name: reason }).click();
   await phone.page.getByRole('textbox', { name: /note/i }).fill(note);

@@ -1,7 +1,8 @@
 import type { Point } from '@fleet/domain/geo';
 import { Linking, Platform } from 'react-native';
 
-const isAndroid = (): boolean => (Platform.OS === 'web' ? /Android/.test(navigator.userAgent) : Platform.OS === 'android');
+const isAndroid = (): boolean =>
+  Platform.OS === 'web' ? /Android/.test(navigator.userAgent) : Platform.OS === 'android';
 
 /** By coordinates, since the address is free text. Rejects when no app takes the link. */
 export function openDirections({ lat, lon }: Point): Promise<unknown> {

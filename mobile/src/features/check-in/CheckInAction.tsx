@@ -11,7 +11,13 @@ import { LocationTrouble } from '../sharing/LocationTrouble';
 import { useOwnPosition } from './own-position';
 import type { CheckInAttempt, CheckInOutcome } from './use-check-in';
 
-function CheckInRefusal({ outcome, remembered }: { outcome: CheckInOutcome; remembered: boolean }): ReactElement | null {
+function CheckInRefusal({
+  outcome,
+  remembered,
+}: {
+  outcome: CheckInOutcome;
+  remembered: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const say = useSay();
   const problem = useCrew((state) => state.access?.problem);

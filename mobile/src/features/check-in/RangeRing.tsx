@@ -46,7 +46,15 @@ export function RangeRing({ pin, fix, tone }: RangeRingProps): ReactElement {
         {fix && (
           <G transform={`rotate(${bearingDeg(pin, fix)} ${CENTRE} ${CENTRE})`}>
             {reach > RING && (
-              <Line x1={CENTRE} y1={y} x2={CENTRE} y2={CENTRE - RING} stroke={ink} strokeWidth={2} strokeDasharray="2 3" />
+              <Line
+                x1={CENTRE}
+                y1={y}
+                x2={CENTRE}
+                y2={CENTRE - RING}
+                stroke={ink}
+                strokeWidth={2}
+                strokeDasharray="2 3"
+              />
             )}
             <Circle
               cx={CENTRE}

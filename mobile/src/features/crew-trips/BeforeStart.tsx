@@ -35,7 +35,11 @@ export function BeforeStart({ trip, work }: { trip: Trip; work: CrewWork }): Rea
   if (joined) {
     return (
       <>
-        <Notice icon="hourglass-outline" title={t('crew.trip.waiting')} message={t('crew.trip.waitingBody', { name })} />
+        <Notice
+          icon="hourglass-outline"
+          title={t('crew.trip.waiting')}
+          message={t('crew.trip.waitingBody', { name })}
+        />
         <Button kind="link" label={t('crew.trip.leave')} onPress={() => work.run((engine) => engine.joinTrip(null))} />
       </>
     );
@@ -43,7 +47,9 @@ export function BeforeStart({ trip, work }: { trip: Trip; work: CrewWork }): Rea
   const blocker = refused && access?.permitted === false ? access.problem : null;
   return (
     <>
-      {blocker && <LocationTrouble problem={blocker} title={t(drives ? 'crew.trip.startBlocked' : 'crew.trip.joinBlocked')} />}
+      {blocker && (
+        <LocationTrouble problem={blocker} title={t(drives ? 'crew.trip.startBlocked' : 'crew.trip.joinBlocked')} />
+      )}
       {!drives && !blocker && (
         <Words kind="note" tone="soft" centred>
           {t('crew.trip.joinHint', { name })}

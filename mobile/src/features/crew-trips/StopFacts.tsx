@@ -30,7 +30,11 @@ export function StopFacts({ stop }: { stop: Delivery }): ReactElement {
       )}
       {noMapsApp && <Notice tone="amber" message={t('crew.stop.noMapsApp', { lat: stop.lat, lon: stop.lon })} />}
       <Hairline />
-      <Fact icon="time-outline" label={t('crew.stop.window')} value={formats.window(stop.windowStart, stop.windowEnd)} />
+      <Fact
+        icon="time-outline"
+        label={t('crew.stop.window')}
+        value={formats.window(stop.windowStart, stop.windowEnd)}
+      />
       <Fact icon="cube-outline" label={t('crew.stop.items')} value={stop.itemsNote} />
     </Card>
   );

@@ -19,7 +19,8 @@ interface StopNextActionProps {
 function StopOutcome({ trip, stop }: StopNextActionProps): ReactElement {
   const { t } = useTranslation();
   const { time } = useFormats();
-  if (stop.deliveredAt) return <Notice tone="green" message={t('crew.stop.delivered', { time: time(stop.deliveredAt) })} />;
+  if (stop.deliveredAt)
+    return <Notice tone="green" message={t('crew.stop.delivered', { time: time(stop.deliveredAt) })} />;
   if (stop.status === 'cancelled') return <Notice tone="grey" icon="close-circle" message={t('crew.stop.cancelled')} />;
   if (stop.proofHeld) return <Notice tone="amber" icon="hourglass-outline" message={t('crew.stop.held')} />;
   return <Notice message={t(trip.status === 'planned' ? 'crew.stop.notStarted' : 'crew.stop.tripOver')} />;

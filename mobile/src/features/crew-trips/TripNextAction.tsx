@@ -45,7 +45,14 @@ function OnTheRoad({ trip, work }: TripNextActionProps): ReactElement {
     return <Button icon="create-outline" label={t('crew.stop.resume', { name })} onPress={sign} />;
   }
   if (!inReach) return <Button icon="arrow-forward" label={t('crew.stop.next', { name })} onPress={openStop} />;
-  return <Button icon="location" label={t('checkIn.prompt', { name })} busy={work.busy} onPress={() => work.run(checkInHere)} />;
+  return (
+    <Button
+      icon="location"
+      label={t('checkIn.prompt', { name })}
+      busy={work.busy}
+      onPress={() => work.run(checkInHere)}
+    />
+  );
 }
 
 /** Trip Detail's one big button. */

@@ -26,7 +26,8 @@ export function useScheduleRefresh(): () => Promise<unknown> {
   return () => engineFor(account).refresh();
 }
 
-export const tripWithId = ({ trips }: CrewState, tripId: string): Trip | undefined => trips?.find(({ id }) => id === tripId);
+export const tripWithId = ({ trips }: CrewState, tripId: string): Trip | undefined =>
+  trips?.find(({ id }) => id === tripId);
 
 export const stopAt = (state: CrewState, { tripId, deliveryId }: StopRef): Delivery | undefined =>
   tripWithId(state, tripId)?.stops.find(({ id }) => id === deliveryId);
@@ -50,7 +51,11 @@ export function useCrewDay(): { today: Trip[]; later: Trip[] } {
   const { wall } = useFormats();
   const date = useCrew(({ skewMs }) => wall(Date.now() - skewMs).date);
   return {
-    today: trips.filter((trip) => trip.status === 'active' || trip.date === date).sort((a, b) => RANK[a.status] - RANK[b.status]),
-    later: trips.filter((trip) => trip.status === 'planned' && trip.date > date).sort((a, b) => a.date.localeCompare(b.date)),
+    today: trips
+      .filter((trip) => trip.status === 'active' || trip.date === date)
+      .sort((a, b) => RANK[a.status] - RANK[b.status]),
+    later: trips
+      .filter((trip) => trip.status === 'planned' && trip.date > date)
+      .sort((a, b) => a.date.localeCompare(b.date)),
   };
 }

@@ -47,7 +47,11 @@ export function QueueBanner(): ReactElement | null {
 
   const tone = storageFailing || rejected > 0 ? 'red' : stalled ? 'amber' : 'violet';
   return (
-    <Tap aria-live="polite" onPress={() => stack.navigate('Queue')} style={{ backgroundColor: tones[tone].wash, justifyContent: 'center' }}>
+    <Tap
+      aria-live="polite"
+      onPress={() => stack.navigate('Queue')}
+      style={{ backgroundColor: tones[tone].wash, justifyContent: 'center' }}
+    >
       <Inline style={[columnOf('usual'), { paddingVertical: gaps.tight }]}>
         <Icon name={tone === 'red' ? 'alert-circle' : 'cloud-upload-outline'} tone={tone} />
         <Column grow style={{ gap: 0 }}>

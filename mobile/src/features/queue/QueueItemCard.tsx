@@ -16,7 +16,13 @@ const KIND_GLYPHS: Record<QueueItem['kind'], Glyph> = {
   proof: 'create-outline',
 };
 
-const PROGRESS_TONES: Record<ItemProgress, Tone> = { waiting: 'amber', blocked: 'amber', sent: 'green', held: 'violet', rejected: 'red' };
+const PROGRESS_TONES: Record<ItemProgress, Tone> = {
+  waiting: 'amber',
+  blocked: 'amber',
+  sent: 'green',
+  held: 'violet',
+  rejected: 'red',
+};
 
 export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation();
@@ -51,9 +57,17 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
       {refusal && <Words tone={progress === 'rejected' ? 'red' : undefined}>{refusal.message}</Words>}
       {(progress === 'held' || progress === 'blocked') && <Words tone="soft">{t(`queue.${progress}Body`)}</Words>}
       <Notice tone="red" message={problem} />
-      {progress === 'blocked' && <Button small kind="tinted" label={t('queue.giveUp')} busy={busy} onPress={() => void offerReview()} />}
+      {progress === 'blocked' && (
+        <Button small kind="tinted" label={t('queue.giveUp')} busy={busy} onPress={() => void offerReview()} />
+      )}
       {!isUnsent(item) && (
-        <Button small kind="outline" label={t('queue.dismiss')} busy={busy} onPress={() => run((engine) => engine.dismiss(clientId))} />
+        <Button
+          small
+          kind="outline"
+          label={t('queue.dismiss')}
+          busy={busy}
+          onPress={() => run((engine) => engine.dismiss(clientId))}
+        />
       )}
     </Card>
   );

@@ -23,11 +23,15 @@ export function QueueList(): ReactElement {
       ListHeaderComponent={
         <Column>
           {storageFailing && <Notice tone="red" message={t('queue.storageFailing')} />}
-          {counts.length > 0 && <Notice tone="amber" icon="cloud-upload-outline" title={counts.join('\n')} message={t('queue.safe')} />}
+          {counts.length > 0 && (
+            <Notice tone="amber" icon="cloud-upload-outline" title={counts.join('\n')} message={t('queue.safe')} />
+          )}
         </Column>
       }
       ListEmptyComponent={
-        counts.length > 0 ? null : <Blank icon="cloud-done-outline" tone="green" title={t('queue.emptyTitle')} message={t('queue.emptyBody')} />
+        counts.length > 0 ? null : (
+          <Blank icon="cloud-done-outline" tone="green" title={t('queue.emptyTitle')} message={t('queue.emptyBody')} />
+        )
       }
       contentContainerStyle={columnOf('usual')}
     />

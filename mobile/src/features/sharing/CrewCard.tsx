@@ -49,7 +49,9 @@ function CrewmateRow({ trip, live }: { trip: Trip; live: LiveTrip | undefined })
       label={name}
       hint={facts.join(' · ')}
       trailing={
-        phone ? <IconButton icon="call" tone="violet" label={t('tracking.mate.call', { name })} onPress={() => call(phone)} /> : null
+        phone ? (
+          <IconButton icon="call" tone="violet" label={t('tracking.mate.call', { name })} onPress={() => call(phone)} />
+        ) : null
       }
     />
   );
@@ -68,7 +70,10 @@ export function CrewCard({ trip, work }: { trip: Trip; work: CrewWork }): ReactE
     <>
       {active && problem && <LocationTrouble problem={problem} />}
       {mate && live?.crewApart && (
-        <Notice tone="amber" message={t('tracking.mate.apart', { name: mate.name, distance: distance(live.crewDistanceM ?? 0) })} />
+        <Notice
+          tone="amber"
+          message={t('tracking.mate.apart', { name: mate.name, distance: distance(live.crewDistanceM ?? 0) })}
+        />
       )}
       <Card kind="rows">
         {active && <SharingLine work={work} />}

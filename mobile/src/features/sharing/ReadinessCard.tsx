@@ -14,7 +14,9 @@ export function ClockWarning(): ReactElement | null {
   const skewMs = useCrew((state) => state.skewMs);
   if (!isClockWrong(skewMs)) return null;
   const by = duration(Math.abs(skewMs) / SECOND);
-  return <Notice tone="amber" message={t(skewMs > 0 ? 'tracking.ready.clockAhead' : 'tracking.ready.clockBehind', { by })} />;
+  return (
+    <Notice tone="amber" message={t(skewMs > 0 ? 'tracking.ready.clockAhead' : 'tracking.ready.clockBehind', { by })} />
+  );
 }
 
 export function ReadinessCard(): ReactElement | null {

@@ -24,7 +24,13 @@ export function SharingLine({ work }: { work: CrewWork }): ReactElement | null {
 
   const face = sharing.state === 'on' ? sharing.gps : sharing.state;
   const usual = t(TRAIL_RUNS_IN_BACKGROUND ? 'tracking.goodHint' : 'tracking.browser');
-  const hints = { good: usual, searching: usual, weak: t('tracking.weakHint'), fault: t('tracking.faultHint'), paused: null };
+  const hints = {
+    good: usual,
+    searching: usual,
+    weak: t('tracking.weakHint'),
+    fault: t('tracking.faultHint'),
+    paused: null,
+  };
   return (
     <>
       <SwitchRow

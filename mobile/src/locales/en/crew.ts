@@ -40,7 +40,8 @@ export const crewEn = {
     title: 'Stop this trip?',
     open_zero: 'Location sharing ends, and the trip cannot be started again.',
     open_one: '{{count}} stop is still open. It goes back to your dispatcher, and the trip cannot be started again.',
-    open_other: '{{count}} stops are still open. They go back to your dispatcher, and the trip cannot be started again.',
+    open_other:
+      '{{count}} stops are still open. They go back to your dispatcher, and the trip cannot be started again.',
     keep: 'Keep going',
   },
   stop: {

@@ -16,7 +16,8 @@ export const trackingEn = {
     not_asked: 'This app has not been allowed your location yet',
     denied: 'Location permission is denied',
     approximate: 'Only approximate location is allowed. Turn on precise location',
-    insecure: 'This page is not on HTTPS, so the browser hides your location. Ask your dispatcher for the secure address',
+    insecure:
+      'This page is not on HTTPS, so the browser hides your location. Ask your dispatcher for the secure address',
     not_started: 'The phone did not let sharing start',
   },
   browserSettings: 'Tap the icon beside the address bar, open the site’s settings and allow Location.',

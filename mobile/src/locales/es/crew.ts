@@ -13,7 +13,8 @@ export const crewEs: typeof crewEn = {
     refresh: 'Volver a comprobar',
     open: 'Abrir viaje',
     resume: 'Continuar viaje',
-    notRefreshed: 'No hay conexión con el servidor. Puedes seguir trabajando: estos son tus viajes según la última carga ({{time}}).',
+    notRefreshed:
+      'No hay conexión con el servidor. Puedes seguir trabajando: estos son tus viajes según la última carga ({{time}}).',
   },
   trip: {
     title: 'Viaje',

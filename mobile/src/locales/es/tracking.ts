@@ -36,7 +36,8 @@ export const trackingEs: typeof trackingEn = {
     clock: 'Reloj en hora',
     clockAhead: 'El reloj de este dispositivo va {{by}} adelantado. Activa la hora automática',
     clockBehind: 'El reloj de este dispositivo va {{by}} atrasado. Activa la hora automática',
-    battery: 'El ahorro de batería puede cortar la ubicación. Desactívalo para esta aplicación y mantén el teléfono cargando.',
+    battery:
+      'El ahorro de batería puede cortar la ubicación. Desactívalo para esta aplicación y mantén el teléfono cargando.',
   },
   mate: {
     call: 'Llamar a {{name}}',

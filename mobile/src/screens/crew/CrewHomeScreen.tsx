@@ -15,8 +15,16 @@ export function CrewHomeScreen({ navigation }: CrewProps<'Home'>): ReactElement 
   return (
     <Page
       title={t('common.places.Home')}
-      leading={<IconButton icon="cloud-upload-outline" label={t('queue.title')} onPress={() => navigation.navigate('Queue')} />}
-      actions={<IconButton icon="settings-outline" label={t('common.places.Settings')} onPress={() => navigation.navigate('Settings')} />}
+      leading={
+        <IconButton icon="cloud-upload-outline" label={t('queue.title')} onPress={() => navigation.navigate('Queue')} />
+      }
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label={t('common.places.Settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
       onRefresh={useScheduleRefresh()}
       footer={due && <Button icon="arrow-forward" label={label} onPress={() => open(due)} />}
     >

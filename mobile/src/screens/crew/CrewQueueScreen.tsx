@@ -11,7 +11,11 @@ export function CrewQueueScreen(): ReactElement {
   const waiting = useCrew((state) => state.waitingCount + state.waitingPositions > 0);
   const sendNow = (): void => run(async (engine) => engine.uploader.now());
   return (
-    <Page fill title={t('queue.title')} footer={waiting && <Button icon="cloud-upload" label={t('queue.sendNow')} busy={busy} onPress={sendNow} />}>
+    <Page
+      fill
+      title={t('queue.title')}
+      footer={waiting && <Button icon="cloud-upload" label={t('queue.sendNow')} busy={busy} onPress={sendNow} />}
+    >
       <QueueList />
     </Page>
   );

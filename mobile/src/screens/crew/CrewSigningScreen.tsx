@@ -32,12 +32,27 @@ export default function CrewSigningScreen({ route, navigation }: CrewProps<'Sign
         <Words kind="headline">{stop?.customerName}</Words>
         <Fact icon="cube-outline" value={stop?.itemsNote} />
       </Column>
-      {held && !form.busy && <Notice tone="amber" message={t('crew.signature.forReview', { why: say({ key: `held.${held}` }) })} />}
-      <SignaturePaper ref={paper} lines={lines} state={accepted ? 'accepted' : blank ? 'faulty' : 'open'} onLine={signing.addLine} />
+      {held && !form.busy && (
+        <Notice tone="amber" message={t('crew.signature.forReview', { why: say({ key: `held.${held}` }) })} />
+      )}
+      <SignaturePaper
+        ref={paper}
+        lines={lines}
+        state={accepted ? 'accepted' : blank ? 'faulty' : 'open'}
+        onLine={signing.addLine}
+      />
       <Notice tone="red" message={blank} />
       <Inline gap="snug">
         <Button grow small kind="outline" icon="trash-outline" label={t('common.clear')} onPress={signing.clear} />
-        <Button grow small kind="tinted" icon="checkmark" label={t('crew.signature.accept')} disabled={accepted} onPress={() => void signing.accept()} />
+        <Button
+          grow
+          small
+          kind="tinted"
+          icon="checkmark"
+          label={t('crew.signature.accept')}
+          disabled={accepted}
+          onPress={() => void signing.accept()}
+        />
       </Inline>
       <TextField
         form={form}

@@ -28,7 +28,12 @@ function CrewStopPage({ trip, stop }: { trip: Trip; stop: Delivery }): ReactElem
       <StopFacts stop={stop} />
       {trip.status === 'active' && isStillToVisit(stop) && stop.checkInAt === null && <RangeCard pin={stop} />}
       {cancellable && (
-        <Button kind="caution" icon="close-circle-outline" label={t('crew.stop.cancel')} onPress={() => stack.navigate('Cancel', ref)} />
+        <Button
+          kind="caution"
+          icon="close-circle-outline"
+          label={t('crew.stop.cancel')}
+          onPress={() => stack.navigate('Cancel', ref)}
+        />
       )}
     </Page>
   );
