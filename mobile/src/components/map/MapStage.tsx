@@ -69,7 +69,7 @@ export function MapStage(props: GeoMapProps): ReactElement {
         onMoved={setWindow}
         onTap={tap}
         onMarkPress={pressMark}
-        isPressable={({ shape }) => shape === 'group' || onMarkPress !== undefined}
+        isPressable={({ shape, inert }) => shape === 'group' || (onMarkPress !== undefined && !inert)}
       />
       <MapControls
         onZoom={(steps) => camera?.zoomTo(zoom + steps)}

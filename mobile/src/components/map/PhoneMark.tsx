@@ -10,7 +10,7 @@ const SETTLE_MS = 800;
 /** Keeps the selection ring inside the picture. */
 const EDGE = 4;
 
-export function PhoneMark({ mark, onPress }: { mark: PlacedMark; onPress: (id: string) => void }): ReactElement {
+export function PhoneMark({ mark, onPress }: { mark: PlacedMark; onPress?: (id: string) => void }): ReactElement {
   const [settling, setSettling] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setSettling(false), SETTLE_MS);
@@ -30,9 +30,9 @@ export function PhoneMark({ mark, onPress }: { mark: PlacedMark; onPress: (id: s
       zIndex={layerOf(mark)}
       tracksViewChanges={settling}
       stopPropagation
-      accessibilityRole="button"
+      accessibilityRole={onPress ? 'button' : 'image'}
       accessibilityLabel={mark.label}
-      onPress={() => onPress(mark.id)}
+      onPress={() => onPress?.(mark.id)}
     >
       <View collapsable={false} style={{ width, height, paddingLeft, paddingTop: EDGE }}>
         <MarkFace {...faceOf(mark)} />

@@ -21,6 +21,7 @@ export const mapEn = {
     latitude_range: 'Latitude comes first, and lies between -90 and 90',
     longitude_range: 'Longitude lies between -180 and 180',
     null_island: '0, 0 is in the ocean, and usually means that the position is missing',
+    readerMissing: 'Typed coordinates cannot be read without a connection. Type them again once it is back',
   },
   live: {
     map: 'Map of active crews',
@@ -39,7 +40,6 @@ export const mapEn = {
       'This screen has lost its connection to the server. Positions are from {{time}}; the crews’ phones may be fine.',
     cutOffMember: 'Not updated, because this screen has no connection',
     awaited: 'No new position for over 2 min',
-    marker: '{{role}} {{name}}, {{vehicle}}: {{status}}',
     enlarge: 'Make the list larger',
     shrink: 'Make the list smaller',
     backToCrews: 'All crews',
@@ -52,7 +52,6 @@ export const mapEn = {
     callFailed: 'This device cannot make calls. The number is {{phone}}',
     apart: 'Apart',
     apartBy: 'Driver and helper are {{distance}} apart',
-    together: '{{distance}} between driver and helper',
     nextStop: 'Next stop',
     noNextStop: 'No open stops left',
     eta: 'ETA {{time}}',
@@ -60,7 +59,7 @@ export const mapEn = {
     stop: 'Stop {{number}}, {{customer}}: {{status}}',
     openTrip: 'Open trip',
     history: 'Trip history',
-    ended: 'The trip that you were watching has been stopped.',
+    ended: 'That trip is not active now.',
   },
   history: {
     title: 'Trip history',

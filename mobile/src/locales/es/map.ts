@@ -23,6 +23,7 @@ export const mapEs: typeof mapEn = {
     latitude_range: 'La latitud va primero y está entre -90 y 90',
     longitude_range: 'La longitud está entre -180 y 180',
     null_island: '0, 0 está en el océano y suele indicar que falta la posición',
+    readerMissing: 'Sin conexión no se pueden leer las coordenadas. Escríbelas de nuevo cuando vuelva',
   },
   live: {
     map: 'Mapa de los equipos activos',
@@ -41,7 +42,6 @@ export const mapEs: typeof mapEn = {
       'Esta pantalla perdió la conexión con el servidor. Las posiciones son de las {{time}}; los teléfonos de los equipos pueden estar bien.',
     cutOffMember: 'Sin actualizar, porque esta pantalla no tiene conexión',
     awaited: 'Sin posición nueva desde hace más de 2 min',
-    marker: '{{role}} {{name}}, {{vehicle}}: {{status}}',
     enlarge: 'Ampliar la lista',
     shrink: 'Reducir la lista',
     backToCrews: 'Todos los equipos',
@@ -54,7 +54,6 @@ export const mapEs: typeof mapEn = {
     callFailed: 'Este dispositivo no puede llamar. El número es {{phone}}',
     apart: 'Separados',
     apartBy: 'El conductor y el ayudante están a {{distance}}',
-    together: '{{distance}} entre conductor y ayudante',
     nextStop: 'Próxima parada',
     noNextStop: 'No quedan paradas abiertas',
     eta: 'Llegada {{time}}',
@@ -62,7 +61,7 @@ export const mapEs: typeof mapEn = {
     stop: 'Parada {{number}}, {{customer}}: {{status}}',
     openTrip: 'Abrir viaje',
     history: 'Historial del viaje',
-    ended: 'El viaje que seguías se ha detenido.',
+    ended: 'Ese viaje no está activo ahora.',
   },
   history: {
     title: 'Historial del viaje',

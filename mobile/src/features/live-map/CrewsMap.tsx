@@ -1,0 +1,69 @@
+import type { WatchedTrip } from '@fleet/domain/live-view';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MapMark } from '../../components/map/map-model';
+import { trackingTones } from '../../theme';
+import { FleetMap } from '../map/FleetMap';
+import { CREW_LOOKS } from '../trails/crew-look';
+import { useStopMarks, useTrailLines } from '../trails/use-trip-drawing';
+import type { TripWithTrack } from '../trails/use-trip-track';
+import type { CrewWording } from './crew-wording';
+
+interface CrewsMapProps {
+  trips: WatchedTrip[];
+  chosen: WatchedTrip | undefined;
+  /** The chosen trip's stops and trails, once they are loaded. */
+  route: TripWithTrack['data'];
+  wording: CrewWording;
+  /** Counts the dispatcher's requests to go to the chosen trip. */
+  fitKey: number;
+  onChoose: (tripId: string) => void;
+  onOpenStop: (deliveryId: string) => void;
+}
+
+function crewMarks(trip: WatchedTrip, selected: boolean, wording: CrewWording): MapMark[] {
+  return trip.crew.flatMap((member) => {
+    if (!member.fix) return [];
+    const { shape, icon } = CREW_LOOKS[member.role];
+    const role = wording.role(member);
+    return {
+      id: `${trip.id}/${member.userId}`,
+      pair: trip.id,
+      at: member.fix,
+      shape,
+      icon,
+      selected,
+      groupable: true,
+      tone: trackingTones[member.state],
+      caption: member.role === 'driver' ? `${role} · ${trip.vehicle.label}` : role,
+      badge: wording.badge(member, trip),
+      label: wording.spoken(member, trip),
+    };
+  });
+}
+
+export function CrewsMap({ trips, chosen, route, wording, fitKey, onChoose, onOpenStop }: CrewsMapProps): ReactElement {
+  const { t } = useTranslation();
+  const stops = useStopMarks(route?.trip.stops);
+  const lines = useTrailLines(route?.track.crew);
+  const chosenId = chosen?.id;
+  const marks = useMemo(
+    () => [...stops, ...trips.flatMap((trip) => crewMarks(trip, trip.id === chosenId, wording))],
+    [stops, trips, chosenId, wording],
+  );
+  const press = (id: string): void => {
+    const [tripId, userId] = id.split('/');
+    if (tripId && userId) onChoose(tripId);
+    else onOpenStop(id);
+  };
+  return (
+    <FleetMap
+      label={t('map.live.map')}
+      marks={marks}
+      lines={lines}
+      fitKey={fitKey}
+      fitTo={chosen && [...chosen.crew.map(({ fix }) => fix), chosen.nextStop].filter((point) => point !== null)}
+      onMarkPress={press}
+    />
+  );
+}
