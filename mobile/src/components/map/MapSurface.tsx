@@ -93,7 +93,11 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
       })}
       {props.marks.map((mark) => (
         // A marker is a picture of its view, so a new face needs a new marker.
-        <PhoneMark key={JSON.stringify([mark.id, night, faceOf(mark)])} mark={mark} onPress={props.isPressable(mark) ? props.onMarkPress : undefined} />
+        <PhoneMark
+          key={JSON.stringify([mark.id, night, faceOf(mark)])}
+          mark={mark}
+          onPress={props.isPressable(mark) ? props.onMarkPress : undefined}
+        />
       ))}
     </PlatformMap>
   );

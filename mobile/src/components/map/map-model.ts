@@ -94,7 +94,10 @@ export const STANCE_ANCHORS: Record<Stance, { x: number; y: number }> = {
   right: { x: 0, y: 1 },
 };
 
-export const strokeOf = ({ broad, dashed }: Pick<MapLine, 'broad' | 'dashed'>): { width: number; opacity: number; dashes?: number[] } => ({
+export const strokeOf = ({
+  broad,
+  dashed,
+}: Pick<MapLine, 'broad' | 'dashed'>): { width: number; opacity: number; dashes?: number[] } => ({
   width: broad ? (dashed ? 6 : 9) : 3,
   opacity: broad ? 0.45 : 1,
   dashes: dashed ? (broad ? [1, 13] : [4, 8]) : undefined,

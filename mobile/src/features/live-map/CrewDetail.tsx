@@ -31,7 +31,11 @@ export function CrewDetail({ trip, route, serverNow, cutOff, wording }: CrewDeta
   const counts = route.data?.trip;
   const inTrouble = (member: (typeof crew)[number]): number => Number(member.state !== 'online');
   return (
-    <ScrollView testID="crew-detail" tabIndex={0} contentContainerStyle={{ gap: gaps.tight, padding: gaps.snug, paddingTop: gaps.hair }}>
+    <ScrollView
+      testID="crew-detail"
+      tabIndex={0}
+      contentContainerStyle={{ gap: gaps.tight, padding: gaps.snug, paddingTop: gaps.hair }}
+    >
       <Notice tone="red" message={crewApart ? t('map.live.apartBy', { distance }) : null} />
       {[...crew]
         .sort((a, b) => inTrouble(b) - inTrouble(a))
@@ -71,8 +75,20 @@ export function CrewDetail({ trip, route, serverNow, cutOff, wording }: CrewDeta
       />
       <TrailKey roles={crew.map(({ role }) => role)} />
       <Inline>
-        <Button small grow kind="tinted" label={t('map.live.openTrip')} onPress={() => stack.navigate('Trip', { id })} />
-        <Button small grow kind="tinted" label={t('map.live.history')} onPress={() => stack.navigate('TripTrack', { id })} />
+        <Button
+          small
+          grow
+          kind="tinted"
+          label={t('map.live.openTrip')}
+          onPress={() => stack.navigate('Trip', { id })}
+        />
+        <Button
+          small
+          grow
+          kind="tinted"
+          label={t('map.live.history')}
+          onPress={() => stack.navigate('TripTrack', { id })}
+        />
       </Inline>
     </ScrollView>
   );

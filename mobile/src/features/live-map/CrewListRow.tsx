@@ -15,13 +15,21 @@ interface CrewListRowProps {
 
 /** All that a row shows. A van that only moved needs no new row. */
 const shownOf = ({ trip, wording }: CrewListRowProps): string =>
-  JSON.stringify([trip.id, trip.vehicle, trip.crewApart, trip.crew.map((member) => [member.state, wording.spoken(member, trip)])]);
+  JSON.stringify([
+    trip.id,
+    trip.vehicle,
+    trip.crewApart,
+    trip.crew.map((member) => [member.state, wording.spoken(member, trip)]),
+  ]);
 
 export const CrewListRow = memo(
   function CrewListRow({ trip, wording, onChoose }: CrewListRowProps): ReactElement {
     const { t } = useTranslation();
     return (
-      <Tap onPress={() => onChoose(trip.id)} style={{ gap: gaps.tight, paddingHorizontal: gaps.gutter, paddingVertical: gaps.snug }}>
+      <Tap
+        onPress={() => onChoose(trip.id)}
+        style={{ gap: gaps.tight, paddingHorizontal: gaps.gutter, paddingVertical: gaps.snug }}
+      >
         <Inline>
           <Words kind="heading" numberOfLines={1} style={{ flexShrink: 1 }}>
             {trip.vehicle.label}

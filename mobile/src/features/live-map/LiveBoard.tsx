@@ -60,7 +60,14 @@ export function LiveBoard({ watch, chosenId, onChoose }: LiveBoardProps): ReactE
   if (chosen) {
     return (
       <MapWithPanel map={map} raised={false} heading={<CrewHeading trip={chosen} onBack={() => choose(undefined)} />}>
-        <CrewDetail key={chosen.id} trip={chosen} route={route} serverNow={serverNow} cutOff={cutOff} wording={wording} />
+        <CrewDetail
+          key={chosen.id}
+          trip={chosen}
+          route={route}
+          serverNow={serverNow}
+          cutOff={cutOff}
+          wording={wording}
+        />
       </MapWithPanel>
     );
   }

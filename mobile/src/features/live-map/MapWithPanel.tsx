@@ -30,10 +30,20 @@ export function MapWithPanel({ map, heading, children, raised }: MapWithPanelPro
         <Inline style={sheet.heading}>
           {heading}
           {sizable && shown !== 'low' && (
-            <IconButton icon="chevron-down" tone="soft" label={t('map.live.shrink')} onPress={() => setHeight(height === 'high' ? 'half' : 'low')} />
+            <IconButton
+              icon="chevron-down"
+              tone="soft"
+              label={t('map.live.shrink')}
+              onPress={() => setHeight(height === 'high' ? 'half' : 'low')}
+            />
           )}
           {sizable && shown !== 'high' && (
-            <IconButton icon="chevron-up" tone="soft" label={t('map.live.enlarge')} onPress={() => setHeight(height === 'low' ? 'half' : 'high')} />
+            <IconButton
+              icon="chevron-up"
+              tone="soft"
+              label={t('map.live.enlarge')}
+              onPress={() => setHeight(height === 'low' ? 'half' : 'high')}
+            />
           )}
         </Inline>
         {(laptop || shown !== 'low') && children}

@@ -39,14 +39,25 @@ export function MemberCard({ member, serverNow, wording }: MemberCardProps): Rea
             {[wording.role(member), phone].filter(Boolean).join(' · ')}
           </Words>
         </Column>
-        {phone && <IconButton icon="call-outline" tone="violet" label={t('map.live.call', { name })} onPress={() => call(phone)} />}
+        {phone && (
+          <IconButton
+            icon="call-outline"
+            tone="violet"
+            label={t('map.live.call', { name })}
+            onPress={() => call(phone)}
+          />
+        )}
       </Inline>
       <Inline wrap>
         <TrackingPill state={state} />
         {stale && state !== 'stale' && <TrackingPill state="stale" />}
         {batteryPct !== null && (
           <Inline gap="hair">
-            <Icon name={batteryLow ? 'battery-dead-outline' : 'battery-half-outline'} size={18} tone={batteryLow ? 'red' : 'soft'} />
+            <Icon
+              name={batteryLow ? 'battery-dead-outline' : 'battery-half-outline'}
+              size={18}
+              tone={batteryLow ? 'red' : 'soft'}
+            />
             <Words kind="note" tone={batteryLow ? 'red' : 'soft'}>
               {t('map.live.battery', { percent: Math.round(batteryPct) })}
             </Words>
@@ -57,7 +68,11 @@ export function MemberCard({ member, serverNow, wording }: MemberCardProps): Rea
         <Words kind="label">{wording.description(member)}</Words>
         {fix && (
           <Words kind="note" tone="soft">
-            {t('map.live.lastFix', { time: formats.time(fix.recordedAt), age: ageOf(fix.recordedAt), metres: Math.round(fix.accuracyM) })}
+            {t('map.live.lastFix', {
+              time: formats.time(fix.recordedAt),
+              age: ageOf(fix.recordedAt),
+              metres: Math.round(fix.accuracyM),
+            })}
           </Words>
         )}
       </Column>

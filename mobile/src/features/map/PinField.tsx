@@ -1,4 +1,4 @@
-import { MAX_ACCURACY_PLACEHOLDER } from '@fleet/domain/check-in';
+import { CHECK_IN_RADIUS_M, CHECK_IN_WORST_ACCURACY_M } from '@fleet/domain/check-in';
 import type { Point } from '@fleet/domain/geo';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export function PinField({ value, onChange, error, near }: PinFieldProps): React
     if (!reading) return setDoubt({ about: pinText(value), message: t('map.pin.noPosition') });
     entry.place(reading);
     const message = t('map.pin.rough', { metres: Math.round(reading.accuracyM) });
-    setDoubt(reading.accuracyM > MAX_ACCURACY_PLACEHOLDER ? { about: pinText(reading), message } : null);
+    setDoubt(reading.accuracyM > CHECK_IN_WORST_ACCURACY_M ? { about: pinText(reading), message } : null);
   };
 
   const { marks, rings } = useMemo((): { marks: MapMark[]; rings: MapRing[] } => {
@@ -39,7 +39,7 @@ export function PinField({ value, onChange, error, near }: PinFieldProps): React
     const label = t('map.pin.marker', { coordinates: pinText(value) });
     return {
       marks: [{ id: 'pin', at: value, shape: 'pin', tone: 'violet', label }],
-      rings: [{ id: 'reach', centre: value, radiusM: RADIUS_PLACEHOLDER, tone: 'violet' }],
+      rings: [{ id: 'reach', centre: value, radiusM: CHECK_IN_RADIUS_M, tone: 'violet' }],
     };
   }, [value, t]);
 
@@ -73,7 +73,14 @@ export function PinField({ value, onChange, error, near }: PinFieldProps): React
         />
       </FieldFrame>
       <Inline>
-        <Button small kind="tinted" icon="locate-outline" label={t('map.pin.useMine')} busy={locating} onPress={() => void locate()} />
+        <Button
+          small
+          kind="tinted"
+          icon="locate-outline"
+          label={t('map.pin.useMine')}
+          busy={locating}
+          onPress={() => void locate()}
+        />
       </Inline>
       <Notice tone="amber" message={doubt?.about === pinText(value) ? doubt.message : null} />
     </Column>

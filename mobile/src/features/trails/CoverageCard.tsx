@@ -18,7 +18,9 @@ export function CoverageCard({ trail }: { trail: CrewTrail }): ReactElement {
   const { tone } = CREW_LOOKS[role].trail;
   const suspects = fixes.filter(({ suspect }) => suspect).length;
   const coverage =
-    coveragePct === null ? t('map.history.noTime') : t('map.history.tracked', { percent: coveragePct.toLocaleString(language) });
+    coveragePct === null
+      ? t('map.history.noTime')
+      : t('map.history.tracked', { percent: coveragePct.toLocaleString(language) });
   return (
     <Card testID={`coverage-${role}`}>
       <Inline gap="snug">
@@ -47,7 +49,11 @@ export function CoverageCard({ trail }: { trail: CrewTrail }): ReactElement {
         </Words>
       ))}
       {!allGaps && gaps.length > GAPS_AT_FIRST && (
-        <Button kind="link" label={t('map.history.moreGaps', { count: gaps.length })} onPress={() => setAllGaps(true)} />
+        <Button
+          kind="link"
+          label={t('map.history.moreGaps', { count: gaps.length })}
+          onPress={() => setAllGaps(true)}
+        />
       )}
       {suspects > 0 && (
         <Words kind="note" tone="soft">

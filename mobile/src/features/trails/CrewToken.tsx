@@ -11,7 +11,9 @@ export function CrewToken({ role, tone, size = 36 }: { role: CrewRole; tone: Ton
   const { ink, wash } = useLook().tones[tone];
   const outline = { width: size, height: size, borderRadius: shape === 'round' ? size / 2 : size / 5, borderWidth: 1 };
   return (
-    <View style={[outline, { borderColor: ink, backgroundColor: wash, alignItems: 'center', justifyContent: 'center' }]}>
+    <View
+      style={[outline, { borderColor: ink, backgroundColor: wash, alignItems: 'center', justifyContent: 'center' }]}
+    >
       <Icon name={icon} size={Math.round(size * 0.55)} tone={tone} />
     </View>
   );

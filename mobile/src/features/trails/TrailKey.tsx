@@ -8,9 +8,21 @@ import { useSay } from '../../locales';
 import { corners, useLook } from '../../theme';
 import { CREW_LOOKS } from './crew-look';
 
-function LineSample({ label, line }: { label: string; line: Pick<MapLine, 'tone' | 'broad' | 'dashed'> }): ReactElement {
+function LineSample({
+  label,
+  line,
+}: {
+  label: string;
+  line: Pick<MapLine, 'tone' | 'broad' | 'dashed'>;
+}): ReactElement {
   const { width: height, opacity } = strokeOf(line);
-  const dash = { flex: 1, height, opacity, borderRadius: corners.round, backgroundColor: useLook().tones[line.tone].ink };
+  const dash = {
+    flex: 1,
+    height,
+    opacity,
+    borderRadius: corners.round,
+    backgroundColor: useLook().tones[line.tone].ink,
+  };
   return (
     <Inline>
       <Inline gap="hair" style={{ width: 26 }}>

@@ -28,5 +28,9 @@ export function TripEvents({ events, date }: { events: HistoryEvent[]; date: str
       .filter(Boolean)
       .join(' · '),
   }));
-  return <Card>{entries.length > 0 ? <History entries={entries} /> : <Words tone="soft">{t('map.history.noEvents')}</Words>}</Card>;
+  return (
+    <Card>
+      {entries.length > 0 ? <History entries={entries} /> : <Words tone="soft">{t('map.history.noEvents')}</Words>}
+    </Card>
+  );
 }

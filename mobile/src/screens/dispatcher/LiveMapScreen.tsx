@@ -22,7 +22,12 @@ export function LiveMapScreen({ route, navigation }: DispatcherProps<'LiveMap'>)
         <>
           {watch.cutOff && (
             <Column style={{ padding: gaps.tight }}>
-              <Notice tone="amber" icon="cloud-offline-outline" message={t('map.live.cutOff', { time: formats.time(watch.answeredAt) })} action={retry} />
+              <Notice
+                tone="amber"
+                icon="cloud-offline-outline"
+                message={t('map.live.cutOff', { time: formats.time(watch.answeredAt) })}
+                action={retry}
+              />
             </Column>
           )}
           <LiveBoard watch={watch} chosenId={route.params?.tripId} onChoose={choose} />
