@@ -28,6 +28,8 @@ defineTask<{ locations?: LocationObject[] } | null>(TRAIL_TASK, async ({ data })
   if (engine === null) return stopTrail();
   const readings = await Promise.all((data?.locations ?? []).map(toDeviceReading));
   await within(TASK_BUDGET_MS, engine.takeReadings(readings));
+  // With its session ended, the phone could never learn that the trip is over.
+  if (engine.state.getState().upload === 'expired') await stopTrail();
 });
 
 defineTask(LATER_UPLOAD_TASK, async () => {

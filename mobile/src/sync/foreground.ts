@@ -1,11 +1,9 @@
 import { SECOND } from '@fleet/domain/time';
-import { wantLaterUpload } from '../services/later-upload';
 import { onLocationAccessChange, promptForLocation, readLocationAccess } from '../services/location-access';
 import type { LocationAccess, TrailNotice } from '../services/location-types';
 import { onConnectionChange } from '../services/network';
 import { onValueChangedElsewhere } from '../services/other-tabs';
 import { isOnScreen, onReturnToScreen } from '../services/screen-presence';
-import type { CrewState } from '../store/crew';
 import { useSession } from '../store/session';
 import { ownerKeyOf, type Account } from '../store/stored-account';
 import { coalesced } from './coalesce';
@@ -13,6 +11,7 @@ import { engineFor, releaseEngine } from './current-engine';
 import type { CrewEngine } from './engine';
 import { rootOf } from './queue/keys';
 import { attendSignOut } from './sign-out';
+import { reloadView } from './view/crew-view';
 
 const POLL_EVERY_MS = 15 * SECOND;
 const RETRY_CHECK_MS = SECOND;
@@ -39,12 +38,11 @@ function promptWhenNeeded(engine: CrewEngine): () => void {
   return stopWatching;
 }
 
-const hasBacklog = ({ upload }: CrewState): boolean => upload === 'failing';
-
 /** Keeps the engine going while a crew member's screens are open. The notice is what Android shows while sharing. */
 export function runCrewSync(owner: Account, notice: TrailNotice): () => void {
   const engine = engineFor(owner);
   const reload = coalesced(() => engine.reload());
+  const reread = coalesced(() => reloadView(engine).catch(() => engine.reload()));
   const catchUp = (): unknown => Promise.all([engine.uploader.now(), engine.refresh()]);
   const resume = (): unknown => {
     engine.tracker.allowStart(notice);
@@ -57,10 +55,10 @@ export function runCrewSync(owner: Account, notice: TrailNotice): () => void {
     onReturnToScreen(resume),
     onLocationAccessChange(reload),
     onConnectionChange(catchUp),
-    onValueChangedElsewhere((key) => key.startsWith(rootOf(owner)) && void reload()),
+    // The view alone, or two tabs that disagree about GPS would answer each other's reports for ever.
+    onValueChangedElsewhere((key) => key.startsWith(rootOf(owner)) && void reread()),
     every(POLL_EVERY_MS, () => isOnScreen() && Promise.all([engine.uploader.whenDue(), engine.refresh()])),
     every(RETRY_CHECK_MS, () => engine.uploader.isRetryDue() && engine.uploader.now()),
-    engine.state.subscribe((now, before) => hasBacklog(now) && !hasBacklog(before) && wantLaterUpload(true)),
   ];
   resume();
 

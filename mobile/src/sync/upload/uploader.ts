@@ -1,4 +1,5 @@
 import type { Instant } from '@fleet/domain/time';
+import { wantLaterUpload } from '../../services/later-upload';
 import { withLock } from '../../services/lock';
 import { coalesced } from '../coalesce';
 import type { CrewContext } from '../context';
@@ -39,6 +40,7 @@ export function createUploader(context: CrewContext, refresh: () => Promise<void
       state.setState({ upload: 'idle' });
     } catch (failure) {
       backOffAfter(failure);
+      if (failuresInARow === 1) await wantLaterUpload(true);
       return state.setState({ upload: needsSignIn(failure) ? 'expired' : 'failing' });
     }
     if (hasNews) await refresh();

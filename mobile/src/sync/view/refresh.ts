@@ -23,13 +23,15 @@ async function fetchSchedule(context: CrewContext): Promise<void> {
     .map(({ key }) => key);
 
   const askedAt = Date.now();
-  const { trips, serverTime } = await callAsOwner<CrewSchedule>(owner, 'GET', '/me/trips', {
+  const schedule = await callAsOwner<CrewSchedule>(owner, 'GET', '/me/trips', {
     timeoutMs: REFRESH_TIMEOUT_MS,
   });
   const refreshedAt = Date.now();
   // An app that was suspended in between has measured nothing.
   const measured = Math.abs(refreshedAt - askedAt) < CLOCK_TOLERANCE_MS;
-  const skewMs = measured ? arrivalOf(refreshedAt, fromIso(serverTime)).skewMs : state.getState().skewMs;
+  const skewMs = measured ? arrivalOf(refreshedAt, fromIso(schedule.serverTime)).skewMs : state.getState().skewMs;
+  // A helper who was swapped out is no longer tracked, though the trip goes on.
+  const trips = schedule.trips.filter(({ driverId, helperId }) => [driverId, helperId].includes(owner.user.id));
 
   await withStorageLock(async () => {
     await writeMakingRoom(scheduleKeyOf(owner), { trips, refreshedAt, skewMs } satisfies StoredSchedule);

@@ -1,0 +1,66 @@
+import { randomFillSync } from 'node:crypto';
+import { Platform } from 'react-native';
+import type { Hardware, Run } from './hardware';
+import { locationDouble } from './location-double';
+import { asyncStorageDouble, fileSystemDouble, secureStoreDouble } from './storage-doubles';
+
+const listening = <Listener>(listeners: Set<Listener>, listener: Listener) => {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+};
+
+const doublesFor = (phone: Hardware, run: Run) => ({
+  '@react-native-async-storage/async-storage': asyncStorageDouble(phone, run),
+  '@react-native-community/netinfo': {
+    configure: () => undefined,
+    addEventListener: (listener: any) => listening(run.connectionListeners, listener),
+  },
+  'expo-background-task': {
+    BackgroundTaskResult: { Success: 1 },
+    registerTaskAsync: run.step((task: string) => phone.laterTasks.add(task)),
+    unregisterTaskAsync: run.step((task: string) => phone.laterTasks.delete(task)),
+  },
+  'expo-battery': { getBatteryLevelAsync: run.step(() => phone.batteryLevel) },
+  'expo-crypto': { getRandomValues: randomFillSync },
+  'expo-file-system': fileSystemDouble(phone),
+  'expo-localization': { getLocales: () => [{ languageCode: 'en' }] },
+  'expo-location': locationDouble(phone, run),
+  'expo-secure-store': secureStoreDouble(phone, run),
+  'expo-task-manager': { defineTask: (name: string, task: any) => run.tasks.set(name, task) },
+  'react-native': {
+    Platform,
+    AppState: {
+      get currentState() {
+        return phone.onScreen ? 'active' : 'background';
+      },
+      addEventListener: (_: string, listener: any) => ({ remove: listening(run.screenListeners, listener) }),
+    },
+  },
+});
+
+// These hold no state of the app's, and loading them for each launch would be slow.
+const SHARED_MODULES = ['axios', 'uuid', 'zustand', 'async-mutex', '../../src/locales'];
+const loaded = new Map<string, unknown>();
+
+const loadApp = () => ({
+  ...(require('../../src/sync/background-task') as object),
+  ...(require('../../src/sync/current-engine') as typeof import('../../src/sync/current-engine')),
+  ...(require('../../src/sync/foreground') as typeof import('../../src/sync/foreground')),
+  ...(require('../../src/sync/sign-out') as typeof import('../../src/sync/sign-out')),
+  ...(require('../../src/sync/waiting-items') as typeof import('../../src/sync/waiting-items')),
+  ...(require('../../src/api/expiry') as typeof import('../../src/api/expiry')),
+  ...(require('../../src/store/session') as typeof import('../../src/store/session')),
+  ...(require('../../src/store/crew') as typeof import('../../src/store/crew')),
+});
+export type LaunchedApp = ReturnType<typeof loadApp>;
+
+/** A new process: the app's modules are loaded afresh, so only what they stored on the hardware is left. */
+export function launch(phone: Hardware, run: Run): LaunchedApp {
+  for (const [name, double] of Object.entries(doublesFor(phone, run))) jest.doMock(name, () => double);
+  for (const name of SHARED_MODULES) {
+    if (!loaded.has(name)) loaded.set(name, jest.requireActual(name));
+    jest.doMock(name, () => loaded.get(name));
+  }
+  jest.resetModules();
+  return loadApp();
+}
