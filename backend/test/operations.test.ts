@@ -1,0 +1,110 @@
+import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
+import { once } from 'node:events';
+import { copyFileSync, rmSync, statSync } from 'node:fs';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { Caller } from '../../testing/caller.ts';
+import { DEPOT, foundCompany } from '../../testing/company.ts';
+import { onPostgres, ownServer, runCommand, SOON, verdictOf } from './support/fleet.ts';
+import { emptyDatabase, scratchFolder, serveInProcess } from './support/in-process.ts';
+
+describe.skipIf(onPostgres)('the command, on the embedded database', () => {
+  test('a backup of a running server restores whole, sessions included', async () => {
+    const server = await ownServer();
+    const company = await foundCompany(server);
+    const { stops, driver } = await company.activeTrip();
+    const { proof } = await driver.deliver(stops[0]);
+    const file = join(scratchFolder(), 'monday.db');
+    expect((await runCommand(['backup', file], { DATA_DIR: server.dataDir })).code).toBe(0);
+    expect((await runCommand(['backup', file], { DATA_DIR: server.dataDir })).output).toContain('exists already');
+    expect([statSync(file).mode & 0o777, statSync(server.dataDir).mode & 0o777]).toEqual([0o600, 0o700]);
+    await driver.cancel(stops[1]);
+    await server.kill();
+    for (const name of ['fleet.db-wal', 'fleet.db-shm']) rmSync(join(server.dataDir, name));
+    copyFileSync(file, join(server.dataDir, 'fleet.db'));
+    await server.start();
+    expect((await driver.get(`/deliveries/${stops[0].id}`)).proof).toEqual(proof);
+    expect((await driver.get(`/deliveries/${stops[1].id}`)).status).toBe('en_route');
+  });
+
+  test('reset-access lets a locked-out dispatcher in', async () => {
+    const server = await ownServer();
+    const { dispatcher } = await foundCompany(server);
+    const { output } = await runCommand(['reset-access', dispatcher.email.toUpperCase()], { DATA_DIR: server.dataDir });
+    const session = await new Caller(server).post('/auth/accept-invite', {
+      code: output.trim().split(' ').at(-1),
+      password: 'remembered now',
+    });
+    expect(session.user.id).toBe(dispatcher.id);
+  });
+
+  test('a database newer than the server is refused', async () => {
+    const server = await ownServer();
+    await server.kill('SIGTERM');
+    new Sqlite(join(server.dataDir, 'fleet.db')).exec('insert into migrations values (999)').close();
+    await expect(server.start()).rejects.toThrow('written by a newer');
+  });
+
+  test('a bad setting, an unknown command and a taken port each get one line', async () => {
+    const { port } = new URL((await ownServer()).url);
+    const failures = [
+      await runCommand([], { SIGN_UP: 'maybe' }),
+      await runCommand(['restore']),
+      await runCommand([], { PORT: port, DATABASE_URL: 'memory:' }),
+    ];
+    expect(failures).toMatchObject(
+      [/SIGN_UP must be first or open/, /no command "restore"/, /in use/].map((pattern) => ({
+        code: 1,
+        output: expect.stringMatching(pattern),
+      })),
+    );
+    expect(failures.map(({ output }) => output.trim().split('\n').length)).toEqual([1, 1, 1]);
+    expect((await runCommand(['--version'])).output).toMatch(/^\d+\.\d+\.\d+\n$/);
+    expect((await runCommand(['--help'])).output).toContain('move-to URL');
+  });
+
+  test('the in-memory stand-in serves reports and forgets everything', async () => {
+    const server = await ownServer({ databaseUrl: 'memory:' });
+    const { dispatcher } = await foundCompany(server);
+    expect((await dispatcher.get('/reports?from=2026-01-01&to=2026-01-02')).delivered).toBe(0);
+    await server.restart();
+    expect((await dispatcher.call('GET', '/me')).status).toBe(401);
+  });
+
+  test('a full disk answers 503 and stores nothing, and the same upload works once there is room', async () => {
+    const server = await serveInProcess(await emptyDatabase());
+    const { trip, driver } = await (await foundCompany(server)).activeTrip();
+    const fixes = Array.from({ length: 400 }, (_, step) => ({ ...DEPOT, clientId: `on-a-full-disk-${step}` }));
+    await sql`pragma max_page_count = 1`.execute(server.db);
+    expect(verdictOf(await driver.sendFixes(trip, fixes))).toBe('503 unavailable');
+    await sql`pragma max_page_count = 100000`.execute(server.db);
+    expect((await driver.sendFixes(trip, fixes)).body.accepted).toBe(400);
+  });
+});
+
+test('SIGTERM finishes a request that is still arriving', async () => {
+  const server = await ownServer();
+  const { dispatcher } = await foundCompany(server);
+  const headers = {
+    authorization: `Bearer ${dispatcher.token}`,
+    'content-type': 'application/json',
+    expect: '100-continue',
+  };
+  const upload = request(`${server.url}/vehicles`, { method: 'POST', headers });
+  await once(upload, 'continue');
+  const ended = server.kill('SIGTERM');
+  await expect
+    .poll(
+      () =>
+        fetch(`${server.url}/health`).then(
+          ({ ok }) => ok,
+          () => false,
+        ),
+      SOON,
+    )
+    .toBe(false);
+  const [answer] = await once(upload.end('{"plate":"LATE 1","label":"Last van"}'), 'response');
+  expect([answer.resume().statusCode, await ended]).toEqual([201, 0]);
+});
