@@ -16,7 +16,7 @@ type Day = Report['byDay'][number];
 
 export type PeriodUnit = 'day' | 'week' | 'month';
 
-export interface ReportPeriod extends Omit<Day, 'date'> {
+export interface PeriodFigures extends Omit<Day, 'date'> {
   from: string;
   to: string;
 }
@@ -32,7 +32,7 @@ function weightedMean(days: readonly Day[], figure: 'onTimeRate' | 'avgDwellSec'
 }
 
 /** Weeks are counted back from the range's last day, so that the newest one is whole. */
-export function groupIntoPeriods(days: readonly Day[], unit: PeriodUnit): ReportPeriod[] {
+export function groupIntoPeriods(days: readonly Day[], unit: PeriodUnit): PeriodFigures[] {
   const groups = new Map<string | number, Day[]>();
   days.forEach((day, index) => {
     const key = { day: day.date, week: Math.floor((days.length - 1 - index) / 7), month: day.date.slice(0, 7) }[unit];

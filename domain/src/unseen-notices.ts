@@ -16,6 +16,6 @@ export function siftNotices(
     seen !== null && !seen.ids.includes(id) && (seen.since === null || sentAt >= seen.since);
   return {
     unseen: page.filter(isUnseen).reverse(),
-    seen: { ids: page.map(({ id }) => id), since: page[page.length - 1]?.sentAt ?? seen?.since ?? null },
+    seen: { ids: page.map(({ id }) => id), since: page.map(({ sentAt }) => sentAt).sort()[0] ?? seen?.since ?? null },
   };
 }

@@ -1,5 +1,4 @@
 export const fleetEn = {
-  title: 'Fleet & Staff',
   show: 'Show',
   vehicles: 'Vehicles',
   people: 'People',
@@ -29,7 +28,6 @@ export const fleetEn = {
     customer: 'Sees only the deliveries made out to this e-mail.',
   },
   roleChangeNote: 'A change of role signs this person out.',
-  save: 'Save',
   invite: 'Create invitation',
   you: 'You',
   invited: 'Invited',
@@ -54,7 +52,6 @@ export const fleetEn = {
     copyFailed: 'This could not be copied. Select the code and copy it by hand.',
     share: 'Share',
     copyMessage: 'Copy message',
-    done: 'Done',
     message:
       '{{company}} invites you to Fleet Tracking. Open the app, or {{server}} in a browser, and enter this invitation code within 7 days: {{code}}',
   },

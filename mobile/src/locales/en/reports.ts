@@ -1,5 +1,4 @@
 export const reportsEn = {
-  title: 'Reports',
   range: 'Date range',
   preset: {
     today: 'Today',
@@ -39,6 +38,5 @@ export const reportsEn = {
   showAll: 'Show all {{count}}',
   showFewer: 'Show fewer',
   percent: '{{value}}%',
-  seconds: '{{seconds}} s',
   minutesSeconds: '{{minutes}} min {{seconds}} s',
 };

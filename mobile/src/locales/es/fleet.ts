@@ -1,7 +1,6 @@
 import type { fleetEn } from '../en/fleet';
 
 export const fleetEs: typeof fleetEn = {
-  title: 'Flota y personal',
   show: 'Mostrar',
   vehicles: 'Vehículos',
   people: 'Personas',
@@ -31,7 +30,6 @@ export const fleetEs: typeof fleetEn = {
     customer: 'Solo ve las entregas dirigidas a este correo.',
   },
   roleChangeNote: 'Un cambio de rol cierra la sesión de esta persona.',
-  save: 'Guardar',
   invite: 'Crear invitación',
   you: 'Tú',
   invited: 'Por unirse',
@@ -57,7 +55,6 @@ export const fleetEs: typeof fleetEn = {
     copyFailed: 'No se pudo copiar. Selecciona el código y cópialo a mano.',
     share: 'Compartir',
     copyMessage: 'Copiar mensaje',
-    done: 'Listo',
     message:
       '{{company}} te invita a Fleet Tracking. Abre la app, o {{server}} en un navegador, e introduce este código de invitación antes de 7 días: {{code}}',
   },

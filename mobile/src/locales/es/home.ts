@@ -1,7 +1,6 @@
 import type { homeEn } from '../en/home';
 
 export const homeEs: typeof homeEn = {
-  title: 'Inicio',
   morning: 'Buenos días, {{name}}',
   afternoon: 'Buenas tardes, {{name}}',
   evening: 'Buenas noches, {{name}}',
@@ -9,17 +8,12 @@ export const homeEs: typeof homeEn = {
   openDeliveries: 'Entregas abiertas',
   exceptionsToday: 'Incidencias de hoy',
   goTo: 'Ir a',
-  liveMap: 'Mapa en vivo',
-  deliveries: 'Entregas',
-  deliveriesHint: 'Añádelas, búscalas y síguelas',
-  trips: 'Viajes',
-  tripsHint: 'Planifica rutas y equipos',
-  fleet: 'Flota y personal',
-  fleetHint: 'Vehículos, personas e invitaciones',
-  reports: 'Informes',
-  reportsHint: 'Puntualidad y cuellos de botella',
-  settings: 'Ajustes',
-  exceptions: 'Incidencias',
+  placeHint: {
+    Deliveries: 'Añádelas, búscalas y síguelas',
+    Trips: 'Planifica rutas y equipos',
+    Fleet: 'Vehículos, personas e invitaciones',
+    Reports: 'Puntualidad y cuellos de botella',
+  },
   needsAttention: 'Requiere atención',
   seeAll: 'Ver todas',
   allClear: 'Todo en orden',
@@ -37,7 +31,6 @@ export const homeEs: typeof homeEn = {
   },
   firstSteps: 'Primeros pasos',
   stepsDone: '{{done}} de {{total}} hechos',
-  done: 'Hecho',
   step: {
     vehicle: { title: 'Añade un vehículo', hint: 'Un nombre y una matrícula' },
     driver: { title: 'Invita a un conductor', hint: 'Recibirás un código para darle' },

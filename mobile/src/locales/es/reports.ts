@@ -1,7 +1,6 @@
 import type { reportsEn } from '../en/reports';
 
 export const reportsEs: typeof reportsEn = {
-  title: 'Informes',
   range: 'Periodo',
   preset: {
     today: 'Hoy',
@@ -41,6 +40,5 @@ export const reportsEs: typeof reportsEn = {
   showAll: 'Mostrar todo ({{count}})',
   showFewer: 'Mostrar menos',
   percent: '{{value}} %',
-  seconds: '{{seconds}} s',
   minutesSeconds: '{{minutes}} min {{seconds}} s',
 };

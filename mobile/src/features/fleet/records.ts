@@ -1,0 +1,66 @@
+import { ROLES, type Role } from '@fleet/domain/statuses';
+import type { User } from '@fleet/domain/wire/accounts';
+import { userBody, vehicleBody, type Invitation, type Vehicle } from '@fleet/domain/wire/fleet';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import type * as z from 'zod';
+import { callServer } from '../../api/http';
+import { newClientId } from '../../services/ids';
+import { keepProfile } from '../../store/session';
+import { useAccount } from '../account/use-account';
+import { useCheckedForm, type CheckedForm } from '../forms';
+
+const vehicleEntry = vehicleBody.pick({ label: true, plate: true });
+const personEntry = userBody.pick({ name: true, email: true, role: true, phone: true });
+
+export type PersonStart = { role?: Role; name?: string; email?: string };
+
+export const vehiclePath = (id: string): string => `/vehicles/${encodeURIComponent(id)}`;
+export const personPath = (id: string): string => `/users/${encodeURIComponent(id)}`;
+
+export function useVehicleForm(
+  vehicle: Vehicle | undefined,
+  onSaved: () => void,
+): CheckedForm<z.input<typeof vehicleEntry>> {
+  const [clientId] = useState(newClientId);
+  return useCheckedForm({
+    schema: vehicleEntry,
+    defaults: { label: vehicle?.label ?? '', plate: vehicle?.plate ?? '' },
+    send: (body) =>
+      vehicle
+        ? callServer('PATCH', vehiclePath(vehicle.id), { body })
+        : callServer('POST', '/vehicles', { body: { ...body, clientId } }),
+    onSaved,
+  });
+}
+
+/** A new person is saved with an invitation code. */
+export function usePersonForm(
+  person: User | undefined,
+  start: PersonStart,
+  onSaved: (saved: User & Partial<Invitation>) => void,
+): CheckedForm<z.input<typeof personEntry>> {
+  const [clientId] = useState(newClientId);
+  const { user: self, company } = useAccount();
+  const { name = '', email = '', role: wanted } = person ?? start;
+  // The web address can hold any word.
+  const role = ROLES.find((known) => known === wanted) ?? 'driver';
+  return useCheckedForm({
+    schema: personEntry,
+    defaults: { name, email, role, phone: person?.phone ?? '' },
+    fieldFor: { email_taken: 'email', last_dispatcher: 'role' },
+    async send(body) {
+      if (!person) return callServer<User & Invitation>('POST', '/users', { body: { ...body, clientId } });
+      const saved = await callServer<User>('PATCH', personPath(person.id), { body });
+      if (saved.id === self.id) await keepProfile({ user: { ...self, name: saved.name, email: saved.email }, company });
+      return saved;
+    },
+    onSaved,
+  });
+}
+
+export const useActiveChange = (path: string): UseMutationResult<void, Error, boolean> =>
+  useMutation({ mutationFn: (active: boolean) => callServer('PATCH', path, { body: { active } }) });
+
+export const useNewCode = (userId: string): UseMutationResult<Invitation, Error, void> =>
+  useMutation({ mutationFn: () => callServer<Invitation>('POST', `${personPath(userId)}/invite`) });

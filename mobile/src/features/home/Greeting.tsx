@@ -1,0 +1,30 @@
+import { MINUTE } from '@fleet/domain/time';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Words } from '../../components';
+import { useSpokenLanguage } from '../../locales';
+import { formatCalendarDate } from '../../locales/calendar';
+import { useAccount } from '../account/use-account';
+import { useFormats } from '../format';
+
+const partOfDay = (time: string): 'morning' | 'afternoon' | 'evening' =>
+  time < '12:00' ? 'morning' : time < '19:00' ? 'afternoon' : 'evening';
+
+export function Greeting(): ReactElement {
+  const { t } = useTranslation();
+  const { user, company } = useAccount();
+  const [now, setNow] = useState(Date.now);
+  // Home stays open on a desk all day.
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), MINUTE);
+    return () => clearInterval(timer);
+  }, []);
+  const { date, time } = useFormats().wall(now);
+  const longDate = formatCalendarDate(date, 'PPP', useSpokenLanguage());
+  return (
+    <Column gap="hair">
+      <Words kind="headline">{t(`home.${partOfDay(time)}`, { name: user.name.split(' ')[0] })}</Words>
+      <Words tone="soft">{`${company?.name} · ${longDate}`}</Words>
+    </Column>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Dashboard } from '@fleet/domain/wire/overview';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CountTile, Inline, LoadingBlocks } from '../../components';
+import { Loaded, useServerQuery } from '../data';
+import { useStack, type DispatcherRoutes } from '../routes';
+import { KEPT_FRESH } from './freshness';
+
+export function TodayCounts(): ReactElement {
+  const { t } = useTranslation();
+  const stack = useStack<DispatcherRoutes>();
+  return (
+    <Loaded
+      query={useServerQuery<Dashboard>('/dashboard', KEPT_FRESH)}
+      loading={<LoadingBlocks count={1} height={136} />}
+    >
+      {({ activeTrips, openDeliveries, exceptionsToday }) => (
+        <Inline gap="snug" align="stretch">
+          <CountTile
+            label={t('home.activeTrips')}
+            count={activeTrips}
+            icon="navigate-outline"
+            tone="green"
+            onPress={() => stack.navigate('Trips', { status: 'active' })}
+          />
+          <CountTile
+            label={t('home.openDeliveries')}
+            count={openDeliveries}
+            icon="cube-outline"
+            tone="blue"
+            onPress={() => stack.navigate('Deliveries', { status: 'open' })}
+          />
+          <CountTile
+            label={t('home.exceptionsToday')}
+            count={exceptionsToday}
+            icon="alert-circle-outline"
+            tone={exceptionsToday > 0 ? 'red' : 'grey'}
+            onPress={() => stack.navigate('Exceptions')}
+          />
+        </Inline>
+      )}
+    </Loaded>
+  );
+}
