@@ -1,0 +1,46 @@
+import { SECOND } from '@fleet/domain/time';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
+import { callServer } from '../../api/http';
+import { startPeriodicCheck } from '../../services/periodic-check';
+import { popUpDevice } from '../../services/pop-ups';
+import { credentialsOf } from '../../store/session';
+import { readAccount } from '../../store/stored-account';
+import { announceNewNotices } from './announce';
+
+const NOTICE_POLL_MS = 15 * SECOND;
+
+const ASKED_KEY = 'notices/asked';
+
+export async function registerPushToken(): Promise<void> {
+  const account = await readAccount();
+  // Taken first, so that a token that comes late is never filed under the next person to sign in.
+  const as = account && (await credentialsOf(account));
+  const pushToken = await popUpDevice.readPushToken();
+  if (as && pushToken !== null && pushToken !== account.user.pushToken)
+    await callServer('PATCH', '/me', { as, body: { pushToken } });
+}
+
+/** A phone asks by itself, but only once. After that, asking is left to Settings. */
+export async function isTimeToAsk(): Promise<boolean> {
+  if (!popUpDevice.asksWithoutTap || (await AsyncStorage.getItem(ASKED_KEY)) !== null) return false;
+  await AsyncStorage.setItem(ASKED_KEY, 'yes');
+  return (await popUpDevice.readPermission()) === 'unasked';
+}
+
+/** Looks for notices until the returned function is called. Whatever fails here is tried again at the next look or launch. */
+export function watchNotices(onNews: () => void): () => void {
+  const look = (): void =>
+    void announceNewNotices().then(
+      (news) => news && onNews(),
+      () => null,
+    );
+  const timer = setInterval(look, NOTICE_POLL_MS);
+  const returns = AppState.addEventListener('change', (state) => state === 'active' && look());
+  look();
+  void Promise.allSettled([startPeriodicCheck(), registerPushToken()]);
+  return () => {
+    clearInterval(timer);
+    returns.remove();
+  };
+}

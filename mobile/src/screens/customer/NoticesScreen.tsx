@@ -1,0 +1,36 @@
+import type { Notice } from '@fleet/domain/wire/overview';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Blank, Card, Page, Row } from '../../components';
+import { PagedList, usePagedQuery } from '../../features/data';
+import { useFormats } from '../../features/format';
+import { PopUpPermissionNote } from '../../features/notices/PopUpPermissionNote';
+import type { CustomerProps } from '../../features/routes';
+import { deliveryGlyphs } from '../../features/status';
+import { deliveryTones } from '../../theme';
+
+export function NoticesScreen({ navigation }: CustomerProps<'Notices'>): ReactElement {
+  const { t } = useTranslation();
+  const { dayAndTime } = useFormats();
+  return (
+    <Page fill title={t('notices.title')}>
+      <PagedList
+        query={usePagedQuery<Notice>('/notifications')}
+        keyOf={({ id }) => id}
+        header={<PopUpPermissionNote onlyToAsk />}
+        empty={<Blank icon="notifications-outline" title={t('notices.none')} message={t('notices.noneHint')} />}
+        row={({ kind, description, sentAt, deliveryId }) => (
+          <Card kind="rows">
+            <Row
+              icon={deliveryGlyphs[kind]}
+              tone={deliveryTones[kind]}
+              label={description}
+              hint={dayAndTime(sentAt)}
+              onPress={() => navigation.navigate('Delivery', { id: deliveryId })}
+            />
+          </Card>
+        )}
+      />
+    </Page>
+  );
+}
