@@ -1,1 +1,20 @@
-export const customerEn = {};
+export const customerEn = {
+  title: 'My deliveries',
+  greeting: 'Hello, {{name}}',
+  summary: 'Your deliveries from {{company}}',
+  notices: 'Notices',
+  coming: 'Coming',
+  past: 'Past',
+  emptyTitle: 'No deliveries yet',
+  emptyBody: 'When {{company}} books a delivery for you, it appears here.',
+  window: 'Window: {{window}}',
+  outlook: {
+    waiting: 'Waiting to be scheduled',
+    rescheduling: 'Being rescheduled',
+    eta: 'ETA {{time}}',
+    arrived: 'The crew is at your address',
+    delivered: 'Delivered {{time}}',
+    cancelled: 'This delivery will not come',
+  },
+  viewProof: 'View proof',
+};

@@ -1,3 +1,22 @@
 import type { customerEn } from '../en/customer';
 
-export const customerEs: typeof customerEn = {};
+export const customerEs: typeof customerEn = {
+  title: 'Mis entregas',
+  greeting: 'Hola, {{name}}',
+  summary: 'Tus entregas de {{company}}',
+  notices: 'Avisos',
+  coming: 'Próximas',
+  past: 'Anteriores',
+  emptyTitle: 'Aún no hay entregas',
+  emptyBody: 'Cuando {{company}} programe una entrega para ti, aparecerá aquí.',
+  window: 'Franja: {{window}}',
+  outlook: {
+    waiting: 'Pendiente de programar',
+    rescheduling: 'Se está reprogramando',
+    eta: 'Llegada prevista: {{time}}',
+    arrived: 'El equipo está en tu dirección',
+    delivered: 'Entregada: {{time}}',
+    cancelled: 'Esta entrega no llegará',
+  },
+  viewProof: 'Ver comprobante',
+};
