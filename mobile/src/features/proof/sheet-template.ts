@@ -11,7 +11,7 @@ export interface SheetContent {
   company: string;
   title: string;
   copy: string;
-  signature: { uri: string; description: string; receiver: Statement; signed: string };
+  signature: { uri: string; description: string; receiver: Statement };
   sections: { heading: string; statements: Statement[] }[];
   footnote: string;
 }
@@ -61,7 +61,7 @@ export function renderSheet({ language, company, title, copy, signature, section
 <header><div><p><strong>${shown(company)}</strong></p><h1>${shown(title)}</h1></div><p class="soft">${shown(copy)}</p></header>
 <figure>
 <img src="${shown(signature.uri)}" alt="${shown(signature.description)}">
-<figcaption><p class="soft">${shown(signature.receiver.label)}</p><p><strong>${shown(signature.receiver.value)}</strong></p><p>${shown(signature.signed)}</p></figcaption>
+<figcaption><p class="soft">${shown(signature.receiver.label)}</p><p><strong>${shown(signature.receiver.value)}</strong></p></figcaption>
 </figure>
 ${sections.map(({ heading, statements }) => `<h2>${shown(heading)}</h2>${tableOf(statements)}`).join('\n')}
 <footer>${shown(footnote)}</footer>

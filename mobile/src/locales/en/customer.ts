@@ -3,11 +3,8 @@ export const customerEn = {
   greeting: 'Hello, {{name}}',
   summary: 'Your deliveries from {{company}}',
   notices: 'Notices',
-  coming: 'Coming',
-  past: 'Past',
   emptyTitle: 'No deliveries yet',
   emptyBody: 'When {{company}} books a delivery for you, it appears here.',
-  window: 'Window: {{window}}',
   outlook: {
     waiting: 'Waiting to be scheduled',
     rescheduling: 'Being rescheduled',
@@ -16,5 +13,4 @@ export const customerEn = {
     delivered: 'Delivered {{time}}',
     cancelled: 'This delivery will not come',
   },
-  viewProof: 'View proof',
 };

@@ -5,11 +5,8 @@ export const customerEs: typeof customerEn = {
   greeting: 'Hola, {{name}}',
   summary: 'Tus entregas de {{company}}',
   notices: 'Avisos',
-  coming: 'Próximas',
-  past: 'Anteriores',
   emptyTitle: 'Aún no hay entregas',
   emptyBody: 'Cuando {{company}} programe una entrega para ti, aparecerá aquí.',
-  window: 'Franja: {{window}}',
   outlook: {
     waiting: 'Pendiente de programar',
     rescheduling: 'Se está reprogramando',
@@ -18,5 +15,4 @@ export const customerEs: typeof customerEn = {
     delivered: 'Entregada: {{time}}',
     cancelled: 'Esta entrega no llegará',
   },
-  viewProof: 'Ver comprobante',
 };

@@ -1,0 +1,19 @@
+import type { Cancellation } from '@fleet/domain/wire/evidence';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Fact } from '../../components';
+import { useSay } from '../../locales';
+import { useFormats } from '../format';
+
+export function CancellationCard({ cancellation }: { cancellation: Cancellation }): ReactElement {
+  const { t } = useTranslation();
+  const reason = useSay()({ key: `reason.${cancellation.reasonCode}` });
+  const when = useFormats().stamp(cancellation.createdAt);
+  return (
+    <Card caption={t('evidence.cancellation.heading')}>
+      <Fact icon="close-circle-outline" label={t('evidence.cancellation.reason')} value={reason} />
+      <Fact icon="chatbox-outline" label={t('evidence.cancellation.note')} value={cancellation.note} />
+      <Fact icon="time-outline" label={t('evidence.cancellation.at')} value={when} />
+    </Card>
+  );
+}

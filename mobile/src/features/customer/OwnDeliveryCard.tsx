@@ -1,0 +1,27 @@
+import { isFinal } from '@fleet/domain/statuses';
+import type { Delivery } from '@fleet/domain/wire/deliveries';
+import type { ReactElement } from 'react';
+import { Card, Column, Fact, Inline, Words } from '../../components';
+import { DeliveryProgress } from '../delivery-summary/DeliveryProgress';
+import { useFormats } from '../format';
+import { DeliveryPill } from '../status';
+import { useOutlook } from './use-outlook';
+
+export function OwnDeliveryCard({ delivery, onPress }: { delivery: Delivery; onPress: () => void }): ReactElement {
+  const outlook = useOutlook(delivery);
+  const span = useFormats().window(delivery.windowStart, delivery.windowEnd);
+  return (
+    <Card onPress={onPress}>
+      <Inline>
+        <Column grow>
+          <Words kind="heading">{outlook}</Words>
+        </Column>
+        <DeliveryPill status={delivery.status} />
+      </Inline>
+      {!isFinal(delivery.status) && <DeliveryProgress status={delivery.status} brief />}
+      <Fact icon="location-outline" value={delivery.address} />
+      <Fact icon="calendar-outline" value={span} />
+      <Fact icon="cube-outline" value={delivery.itemsNote.split('\n')[0]} />
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import type { DeliveryStatus } from '@fleet/domain/statuses';
+import type { ReactElement } from 'react';
+import { Column, Inline, Words } from '../../components';
+import { DeliveryPill } from '../status';
+
+interface DeliveryHeadlineProps {
+  caption: string;
+  title: string;
+  status: DeliveryStatus;
+}
+
+export function DeliveryHeadline({ caption, title, status }: DeliveryHeadlineProps): ReactElement {
+  return (
+    <Inline gap="snug">
+      <Column grow gap="hair">
+        <Words kind="capitals" tone="soft">
+          {caption}
+        </Words>
+        <Words kind="headline" role="heading" aria-level={2} selectable>
+          {title}
+        </Words>
+      </Column>
+      <DeliveryPill status={status} large />
+    </Inline>
+  );
+}

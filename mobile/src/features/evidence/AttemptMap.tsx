@@ -1,0 +1,32 @@
+import { CHECK_IN_RADIUS_M } from '@fleet/domain/check-in';
+import type { DeliveryDetail } from '@fleet/domain/wire/deliveries';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MapMark, MapRing } from '../../components/map/map-model';
+import { useSay } from '../../locales';
+import { FleetMap } from '../map/FleetMap';
+import { attemptTone, attemptVerdict } from './attempt-look';
+
+export function AttemptMap({ delivery }: { delivery: DeliveryDetail }): ReactElement {
+  const { t } = useTranslation();
+  const say = useSay();
+  const { lat, lon, checkIns } = delivery;
+  const drawing = useMemo(() => {
+    const pin = { lat, lon };
+    const attempts = (checkIns ?? []).map((attempt, index): MapMark => ({
+      id: attempt.id,
+      at: { lat: attempt.lat, lon: attempt.lon },
+      shape: 'dot',
+      tone: attemptTone(attempt),
+      glyph: String(index + 1),
+      label: `${t('evidence.attempts.numbered', { number: index + 1 })}. ${say(attemptVerdict(attempt))}`,
+    }));
+    const marks: MapMark[] = [
+      { id: 'pin', at: pin, shape: 'pin', tone: 'violet', label: t('evidence.facts.pin') },
+      ...attempts,
+    ];
+    const rings: MapRing[] = [{ id: 'ring', centre: pin, radiusM: CHECK_IN_RADIUS_M, tone: 'violet' }];
+    return { marks, rings, fitKey: [lat, lon, attempts.length].join() };
+  }, [lat, lon, checkIns, t, say]);
+  return <FleetMap label={t('evidence.attempts.map')} height={300} {...drawing} />;
+}

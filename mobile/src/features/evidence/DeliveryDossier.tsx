@@ -1,0 +1,55 @@
+import type { DeliveryDetail } from '@fleet/domain/wire/deliveries';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Fact, Notice } from '../../components';
+import { useIsLaptop } from '../../theme';
+import { CancellationCard } from '../cancellation/CancellationCard';
+import { DeliveryFacts } from '../delivery-summary/DeliveryFacts';
+import { DeliveryHeadline } from '../delivery-summary/DeliveryHeadline';
+import { DeliveryProgress } from '../delivery-summary/DeliveryProgress';
+import { useFormats } from '../format';
+import { ProofCard } from '../proof/ProofCard';
+import { CheckInSection } from './CheckInSection';
+import { DeliveryActions } from './DeliveryActions';
+import { HeldProofCard } from './HeldProofCard';
+import { SentNotices } from './SentNotices';
+import { TimelineSection } from './TimelineSection';
+
+/** All that is known of one delivery: what was agreed and signed, then how it went. A laptop shows the two side by side. */
+export function DeliveryDossier({ delivery }: { delivery: DeliveryDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { dayAndTime } = useFormats();
+  const laptop = useIsLaptop();
+  const { status, proof, cancellation, etaAt } = delivery;
+  const heldProofs = (state: 'held' | 'dismissed'): ReactElement[] | undefined =>
+    delivery.heldProofs
+      ?.filter((held) => held.state === state)
+      .map((held) => <HeldProofCard key={held.id} delivery={delivery} proof={held} />);
+  return (
+    <>
+      <DeliveryHeadline caption={t('evidence.facts.customer')} title={delivery.customerName} status={status} />
+      <DeliveryActions delivery={delivery} />
+      {delivery.needsReplanning && <Notice tone="amber" message={t('evidence.facts.needsReplanning')} />}
+      {delivery.checkInRefused && <Notice tone="amber" message={t('evidence.attempts.refused')} />}
+      <Column gap={laptop ? 'wide' : 'snug'} style={laptop && { flexDirection: 'row' }}>
+        <Column grow={laptop}>
+          {heldProofs('held')}
+          <DeliveryProgress status={status} />
+          {cancellation && <CancellationCard cancellation={cancellation} />}
+          <DeliveryFacts delivery={delivery}>
+            <Fact icon="navigate-outline" label={t('evidence.facts.eta')} value={etaAt && dayAndTime(etaAt)} />
+            <Fact icon="mail-outline" label={t('evidence.facts.email')} value={delivery.customerEmail} />
+          </DeliveryFacts>
+          {proof && <ProofCard delivery={delivery} proof={proof} audience="office" />}
+          {heldProofs('dismissed')}
+          {laptop && <SentNotices delivery={delivery} />}
+        </Column>
+        <Column grow={laptop}>
+          <CheckInSection delivery={delivery} />
+          <TimelineSection events={delivery.timeline ?? []} />
+          {!laptop && <SentNotices delivery={delivery} />}
+        </Column>
+      </Column>
+    </>
+  );
+}

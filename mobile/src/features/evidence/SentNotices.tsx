@@ -1,0 +1,40 @@
+import type { Delivery } from '@fleet/domain/wire/deliveries';
+import type { Paged } from '@fleet/domain/wire/fields';
+import type { Notice } from '@fleet/domain/wire/overview';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Fact, History, LoadingBlocks, Section, type HistoryEntry } from '../../components';
+import { Loaded, useServerQuery } from '../data';
+import { DELIVERY_POLL_MS } from '../delivery-summary/use-delivery-detail';
+import { useFormats } from '../format';
+import { CustomerAccess } from './CustomerAccess';
+
+export function SentNotices({ delivery }: { delivery: Delivery }): ReactElement {
+  const { t } = useTranslation();
+  const { stamp } = useFormats();
+  const notices = useServerQuery<Paged<Notice>>('/notifications', {
+    query: { deliveryId: delivery.id },
+    pollMs: DELIVERY_POLL_MS,
+  });
+  const entryOf = ({ description, sentAt, result }: Notice): HistoryEntry => ({
+    title: description,
+    detail: `${stamp(sentAt)} · ${t(`evidence.notices.${result}`)}`,
+    tone: result === 'sent' ? 'green' : 'red',
+  });
+  return (
+    <Section title={t('evidence.notices.heading')}>
+      <CustomerAccess delivery={delivery} />
+      <Loaded query={notices} loading={<LoadingBlocks count={1} />}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <Fact value={t('evidence.notices.none')} />
+          ) : (
+            <Card>
+              <History entries={items.map(entryOf).reverse()} />
+            </Card>
+          )
+        }
+      </Loaded>
+    </Section>
+  );
+}

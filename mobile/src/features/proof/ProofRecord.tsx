@@ -1,0 +1,34 @@
+import type { DeliveryDetail } from '@fleet/domain/wire/deliveries';
+import type { Proof } from '@fleet/domain/wire/evidence';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Fact, Inline } from '../../components';
+import { SignatureImage } from './SignatureImage';
+import { useProofStatements, type Audience } from './use-proof-statements';
+
+export interface ProofRecordProps {
+  delivery: DeliveryDetail;
+  proof: Proof;
+  audience: Audience;
+}
+
+const SHORT_VALUE_LENGTH = 24;
+
+/** A signature and what is known about it. Short facts stand two to a row. */
+export function ProofRecord({ delivery, proof, audience }: ProofRecordProps): ReactElement {
+  const receiver = { label: useTranslation().t('evidence.proof.receiver'), value: proof.receiverName };
+  const statements = useProofStatements(delivery, proof)[audience];
+  return (
+    <>
+      <SignatureImage proof={proof} />
+      <Inline wrap gap="snug" align="flex-start">
+        {[receiver, ...statements].map(({ label, value }) => (
+          <View key={label} style={{ width: value.length > SHORT_VALUE_LENGTH ? '100%' : '47%' }}>
+            <Fact label={label} value={value} />
+          </View>
+        ))}
+      </Inline>
+    </>
+  );
+}
