@@ -1,8 +1,8 @@
-import { isStillToVisit } from '@fleet/domain/stop-order';
+import { isStillToVisit, nextStopOf } from '@fleet/domain/stop-order';
 import type { Trip } from '@fleet/domain/wire/trips';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, IconSquare, Inline, ProgressBar, Words } from '../../components';
+import { Card, Column, Fact, Hairline, IconSquare, Inline, ProgressBar, Words } from '../../components';
 import { useFormats } from '../format';
 import { TripPill } from '../status';
 import { useCrewmate } from './use-schedule';
@@ -20,6 +20,7 @@ export function CrewTripCard({ trip, onPress, children }: CrewTripCardProps): Re
   const mate = useCrewmate(trip);
   const count = trip.stops.length;
   const done = count - trip.stops.filter(isStillToVisit).length;
+  const next = trip.status === 'stopped' ? undefined : nextStopOf(trip.stops);
   const progress = t('crew.trip.progress', { done, count });
   const company = mate ? t('crew.trip.with', { name: mate.name }) : t('crew.trip.alone');
   return (
@@ -45,6 +46,12 @@ export function CrewTripCard({ trip, onPress, children }: CrewTripCardProps): Re
         </Column>
         {children}
       </Inline>
+      {onPress && next && (
+        <>
+          <Hairline />
+          <Fact icon="location-outline" label={t('crew.stop.next', { name: next.customerName })} value={next.address} />
+        </>
+      )}
     </Card>
   );
 }

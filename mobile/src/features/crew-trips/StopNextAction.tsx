@@ -3,27 +3,16 @@ import type { Delivery } from '@fleet/domain/wire/deliveries';
 import type { Trip } from '@fleet/domain/wire/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '../../components';
+import { Button } from '../../components';
 import { CheckInAction } from '../check-in/CheckInAction';
 import { CheckedIn } from '../check-in/CheckedIn';
 import { useCheckIn } from '../check-in/use-check-in';
-import { useFormats } from '../format';
 import { useStack, type CrewRoutes } from '../routes';
 import { refOf } from './use-schedule';
 
 interface StopNextActionProps {
   trip: Trip;
   stop: Delivery;
-}
-
-function StopOutcome({ trip, stop }: StopNextActionProps): ReactElement {
-  const { t } = useTranslation();
-  const { time } = useFormats();
-  if (stop.deliveredAt)
-    return <Notice tone="green" message={t('crew.stop.delivered', { time: time(stop.deliveredAt) })} />;
-  if (stop.status === 'cancelled') return <Notice tone="grey" icon="close-circle" message={t('crew.stop.cancelled')} />;
-  if (stop.proofHeld) return <Notice tone="amber" icon="hourglass-outline" message={t('crew.stop.held')} />;
-  return <Notice message={t(trip.status === 'planned' ? 'crew.stop.notStarted' : 'crew.stop.tripOver')} />;
 }
 
 /** Stop Detail's one big button: Check In, then Deliver, then the next stop. */
@@ -45,18 +34,8 @@ export function StopNextAction({ trip, stop }: StopNextActionProps): ReactElemen
   }
 
   const next = trip.status === 'active' ? nextStopOf(trip.stops) : undefined;
-  return (
-    <>
-      <StopOutcome trip={trip} stop={stop} />
-      {next ? (
-        <Button
-          icon="arrow-forward"
-          label={t('crew.stop.next', { name: next.customerName })}
-          onPress={() => stack.replace('Stop', refOf(trip, next))}
-        />
-      ) : (
-        <Button label={t('crew.stop.backToTrip')} onPress={() => stack.popTo('Trip', { tripId: trip.id })} />
-      )}
-    </>
-  );
+  if (!next)
+    return <Button label={t('crew.stop.backToTrip')} onPress={() => stack.popTo('Trip', { tripId: trip.id })} />;
+  const label = t('crew.stop.next', { name: next.customerName });
+  return <Button icon="arrow-forward" label={label} onPress={() => stack.replace('Stop', refOf(trip, next))} />;
 }

@@ -15,10 +15,12 @@ interface StopTripButtonProps {
 export function StopTripButton({ trip, work, early }: StopTripButtonProps): ReactElement {
   const { t } = useTranslation();
   async function confirmStop(): Promise<void> {
-    const count = trip.stops.filter((stop) => !isFinal(stop.status)).length;
+    const open = trip.stops.filter((stop) => !isFinal(stop.status));
+    const [count, signed] = [open.length, open.filter((stop) => stop.proofHeld).length];
+    const ofThem = signed > 0 ? ` ${t('crew.stopWarning.signed', { count: signed })}` : '';
     const sure = await ask({
       title: t('crew.stopWarning.title'),
-      message: t('crew.stopWarning.open', { count }),
+      message: t('crew.stopWarning.open', { count }) + ofThem,
       yes: t('crew.trip.stop'),
       no: t('crew.stopWarning.keep'),
       alarm: count > 0,

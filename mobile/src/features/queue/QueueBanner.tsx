@@ -12,6 +12,9 @@ import { useStack, type CrewRoutes } from '../routes';
 /** With a signal an item is gone sooner than this, and the page need not jump for it. */
 const USUAL_UPLOAD_MS = 1.5 * SECOND;
 
+/** The list says it all, and the pad must not move under a finger. */
+const WITHOUT_BANNER = ['Queue', 'Signature'];
+
 function useIsOverdue(since: Instant | undefined): boolean {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
@@ -43,7 +46,7 @@ export function QueueBanner(): ReactElement | null {
     held > 0 && t('queue.held', { count: held }),
     waitingPositions > (stalled ? 0 : 2) && t('queue.positions', { count: waitingPositions }),
   ].filter((line) => line !== false);
-  if (headline === undefined || route.name === 'Queue') return null;
+  if (headline === undefined || WITHOUT_BANNER.includes(route.name)) return null;
 
   const tone = storageFailing || rejected > 0 ? 'red' : stalled ? 'amber' : 'violet';
   return (

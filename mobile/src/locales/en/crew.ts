@@ -42,6 +42,8 @@ export const crewEn = {
     open_one: '{{count}} stop is still open. It goes back to your dispatcher, and the trip cannot be started again.',
     open_other:
       '{{count}} stops are still open. They go back to your dispatcher, and the trip cannot be started again.',
+    signed_one: 'The signature that waits for review is kept.',
+    signed_other: 'The {{count}} signatures that wait for review are kept.',
     keep: 'Keep going',
   },
   stop: {

@@ -13,6 +13,7 @@ export const queueEn = {
   notSaved: 'Not saved: this phone’s storage is full or failing. Free some space and try again',
   safe: 'These are saved on this phone, and upload in order when there is a signal.',
   sendNow: 'Send now',
+  stillWaiting: 'The server did not take them yet. The app keeps trying',
   emptyTitle: 'Everything is uploaded',
   emptyBody: 'What you do without a signal waits here, and uploads by itself.',
   kind: {

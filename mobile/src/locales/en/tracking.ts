@@ -10,7 +10,7 @@ export const trackingEn = {
   goodHint: 'Your dispatcher sees you until the trip stops.',
   faultHint: 'Your dispatcher cannot see where you are.',
   weakHint: 'Keep the phone near a window.',
-  browser: 'A browser shares only while this page is open. The screen stays awake.',
+  browser: 'Keep this page open to share. The screen stays awake.',
   problem: {
     gps_off: 'GPS is off. Turn on location on this device',
     not_asked: 'This app has not been allowed your location yet',

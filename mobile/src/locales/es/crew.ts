@@ -44,6 +44,8 @@ export const crewEs: typeof crewEn = {
     open_zero: 'Dejarás de compartir tu ubicación y el viaje no podrá reanudarse.',
     open_one: 'Queda {{count}} parada abierta. Vuelve a tu coordinador y el viaje no podrá reanudarse.',
     open_other: 'Quedan {{count}} paradas abiertas. Vuelven a tu coordinador y el viaje no podrá reanudarse.',
+    signed_one: 'La firma pendiente de revisión se conserva.',
+    signed_other: 'Las {{count}} firmas pendientes de revisión se conservan.',
     keep: 'Seguir',
   },
   stop: {

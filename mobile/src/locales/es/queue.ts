@@ -15,6 +15,7 @@ export const queueEs: typeof queueEn = {
   notSaved: 'No se guardó: el almacenamiento está lleno o falla. Libera espacio e inténtalo de nuevo',
   safe: 'Está todo guardado en este teléfono y se enviará en orden cuando haya señal.',
   sendNow: 'Enviar ahora',
+  stillWaiting: 'El servidor aún no los ha recibido. La aplicación sigue intentándolo',
   emptyTitle: 'Todo está enviado',
   emptyBody: 'Lo que hagas sin señal espera aquí y se envía solo.',
   kind: {

@@ -12,7 +12,7 @@ export const trackingEs: typeof trackingEn = {
   goodHint: 'Tu coordinador te ve hasta que termine el viaje.',
   faultHint: 'Tu coordinador no puede ver dónde estás.',
   weakHint: 'Deja el teléfono cerca de una ventana.',
-  browser: 'El navegador solo comparte con esta página abierta. La pantalla no se apaga.',
+  browser: 'Deja esta página abierta para compartir. La pantalla no se apaga.',
   problem: {
     gps_off: 'El GPS está apagado. Activa la ubicación en este dispositivo',
     not_asked: 'Aún no has permitido que esta aplicación use tu ubicación',

@@ -4,11 +4,12 @@ import type { Delivery } from '@fleet/domain/wire/deliveries';
 import type { Trip } from '@fleet/domain/wire/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Page } from '../../components';
+import { Button, Inline, Page } from '../../components';
 import { RangeCard } from '../../features/check-in/RangeCard';
 import { OffSchedulePage } from '../../features/crew-trips/ScheduleGate';
 import { StopFacts } from '../../features/crew-trips/StopFacts';
 import { StopNextAction } from '../../features/crew-trips/StopNextAction';
+import { StopOutcome } from '../../features/crew-trips/StopOutcome';
 import { refOf, useCrewStop, useCrewTrip, useDrives, useScheduleRefresh } from '../../features/crew-trips/use-schedule';
 import { TurnedDown } from '../../features/queue/QueueItemCard';
 import { useStack, type CrewProps, type CrewRoutes } from '../../features/routes';
@@ -25,15 +26,19 @@ function CrewStopPage({ trip, stop }: { trip: Trip; stop: Delivery }): ReactElem
       footer={<StopNextAction trip={trip} stop={stop} />}
     >
       <TurnedDown {...ref} />
+      <StopOutcome trip={trip} stop={stop} />
       <StopFacts stop={stop} />
       {trip.status === 'active' && isStillToVisit(stop) && stop.checkInAt === null && <RangeCard pin={stop} />}
       {cancellable && (
-        <Button
-          kind="caution"
-          icon="close-circle-outline"
-          label={t('crew.stop.cancel')}
-          onPress={() => stack.navigate('Cancel', ref)}
-        />
+        <Inline style={{ justifyContent: 'center' }}>
+          <Button
+            small
+            kind="caution"
+            icon="close-circle-outline"
+            label={t('crew.stop.cancel')}
+            onPress={() => stack.navigate('Cancel', ref)}
+          />
+        </Inline>
       )}
     </Page>
   );
