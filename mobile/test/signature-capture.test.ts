@@ -1,18 +1,18 @@
-import RNViewShot from 'react-native-view-shot/src/RNViewShot';
+import RNViewShot from 'react-native-view-shot/lib/RNViewShot';
 import { signaturePng } from '../../testing/signature-png.ts';
 import { captureSignature } from '../src/features/signature/capture-signature';
 import { openDepot } from './support/depot';
 import { refOf, scribble } from './support/phone';
 
 // Only the native half of view-shot is faked.
-jest.mock('react-native-view-shot/src/RNViewShot', () => ({ __esModule: true, default: { captureRef: jest.fn() } }));
+jest.mock('react-native-view-shot/lib/RNViewShot', () => ({ __esModule: true, default: { captureRef: jest.fn() } }));
 
 const depot = openDepot();
 const PAPER_TAG = 7;
 
 /** Signs offline with whatever the capture gives, restarts the app, and answers with the picture that the server keeps. */
 async function pictureKeptAfter(nativeCapture) {
-  RNViewShot.captureRef.mockImplementation(nativeCapture);
+  RNViewShot.captureRef.mockReset().mockImplementation(nativeCapture);
   const {
     driver,
     stops: [stop],
@@ -27,6 +27,7 @@ async function pictureKeptAfter(nativeCapture) {
     pngBase64,
     position: null,
   });
+  expect(RNViewShot.captureRef).toHaveBeenCalledTimes(1);
   await phone.coldStart();
   await phone.reconnect();
 
