@@ -1,7 +1,7 @@
 import { MINUTE } from '@fleet/domain/time';
 import { expect, test, vi } from 'vitest';
 import { foundCompany } from '../../testing/company.ts';
-import { openDatabase } from '../src/database/open.ts';
+import { connect } from '../src/database/connect.ts';
 import { sendDueNotices } from '../src/services/notices.ts';
 import { exceptionKinds } from './support/fleet.ts';
 import { emptyDatabase, serveInProcess } from './support/in-process.ts';
@@ -12,7 +12,7 @@ async function oneNotice() {
   const [stop] = (await company.planTrip({ stops: 1, helper: null })).stops;
   // Each round opens the database anew, as a restarted server does.
   const round = async (send, at) => {
-    const db = await openDatabase(address);
+    const db = connect(address);
     await sendDueNotices(db, { send }, at).finally(() => db.destroy());
   };
   return { company, stop, round, listed: async () => (await company.dispatcher.get('/notifications')).items };

@@ -65,9 +65,8 @@ async function serveApi(api: Api, parts: Parts): Promise<void> {
 
 export async function buildServer(parts: Parts): Promise<FastifyInstance> {
   const server = Fastify({
+    // Requests are not logged: their addresses hold searches, which name people.
     logger: { level: 'warn' },
-    // Addresses hold searches, which name people.
-    disableRequestLogging: true,
     childLoggerFactory: (logger) => logger,
     trustProxy: parts.trustProxy,
     requestTimeout: 2 * MINUTE,
