@@ -1,0 +1,39 @@
+import { expect, test } from 'vitest';
+import { groupIntoPeriods, periodUnitFor, presetRange } from '../src/report-periods.ts';
+import { shiftDate } from '../src/time.ts';
+
+const quietDays = (from: string, count: number) =>
+  Array.from({ length: count }, (_, index) => ({
+    date: shiftDate(from, index),
+    delivered: 0,
+    onTimeRate: null,
+    avgDwellSec: null,
+  }));
+
+test('a preset ends today, and last month is the whole month before', () => {
+  expect(presetRange('week', '2028-03-02')).toEqual({ from: '2028-02-25', to: '2028-03-02' });
+  expect(presetRange('lastMonth', '2028-03-31')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+  expect(presetRange('lastMonth', '2027-01-01')).toEqual({ from: '2026-12-01', to: '2026-12-31' });
+});
+
+test('a busy day weighs more than a quiet one, and a day without deliveries not at all', () => {
+  const days = [
+    { date: '2027-03-01', delivered: 9, onTimeRate: 1, avgDwellSec: 100 },
+    { date: '2027-03-02', delivered: 1, onTimeRate: 0, avgDwellSec: 1100 },
+    ...quietDays('2027-03-03', 1),
+  ];
+  expect(groupIntoPeriods(days, 'month')).toEqual([
+    { from: '2027-03-01', to: '2027-03-03', delivered: 10, onTimeRate: 0.9, avgDwellSec: 200 },
+  ]);
+});
+
+test('the newest week is whole', () => {
+  const weeks = groupIntoPeriods(quietDays('2027-03-01', 16), 'week');
+  expect(weeks.map(({ from }) => from)).toEqual(['2027-03-01', '2027-03-03', '2027-03-10']);
+  expect(weeks[0].onTimeRate).toBeNull();
+});
+
+test('no range makes more than 14 bars', () => {
+  for (let count = 1; count <= 366; count++)
+    expect(groupIntoPeriods(quietDays('2027-01-31', count), periodUnitFor(count)).length).toBeLessThanOrEqual(14);
+});

@@ -1,0 +1,97 @@
+import { Platform } from 'react-native';
+import { openDepot } from './support/depot';
+import type { Phone } from './support/phone';
+
+const isAndroid = Platform.OS === 'android';
+const CHECK_TASK = 'fleet-notice-check';
+const depot = openDepot();
+
+let system: { granted: boolean; channels: Set<string>; shown: string[]; token: string | null };
+beforeEach(() => (system = { granted: true, channels: new Set(), shown: [], token: null }));
+
+// Android 13 reads "denied" before its first prompt, and prompts and shows only once there is a channel.
+const permission = () => ({
+  granted: system.granted,
+  canAskAgain: true,
+  status: system.granted ? 'granted' : isAndroid ? 'denied' : 'undetermined',
+});
+jest.doMock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: () => undefined,
+  setNotificationChannelAsync: async (id: string) => system.channels.add(id),
+  getPermissionsAsync: async () => permission(),
+  requestPermissionsAsync: async () => {
+    system.granted = !isAndroid || system.channels.size > 0;
+    return permission();
+  },
+  scheduleNotificationAsync: async ({ content, trigger }: any) => {
+    if (!isAndroid || system.channels.has(trigger.channelId)) system.shown.push(content.body);
+  },
+  getDevicePushTokenAsync: async () => {
+    if (system.token === null) throw new Error('Default FirebaseApp is not initialized');
+    return { data: system.token };
+  },
+}));
+
+/** The system starts the app with no screen, and runs the background check. */
+function wake(phone: Phone) {
+  phone.restartProcess();
+  jest.requireActual('../src/features/notices/background-check');
+  return phone.run.tasks.get(CHECK_TASK)!({});
+}
+
+async function customerWithPhone() {
+  const planned = await depot.company.planTrip({ stops: 1 });
+  const [stop] = planned.stops;
+  const customer = await depot.company.addCustomerOf(stop);
+  const sent = async (kind: string) => {
+    while (!(await depot.noticesOf(stop)).includes(kind));
+  };
+  await sent('assigned');
+  const phone = await depot.phoneOf(planned.driver);
+  phone.close();
+  await phone.app.beginSession(depot.server.url, customer.session);
+  return { ...planned, stop, customer, phone, sent };
+}
+
+test('a closed app pops each new notice up once, and none from before its first look', async () => {
+  const { phone, driver, trip, stop, sent } = await customerWithPhone();
+  phone.pocket();
+  await wake(phone);
+  expect(system.shown).toEqual([]);
+
+  await driver.startTrip(trip);
+  await sent('en_route');
+  phone.online = false;
+  await wake(phone);
+  expect(system.shown).toEqual([]);
+
+  phone.online = true;
+  await wake(phone);
+  await wake(phone);
+  expect(system.shown).toEqual([`Your delivery to ${stop.address} is on its way`]);
+});
+
+test('after sign-out the background check ends itself and asks the server nothing', async () => {
+  const { phone } = await customerWithPhone();
+  phone.laterTasks.add(CHECK_TASK);
+  await phone.app.endSession();
+  phone.requests = [];
+  await wake(phone);
+  expect([phone.laterTasks.has(CHECK_TASK), phone.requests]).toEqual([false, []]);
+});
+
+test('permission is asked for once, and the push token is registered where the phone gives one', async () => {
+  const { customer } = await customerWithPhone();
+  const { isTimeToAsk, registerPushToken } = jest.requireActual('../src/features/notices/watch-notices');
+  const { popUpDevice } = jest.requireActual('../src/services/pop-ups');
+  system.granted = false;
+  expect([await isTimeToAsk(), await isTimeToAsk()]).toEqual([true, false]);
+  expect(await popUpDevice.askPermission()).toBe('granted');
+
+  await registerPushToken();
+  expect((await customer.get('/me')).user.pushToken).toBeNull();
+  system.token = 'device-token';
+  await registerPushToken();
+  expect((await customer.get('/me')).user.pushToken).toBe('device-token');
+});
