@@ -1,24 +1,44 @@
 import type { User } from '@fleet/domain/wire/accounts';
 import type { Delivery } from '@fleet/domain/wire/deliveries';
-import type { ReactElement } from 'react';
+import type { Invitation } from '@fleet/domain/wire/fleet';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { explainFailure } from '../../api/failure';
+import { callServer } from '../../api/http';
 import { Notice } from '../../components';
+import { newClientId } from '../../services/ids';
 import { useServerQuery } from '../data';
-import { useStack, type DispatcherRoutes } from '../routes';
+import { InviteCodeDialog } from '../fleet/InviteCodeDialog';
 
-/** Says so when the customer cannot sign in, and offers the invitation. */
-export function CustomerAccess({ delivery }: { delivery: Delivery }): ReactElement | null {
+/** Says so when the customer cannot sign in, and invites them. */
+export function CustomerAccess({ delivery }: { delivery: Delivery }): ReactElement {
   const { t } = useTranslation();
-  const stack = useStack<DispatcherRoutes>();
   const { customerUserId: id, customerName: name, customerEmail: email } = delivery;
   const account = useServerQuery<User>(`/users/${id}`, { enabled: id !== null }).data;
-  if (id === null) {
-    const invite = {
-      label: t('evidence.notices.invite'),
-      onPress: () => stack.navigate('PersonForm', { role: 'customer', name, email }),
-    };
-    return <Notice icon="person-add-outline" message={t('evidence.notices.noAccount', { name })} action={invite} />;
-  }
-  if (account?.active === false) return <Notice tone="amber" message={t('evidence.notices.inactive', { name })} />;
-  return account?.joined === false ? <Notice message={t('evidence.notices.notJoined', { name })} /> : null;
+  const [clientId] = useState(newClientId);
+  const invitation = useMutation({
+    mutationFn: () =>
+      id === null
+        ? callServer<Invitation>('POST', '/users', { body: { name, email, role: 'customer', clientId } })
+        : callServer<Invitation>('POST', `/users/${id}/invite`),
+  });
+  const invite = { onPress: () => invitation.mutate(), busy: invitation.isPending };
+  return (
+    <>
+      {id === null && (
+        <Notice
+          icon="person-add-outline"
+          message={t('evidence.notices.noAccount', { name })}
+          action={{ ...invite, label: t('evidence.notices.invite') }}
+        />
+      )}
+      {account?.active === false && <Notice tone="amber" message={t('evidence.notices.inactive', { name })} />}
+      {account?.active && !account.joined && (
+        <Notice message={t('evidence.notices.notJoined', { name })} action={{ ...invite, label: t('fleet.newCode') }} />
+      )}
+      <Notice tone="red" message={invitation.error && explainFailure(invitation.error)} />
+      {invitation.data && <InviteCodeDialog name={name} code={invitation.data.inviteCode} onClose={invitation.reset} />}
+    </>
+  );
 }

@@ -23,7 +23,7 @@ export function SentNotices({ delivery }: { delivery: Delivery }): ReactElement 
   });
   return (
     <Section title={t('evidence.notices.heading')}>
-      <CustomerAccess delivery={delivery} />
+      <CustomerAccess key={delivery.customerId} delivery={delivery} />
       <Loaded query={notices} loading={<LoadingBlocks count={1} />}>
         {({ items }) =>
           items.length === 0 ? (

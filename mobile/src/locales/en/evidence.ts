@@ -97,6 +97,5 @@ export const evidenceEn = {
     notJoined: '{{name}} is invited, but has not used the code yet.',
     inactive: 'The account of {{name}} is deactivated. Reactivate it in Fleet & Staff.',
     invite: 'Invite customer',
-    newCode: 'Issue a new code',
   },
 };

@@ -99,6 +99,5 @@ export const evidenceEs: typeof evidenceEn = {
     notJoined: '{{name}} tiene una invitación, pero aún no ha usado el código.',
     inactive: 'La cuenta de {{name}} está desactivada. Reactívala en Flota y personal.',
     invite: 'Invitar al cliente',
-    newCode: 'Emitir un código nuevo',
   },
 };

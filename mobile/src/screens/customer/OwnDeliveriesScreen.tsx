@@ -5,6 +5,7 @@ import { useAccount } from '../../features/account/use-account';
 import { OwnDeliveryCard } from '../../features/customer/OwnDeliveryCard';
 import { useOwnDeliveries } from '../../features/customer/use-own-deliveries';
 import { PagedList } from '../../features/data';
+import { PopUpPermissionNote } from '../../features/notices/PopUpPermissionNote';
 import type { CustomerProps } from '../../features/routes';
 
 export function OwnDeliveriesScreen({ navigation }: CustomerProps<'Home'>): ReactElement {
@@ -35,9 +36,12 @@ export function OwnDeliveriesScreen({ navigation }: CustomerProps<'Home'>): Reac
         query={deliveries}
         keyOf={({ id }) => id}
         header={
-          <Column gap="hair">
-            <Words kind="headline">{t('customer.greeting', { name: account.user.name })}</Words>
-            <Words tone="soft">{t('customer.summary', { company })}</Words>
+          <Column>
+            <Column gap="hair">
+              <Words kind="headline">{t('customer.greeting', { name: account.user.name })}</Words>
+              <Words tone="soft">{t('customer.summary', { company })}</Words>
+            </Column>
+            <PopUpPermissionNote />
           </Column>
         }
         row={(delivery) => (
