@@ -14,6 +14,7 @@ export const english = {
   'field.one_of': 'Choose one of: {options}',
   'field.control_characters': 'Remove the unprintable characters',
   'field.email': 'Enter an e-mail address, like name@example.com',
+  'field.server_address': 'Enter your server’s address, like fleet.example.com',
   'field.phone': 'Enter a phone number, like +1 555 010 2030',
   'field.time': 'Enter a real date and time with its offset, like 2027-03-01T09:00:00Z',
   'field.date': 'Enter a real date, like 2027-03-01',

@@ -16,6 +16,7 @@ export const spanish: Record<keyof typeof english, string> = {
   'field.one_of': 'Elige una opción: {options}',
   'field.control_characters': 'Quita los caracteres no imprimibles',
   'field.email': 'Escribe un correo, como nombre@ejemplo.com',
+  'field.server_address': 'Escribe la dirección de tu servidor, como flota.ejemplo.com',
   'field.phone': 'Escribe un teléfono, como +34 600 102 030',
   'field.time': 'Escribe una fecha y hora reales con su desfase, como 2027-03-01T09:00:00Z',
   'field.date': 'Escribe una fecha real, como 2027-03-01',

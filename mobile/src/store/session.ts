@@ -6,7 +6,7 @@ import { eraseSecret } from '../services/secret-slot';
 import { writeServerAddress } from '../services/server-address';
 import { eraseAccount, readAccount, writeAccount, type Account } from './stored-account';
 
-export interface SessionState {
+export interface SessionStanding {
   /** False until the device's storage has been read. */
   restored: boolean;
   account: Account | null;
@@ -14,7 +14,7 @@ export interface SessionState {
   expired: boolean;
 }
 
-export const useSession = create<SessionState>(() => ({ restored: false, account: null, expired: false }));
+export const useSession = create<SessionStanding>(() => ({ restored: false, account: null, expired: false }));
 
 function show(account: Account | null, expired = false): void {
   if (account) speak(account.user.language);
@@ -31,7 +31,7 @@ export async function credentialsOf({ server, user }: Account): Promise<Credenti
 export async function restoreSession(): Promise<void> {
   const account = await readAccount();
   const signedIn = account !== null && (await credentialsOf(account).then(Boolean, () => true));
-  show(signedIn ? account : null);
+  show(signedIn ? account : null, !signedIn && useSession.getState().expired);
 }
 
 export async function beginSession(server: string, { token, user, company }: Session): Promise<void> {

@@ -39,7 +39,6 @@ export const commonEn = {
   crash: {
     title: 'This screen stopped working',
     body: 'Your saved and queued work is safe. Try again, or go back.',
-    home: 'Go to Home',
   },
   places: {
     menu: 'Main menu',

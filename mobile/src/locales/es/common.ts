@@ -41,7 +41,6 @@ export const commonEs: typeof commonEn = {
   crash: {
     title: 'Esta pantalla dejó de funcionar',
     body: 'Lo guardado y lo que está en cola sigue a salvo. Reintenta o vuelve atrás.',
-    home: 'Ir al inicio',
   },
   places: {
     menu: 'Menú principal',

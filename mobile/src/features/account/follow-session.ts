@@ -1,0 +1,49 @@
+import type { Profile } from '@fleet/domain/wire/accounts';
+import { focusManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { onTokenExpired } from '../../api/expiry';
+import { callServer } from '../../api/http';
+import { dropQuestion } from '../../components/Question';
+import { forgetAddress } from '../../services/browser-tab';
+import { onSecretChangedElsewhere } from '../../services/secret-slot';
+import { expireSession, keepProfile, restoreSession, useSession, type SessionStanding } from '../../store/session';
+import { ownerKeyOf } from '../../store/stored-account';
+import { serverCache } from '../data';
+
+async function refreshProfile(): Promise<void> {
+  if (!useSession.getState().account) return;
+  // Without a signal the stored profile serves.
+  const profile = await callServer<Profile>('GET', '/me').catch(() => null);
+  if (profile) await keepProfile(profile);
+}
+
+async function resume(): Promise<void> {
+  // Storage that cannot be read yet leaves the person at Sign-in, with nothing erased, until the next return.
+  await restoreSession().catch(() => useSession.setState({ restored: true }));
+  await refreshProfile();
+}
+
+const ownerIn = ({ account }: SessionStanding): string | null => account && ownerKeyOf(account);
+
+function clearBetweenAccounts(now: SessionStanding, before: SessionStanding): void {
+  if (ownerIn(now) === ownerIn(before)) return;
+  serverCache.clear();
+  dropQuestion();
+  if (before.account && !now.expired) forgetAddress();
+}
+
+/** Keeps the session true to the device and the server, until the returned function is called. */
+export function followSession(): () => void {
+  const appState = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') void (useSession.getState().account ? refreshProfile() : resume());
+  });
+  const stops = [
+    () => appState.remove(),
+    useSession.subscribe(clearBetweenAccounts),
+    onTokenExpired((token) => void expireSession(token)),
+    onSecretChangedElsewhere(() => void resume()),
+  ];
+  void resume();
+  return () => stops.forEach((stop) => stop());
+}

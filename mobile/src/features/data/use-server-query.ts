@@ -1,0 +1,51 @@
+import type { Paged } from '@fleet/domain/wire/fields';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { callServer, type CallOptions } from '../../api/http';
+
+const PAGE_SIZE = 50;
+
+interface ReadOptions {
+  query?: CallOptions['query'];
+  enabled?: boolean;
+  pollMs?: number;
+}
+
+/** Reads a route while its screen is in front, and again on coming back to it. */
+export function useServerQuery<Body>(path: string, { query, enabled, pollMs }: ReadOptions = {}): UseQueryResult<Body> {
+  return useQuery({
+    queryKey: [path, query],
+    queryFn: ({ signal }) => callServer<Body>('GET', path, { query, signal }),
+    enabled: useIsFocused() && enabled !== false,
+    refetchInterval: pollMs,
+  });
+}
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+const allItems = <Item>({ pages }: { pages: Paged<Item>[] }): Item[] => pages.flatMap((page) => page.items);
+
+/** `data` is every row loaded so far. The old rows stay while a new filter loads. */
+export function usePagedQuery<Item>(path: string, { query, enabled, pollMs }: ReadOptions = {}): PagedQuery<Item> {
+  return useInfiniteQuery({
+    queryKey: [path, query, 'paged'],
+    queryFn: ({ pageParam, signal }) =>
+      callServer<Paged<Item>>('GET', path, { query: { limit: PAGE_SIZE, ...query, cursor: pageParam }, signal }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: allItems<Item>,
+    placeholderData: keepPreviousData,
+    enabled: useIsFocused() && enabled !== false,
+    refetchInterval: pollMs,
+  });
+}
+
+export function loadNextPage(query: PagedQuery<unknown>): void {
+  if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+}

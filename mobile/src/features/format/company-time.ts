@@ -1,0 +1,57 @@
+import type { Language } from '@fleet/domain/statuses';
+import { shiftDate, toIso, type Instant } from '@fleet/domain/time';
+import { fromWallClock, toWallClock, type WallClock, type ZoneOffset } from '@fleet/domain/zone';
+import { translator } from '../../locales';
+import { formatCalendarDate } from '../../locales/calendar';
+
+type Moment = Instant | string;
+
+/** Every date and time on screen is on the company's clock, wherever the device is. */
+export interface CompanyTime {
+  /** `YYYY-MM-DD` */
+  today: () => string;
+  wall: (at: Moment) => WallClock;
+  /** ISO text, or null for a time that the clocks skip. */
+  fromWall: (wall: WallClock) => string | null;
+  /** "14:05" */
+  time: (at: Moment) => string;
+  /** "Today", "Tomorrow", "Yesterday" or "Jan 6, 2027", of a `YYYY-MM-DD` date. */
+  day: (date: string) => string;
+  /** "Jan 6, 2027", of a `YYYY-MM-DD` date. */
+  date: (date: string) => string;
+  /** "Today, 14:05" */
+  dayAndTime: (at: Moment) => string;
+  /** "Jan 6, 2027, 14:05", for a record that is read on another day. */
+  stamp: (at: Moment) => string;
+  /** "Today, 09:00–12:00" */
+  window: (start: Moment, end: Moment) => string;
+}
+
+export function companyTime(offsets: readonly ZoneOffset[], language: Language): CompanyTime {
+  const t = translator.getFixedT(language);
+  const wall = (at: Moment): WallClock => toWallClock(offsets, typeof at === 'string' ? Date.parse(at) : at);
+  const today = (): string => wall(Date.now()).date;
+  const time = (at: Moment): string => wall(at).time;
+  const date = (calendarDate: string): string => formatCalendarDate(calendarDate, 'PP', language);
+  const day = (calendarDate: string): string => {
+    const now = today();
+    if (calendarDate === now) return t('common.today');
+    if (calendarDate === shiftDate(now, 1)) return t('common.tomorrow');
+    return calendarDate === shiftDate(now, -1) ? t('common.yesterday') : date(calendarDate);
+  };
+  const dayAndTime = (at: Moment): string => `${day(wall(at).date)}, ${time(at)}`;
+  return {
+    today,
+    wall,
+    time,
+    day,
+    date,
+    dayAndTime,
+    fromWall: (clock) => toIso(fromWallClock(offsets, clock)),
+    stamp: (at) => `${date(wall(at).date)}, ${time(at)}`,
+    window: (start, end) =>
+      wall(start).date === wall(end).date
+        ? `${dayAndTime(start)}–${time(end)}`
+        : `${dayAndTime(start)} – ${dayAndTime(end)}`,
+  };
+}

@@ -1,0 +1,2 @@
+export { useCheckedForm, type CheckedForm } from './use-checked-form';
+export { useLeaveGuard } from './use-leave-guard';

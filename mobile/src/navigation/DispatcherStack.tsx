@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { DispatcherRoutes } from '../features/routes';
+import { useIsLaptop } from '../theme';
+import { dispatcherAddresses } from './addresses';
+import { ScreenStack, type Screens } from './ScreenStack';
+import { settingsScreens } from './settings-screens';
+import { Sidebar, SIDEBAR_SCREENS } from './Sidebar';
+
+const dispatcherScreens: Screens<DispatcherRoutes> = {
+  ...settingsScreens,
+};
+
+export default function DispatcherStack(): ReactElement {
+  const laptop = useIsLaptop();
+  return (
+    <ScreenStack
+      addresses={dispatcherAddresses}
+      screens={dispatcherScreens}
+      sidebarScreens={laptop ? SIDEBAR_SCREENS : undefined}
+      layout={({ children, state, navigation }) => (
+        <View style={{ flex: 1, flexDirection: 'row' }}>
+          {laptop && (
+            <Sidebar
+              frontScreen={state.routes[state.index]?.name ?? ''}
+              onOpen={(name) => navigation.navigate(name, undefined, { pop: true })}
+            />
+          )}
+          <View style={{ flex: 1 }}>{children}</View>
+        </View>
+      )}
+    />
+  );
+}
