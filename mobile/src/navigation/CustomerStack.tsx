@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react';
+import { NoticeWatch } from '../features/notices/NoticeWatch';
 import type { CustomerRoutes } from '../features/routes';
+import { NoticesScreen } from '../screens/customer/NoticesScreen';
 import { customerAddresses } from './addresses';
 import { ScreenStack, type Screens } from './ScreenStack';
 import { settingsScreens } from './settings-screens';
 
 const customerScreens: Screens<CustomerRoutes> = {
   ...settingsScreens,
+  Notices: NoticesScreen,
 };
 
 export default function CustomerStack(): ReactElement {
-  return <ScreenStack addresses={customerAddresses} screens={customerScreens} />;
+  return (
+    <ScreenStack addresses={customerAddresses} screens={customerScreens}>
+      <NoticeWatch />
+    </ScreenStack>
+  );
 }

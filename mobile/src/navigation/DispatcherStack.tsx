@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { NoticeWatch } from '../features/notices/NoticeWatch';
 import type { DispatcherRoutes } from '../features/routes';
+import { DispatcherHomeScreen } from '../screens/dispatcher/DispatcherHomeScreen';
+import { ExceptionsScreen } from '../screens/dispatcher/ExceptionsScreen';
+import { FleetStaffScreen } from '../screens/dispatcher/FleetStaffScreen';
+import { PerformanceScreen } from '../screens/dispatcher/PerformanceScreen';
+import { PersonFormScreen } from '../screens/dispatcher/PersonFormScreen';
+import { VehicleFormScreen } from '../screens/dispatcher/VehicleFormScreen';
 import { useIsLaptop } from '../theme';
 import { dispatcherAddresses } from './addresses';
 import { ScreenStack, type Screens } from './ScreenStack';
@@ -9,6 +16,12 @@ import { Sidebar, SIDEBAR_SCREENS } from './Sidebar';
 
 const dispatcherScreens: Screens<DispatcherRoutes> = {
   ...settingsScreens,
+  Home: DispatcherHomeScreen,
+  Exceptions: ExceptionsScreen,
+  Fleet: FleetStaffScreen,
+  VehicleForm: VehicleFormScreen,
+  PersonForm: PersonFormScreen,
+  Reports: PerformanceScreen,
 };
 
 export default function DispatcherStack(): ReactElement {
@@ -29,6 +42,8 @@ export default function DispatcherStack(): ReactElement {
           <View style={{ flex: 1 }}>{children}</View>
         </View>
       )}
-    />
+    >
+      <NoticeWatch />
+    </ScreenStack>
   );
 }
