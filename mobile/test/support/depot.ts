@@ -20,10 +20,6 @@ export function openDepot() {
     read: (path: string) => depot.company.dispatcher.get(path),
     delivery: ({ id }: { id: string }) => depot.read(`/deliveries/${id}`),
 
-    async noticesOf({ id }: { id: string }): Promise<string[]> {
-      return (await depot.read(`/notifications?deliveryId=${id}`)).items.map(({ kind }) => kind);
-    },
-
     async trailOf(trip: { id: string }, person: Person) {
       const { crew } = await depot.read(`/trips/${trip.id}/track`);
       return crew.find(({ userId }) => userId === person.id)?.fixes ?? [];
