@@ -11,7 +11,11 @@ const POLL = 15 * SECOND;
 const statesOf = (company) => async () =>
   (await company.dispatcher.get('/map/live')).trips.flatMap(({ crew }) => crew.map(({ state }) => state));
 
-test('check 3, Start trip: the driver’s marker appears on the Live Map within 30 s', async ({ company, openDevice, passTime }) => {
+test('check 3, Start trip: the driver’s marker appears on the Live Map within 30 s', async ({
+  company,
+  openDevice,
+  passTime,
+}) => {
   const { trip, driver } = await company.planTrip({ helper: null });
   const desk = await openDevice(company.dispatcher, { viewport: LAPTOP_SIZE, clock: true });
   await openLiveMap(desk);
@@ -25,7 +29,11 @@ test('check 3, Start trip: the driver’s marker appears on the Live Map within 
   await expect(mark(desk, 'Driver Dev Malhotra, Van 1')).toBeInViewport();
 });
 
-test('check 4, Helper tracking: both markers appear, and the helper’s is labelled', async ({ company, openDevice, passTime }) => {
+test('check 4, Helper tracking: both markers appear, and the helper’s is labelled', async ({
+  company,
+  openDevice,
+  passTime,
+}) => {
   const { driver, helper } = await company.planTrip();
   await openDevice(helper, { at: DEPOT, clock: true });
   await startTrip(await openDevice(driver, { at: DEPOT, clock: true }));
@@ -46,7 +54,11 @@ test('check 4, Helper tracking: both markers appear, and the helper’s is label
   }
 });
 
-test('check 5, Stale status: after 3 min in airplane mode the helper shows stale, with a description', async ({ company, openDevice, passTime }) => {
+test('check 5, Stale status: after 3 min in airplane mode the helper shows stale, with a description', async ({
+  company,
+  openDevice,
+  passTime,
+}) => {
   const { driver, helper } = await company.activeTrip();
   await openDevice(driver, { at: DEPOT, clock: true });
   const helperPhone = await openDevice(helper, { at: DEPOT, clock: true });

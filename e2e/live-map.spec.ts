@@ -13,7 +13,11 @@ async function vanAt(company, point, plan = {}) {
   return van;
 }
 
-test('a dispatcher who loses their own connection sees stale markers, and is told whose fault it is', async ({ company, openDevice, passTime }) => {
+test('a dispatcher who loses their own connection sees stale markers, and is told whose fault it is', async ({
+  company,
+  openDevice,
+  passTime,
+}) => {
   const { trip, helper } = await vanAt(company, DEPOT);
   const desk = await openDevice(company.dispatcher, DESK);
   await openLiveMap(desk);
@@ -62,14 +66,24 @@ test('a refresh never moves the view', async ({ company, openDevice, passTime })
   await expect(parked).toBeInViewport();
 });
 
-test('on a phone, problems come first, and a crew is found, shown and explained', async ({ server, company, openDevice }) => {
+test('on a phone, problems come first, and a crew is found, shown and explained', async ({
+  server,
+  company,
+  openDevice,
+}) => {
   await vanAt(company, DEPOT);
   const helper = await company.addPerson('helper', { name: 'José <b>Núñez</b>', phone: '+44 151 555 0100' });
   const vehicle = await company.addVehicle({ label: '<img src=x onerror=alert(1)>' });
   const left = await company.activeTrip({ helper, vehicle, at: server.now() - 5 * MINUTE });
   const times = [180, 120, 60, 0].map((ago) => server.now() - ago * SECOND);
-  await left.driver.sendFixes(left.trip, times.map((at) => ({ ...travel(DEPOT, 0, 5000), at })));
-  await helper.sendFixes(left.trip, times.map((at) => ({ ...travel(DEPOT, 0, 3500), at, batteryPct: 9 })));
+  await left.driver.sendFixes(
+    left.trip,
+    times.map((at) => ({ ...travel(DEPOT, 0, 5000), at })),
+  );
+  await helper.sendFixes(
+    left.trip,
+    times.map((at) => ({ ...travel(DEPOT, 0, 3500), at, batteryPct: 9 })),
+  );
   const off = await vanAt(company, travel(DEPOT, 180, 3000));
   await off.helper.reportStatus(off.trip, { state: 'gps_off', at: server.now() + 1 });
 

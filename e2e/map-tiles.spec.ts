@@ -11,7 +11,9 @@ const withTiles = test.extend<{ tiles: { url: string; asked: string[]; broken: b
     const tiles = { url: '', asked: [] as string[], broken: false };
     const server = createServer((request, response) => {
       tiles.asked.push(request.url!);
-      response.writeHead(tiles.broken ? 503 : 200, { 'content-type': 'image/png' }).end(tiles.broken ? '' : signaturePng());
+      response
+        .writeHead(tiles.broken ? 503 : 200, { 'content-type': 'image/png' })
+        .end(tiles.broken ? '' : signaturePng());
     }).listen(0, '127.0.0.1');
     await once(server, 'listening');
     tiles.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/{z}/{x}/{y}.png`;
@@ -41,7 +43,11 @@ withTiles('the map draws the operator’s tiles, and says so when they fail', as
   await expect(mark(desk, 'Driver')).toBeVisible();
 });
 
-test('without tiles the map has a scale and a hint, and asks no other host', async ({ server, company, openDevice }) => {
+test('without tiles the map has a scale and a hint, and asks no other host', async ({
+  server,
+  company,
+  openDevice,
+}) => {
   const desk = await openDevice(company.dispatcher);
   const hosts = new Set<string>();
   desk.page.on('request', (request) => request.url().startsWith('http') && hosts.add(new URL(request.url()).origin));

@@ -3,10 +3,15 @@ import { HOUR, MINUTE } from '../domain/src/time.ts';
 import { DEPOT } from '../testing/company.ts';
 import { expect, test } from './support/fixtures.ts';
 
-test('a finished trip shows both trails, the gap, each person’s coverage and its events in order', async ({ server, company, openDevice }) => {
+test('a finished trip shows both trails, the gap, each person’s coverage and its events in order', async ({
+  server,
+  company,
+  openDevice,
+}) => {
   const at = server.now() - HOUR;
   const { trip, stops, driver, helper } = await company.activeTrip({ stops: 1, at });
-  const drive = (minutes) => minutes.map((minute) => ({ ...travel(DEPOT, 90, 100 * minute), at: at + minute * MINUTE }));
+  const drive = (minutes) =>
+    minutes.map((minute) => ({ ...travel(DEPOT, 90, 100 * minute), at: at + minute * MINUTE }));
   const jump = { ...travel(DEPOT, 0, 80_000), at: at + 4.5 * MINUTE };
   await driver.sendFixes(trip, [...drive([0, 1, 2, 3, 4]), jump, ...drive([5, 6, 7, 8, 9, 10])]);
   await helper.sendFixes(trip, drive([0, 1, 2, 3, 7, 8, 9, 10]));
@@ -18,7 +23,12 @@ test('a finished trip shows both trails, the gap, each person’s coverage and i
   const { page } = desk;
   await expect(page.getByTestId('coverage-driver')).toContainText(/100% tracked.*No gaps.*1 suspect position/);
   await expect(page.getByTestId('coverage-helper')).toContainText(/60% tracked.*No position \S+ \(4 min\)/);
-  await expect(page.getByRole('listitem')).toContainText(['Trip started', 'Checked in', 'Signed for by', 'Trip stopped']);
+  await expect(page.getByRole('listitem')).toContainText([
+    'Trip started',
+    'Checked in',
+    'Signed for by',
+    'Trip stopped',
+  ]);
 
   const map = page.getByRole('region', { name: 'Map of the trip’s trails' });
   await expect(map.getByRole('button', { name: 'Stop 1, Shop 1: Delivered' })).toBeInViewport();

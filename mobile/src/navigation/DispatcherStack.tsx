@@ -8,6 +8,8 @@ import { FleetStaffScreen } from '../screens/dispatcher/FleetStaffScreen';
 import { PerformanceScreen } from '../screens/dispatcher/PerformanceScreen';
 import { PersonFormScreen } from '../screens/dispatcher/PersonFormScreen';
 import { VehicleFormScreen } from '../screens/dispatcher/VehicleFormScreen';
+import { LiveMapScreen } from '../screens/dispatcher/LiveMapScreen';
+import { TripTrackScreen } from '../screens/dispatcher/TripTrackScreen';
 import { useIsLaptop } from '../theme';
 import { dispatcherAddresses } from './addresses';
 import { ScreenStack, type Screens } from './ScreenStack';
@@ -16,6 +18,8 @@ import { Sidebar, SIDEBAR_SCREENS } from './Sidebar';
 
 const dispatcherScreens: Screens<DispatcherRoutes> = {
   ...settingsScreens,
+  LiveMap: LiveMapScreen,
+  TripTrack: TripTrackScreen,
   Home: DispatcherHomeScreen,
   Exceptions: ExceptionsScreen,
   Fleet: FleetStaffScreen,
