@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { NoticeWatch } from '../features/notices/NoticeWatch';
 import type { CustomerRoutes } from '../features/routes';
+import { OwnDeliveriesScreen } from '../screens/customer/OwnDeliveriesScreen';
+import { OwnDeliveryScreen } from '../screens/customer/OwnDeliveryScreen';
 import { NoticesScreen } from '../screens/customer/NoticesScreen';
 import { customerAddresses } from './addresses';
 import { ScreenStack, type Screens } from './ScreenStack';
 import { settingsScreens } from './settings-screens';
 
 const customerScreens: Screens<CustomerRoutes> = {
+  Home: OwnDeliveriesScreen,
+  Delivery: OwnDeliveryScreen,
   ...settingsScreens,
   Notices: NoticesScreen,
 };

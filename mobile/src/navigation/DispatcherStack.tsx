@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NoticeWatch } from '../features/notices/NoticeWatch';
 import type { DispatcherRoutes } from '../features/routes';
+import { DeliveryEvidenceScreen } from '../screens/dispatcher/DeliveryEvidenceScreen';
 import { DispatcherHomeScreen } from '../screens/dispatcher/DispatcherHomeScreen';
 import { ExceptionsScreen } from '../screens/dispatcher/ExceptionsScreen';
 import { FleetStaffScreen } from '../screens/dispatcher/FleetStaffScreen';
@@ -17,6 +18,7 @@ import { settingsScreens } from './settings-screens';
 import { Sidebar, SIDEBAR_SCREENS } from './Sidebar';
 
 const dispatcherScreens: Screens<DispatcherRoutes> = {
+  Delivery: DeliveryEvidenceScreen,
   ...settingsScreens,
   LiveMap: LiveMapScreen,
   TripTrack: TripTrackScreen,
