@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { NoticeWatch } from '../features/notices/NoticeWatch';
+import { NoticeWatch } from '../features/notices';
 import type { CustomerRoutes } from '../features/routes';
 import { OwnDeliveriesScreen } from '../screens/customer/OwnDeliveriesScreen';
 import { OwnDeliveryScreen } from '../screens/customer/OwnDeliveryScreen';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { NoticeWatch } from '../features/notices/NoticeWatch';
+import { NoticeWatch } from '../features/notices';
 import type { DispatcherRoutes } from '../features/routes';
 import { DeliveryEvidenceScreen } from '../screens/dispatcher/DeliveryEvidenceScreen';
 import { DispatcherHomeScreen } from '../screens/dispatcher/DispatcherHomeScreen';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Blank, Card, Page, Row } from '../../components';
 import { PagedList, usePagedQuery } from '../../features/data';
 import { useFormats } from '../../features/format';
-import { PopUpPermissionNote } from '../../features/notices/PopUpPermissionNote';
+import { PopUpPermissionNote } from '../../features/notices';
 import type { CustomerProps } from '../../features/routes';
 import { deliveryGlyphs } from '../../features/status';
 import { deliveryTones } from '../../theme';

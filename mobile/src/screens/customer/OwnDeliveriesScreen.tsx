@@ -5,7 +5,7 @@ import { useAccount } from '../../features/account/use-account';
 import { OwnDeliveryCard } from '../../features/customer/OwnDeliveryCard';
 import { useOwnDeliveries } from '../../features/customer/use-own-deliveries';
 import { PagedList } from '../../features/data';
-import { PopUpPermissionNote } from '../../features/notices/PopUpPermissionNote';
+import { PopUpPermissionNote } from '../../features/notices';
 import type { CustomerProps } from '../../features/routes';
 
 export function OwnDeliveriesScreen({ navigation }: CustomerProps<'Home'>): ReactElement {
@@ -41,7 +41,7 @@ export function OwnDeliveriesScreen({ navigation }: CustomerProps<'Home'>): Reac
               <Words kind="headline">{t('customer.greeting', { name: account.user.name })}</Words>
               <Words tone="soft">{t('customer.summary', { company })}</Words>
             </Column>
-            <PopUpPermissionNote />
+            <PopUpPermissionNote onlyToAsk />
           </Column>
         }
         row={(delivery) => (

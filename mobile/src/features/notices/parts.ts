@@ -1,0 +1,3 @@
+export { NoticeWatch } from './NoticeWatch';
+export { NotificationSettings } from './NotificationSettings';
+export { PopUpPermissionNote } from './PopUpPermissionNote';
