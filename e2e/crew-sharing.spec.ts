@@ -99,3 +99,27 @@ test('a crew that is apart is warned, with the distance and a call button', asyn
   await expect(words(phone, 'Helper · Online · 900 m from you')).toBeVisible();
   await expect(button(phone, 'Call Hana Okafor')).toBeVisible();
 });
+
+test('GPS off at a stop says so, and check-in passes once it is back', async ({ company, openDevice }) => {
+  const {
+    driver,
+    stops: [stop],
+  } = await company.activeTrip();
+  const phone = await openDevice(driver, { permissions: ['geolocation'] });
+  await phone.context.setGeolocation(null);
+  await openTrip(phone);
+  await openStop(phone, stop);
+  await button(phone, 'Check In').click();
+  await expect(words(phone, 'GPS is off. Turn on location')).toBeVisible();
+  await checkIn(phone, stop);
+});
+
+test('the readiness card tells of a wrong clock', async ({ server, company, openDevice }) => {
+  const { driver } = await company.planTrip();
+  const phone = await openDevice(null, { at: DEPOT, clock: true });
+  await phone.context.clock.setSystemTime(server.now() + 10 * MINUTE);
+  await phone.signIn(driver);
+  await openTrip(phone);
+  await expect(words(phone, 'clock is 10 min ahead. Turn on automatic time')).toBeVisible();
+  await expect(words(phone, 'Clock is right')).toBeHidden();
+});

@@ -15,7 +15,7 @@ export function StopFacts({ stop }: { stop: Delivery }): ReactElement {
   return (
     <Card>
       <Column gap="hair">
-        <Inline spread align="flex-start">
+        <Inline spread wrap>
           <Words kind="headline" role="heading" aria-level={2} style={{ flexShrink: 1 }}>
             {stop.customerName}
           </Words>

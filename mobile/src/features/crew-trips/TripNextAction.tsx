@@ -48,7 +48,7 @@ function OnTheRoad({ trip, work }: TripNextActionProps): ReactElement {
   return (
     <Button
       icon="location"
-      label={t('checkIn.prompt', { name })}
+      label={t('checkIn.prompt', { name: name.replace(/\.$/, '') })}
       busy={work.busy}
       onPress={() => work.run(checkInHere)}
     />

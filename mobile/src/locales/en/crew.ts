@@ -26,7 +26,7 @@ export const crewEn = {
     joinBlocked: 'Joining needs your location',
     stop: 'Stop Trip',
     join: 'Join trip',
-    joinHint: 'Join, and this phone starts sharing when {{name}} starts the trip, even from a pocket.',
+    joinHint: 'Join, and this phone starts sharing when {{name}} starts the trip.',
     leave: 'Undo join',
     waiting: 'Waiting for the driver',
     waitingBody: 'Sharing begins once {{name}} starts the trip. Until then nothing is stored or sent.',

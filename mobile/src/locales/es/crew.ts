@@ -29,7 +29,7 @@ export const crewEs: typeof crewEn = {
     joinBlocked: 'Para unirte hace falta tu ubicación',
     stop: 'Terminar viaje',
     join: 'Unirme al viaje',
-    joinHint: 'Únete y este teléfono empezará a compartir cuando {{name}} inicie el viaje, incluso desde el bolsillo.',
+    joinHint: 'Únete y este teléfono empezará a compartir cuando {{name}} inicie el viaje.',
     leave: 'Dejar de esperar',
     waiting: 'Esperando al conductor',
     waitingBody: 'Empezarás a compartir cuando {{name}} inicie el viaje. Hasta entonces no se guarda ni se envía nada.',

@@ -29,7 +29,9 @@ export default function CrewSigningScreen({ route, navigation }: CrewProps<'Sign
       footer={<Button icon="checkmark" label={t('crew.signature.confirm')} busy={form.busy} onPress={form.submit} />}
     >
       <Column gap="hair">
-        <Words kind="headline">{stop?.customerName}</Words>
+        <Words kind="headline" numberOfLines={1}>
+          {stop?.customerName}
+        </Words>
         <Fact icon="cube-outline" value={stop?.itemsNote} />
       </Column>
       {held && !form.busy && (
