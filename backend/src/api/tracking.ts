@@ -1,17 +1,18 @@
 import * as wire from '@fleet/domain/wire/tracking';
-import { createFixIntake } from '../services/fix-intake.ts';
+import { openFixIntake } from '../services/fix-intake.ts';
 import { readLiveMap } from '../services/live-map.ts';
 import { reportStatus } from '../services/status-reports.ts';
 import { readTrack } from '../services/trip-track.ts';
 import { CREW, STAFF } from './guards.ts';
 import { params, type Api, type Parts } from './parts.ts';
 
-export function trackingRoutes(api: Api, { db }: Parts): void {
-  const takeFixes = createFixIntake(db);
+export async function trackingRoutes(api: Api, { db }: Parts): Promise<void> {
+  const intake = await openFixIntake(db);
+  api.addHook('onClose', () => intake.close());
   api.post(
     '/fixes',
     { config: CREW, compress: false, schema: { body: wire.fixesBody, response: { 200: wire.fixesAnswer } } },
-    ({ call, body }) => takeFixes(call, body.fixes),
+    ({ call, body }) => intake.take(call, body.fixes),
   );
   api.post(
     '/trips/:id/tracking-status',

@@ -9,7 +9,7 @@ export type Db = Kysely<Tables>;
 export const engineOf = (db: Db): Engine => (db.getExecutor().adapter instanceof SqliteAdapter ? 'sqlite' : 'postgres');
 
 const AWAY_CODES =
-  /^(SQLITE_(FULL|BUSY|IOERR|READONLY|CANTOPEN)|E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN)|08|53|57P|40P01)/;
+  /^(SQLITE_(FULL|BUSY|IOERR|READONLY|CANTOPEN)|E(NOSPC|IO|CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN)|08|53|57P|40P01)/;
 const AWAY_MESSAGES = /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
 
 /** The database is unreachable, busy or full, so that the same request may well work later. */

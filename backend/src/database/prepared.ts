@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
 import { engineOf, type Db, type Engine } from './engine.ts';
 
 class Slot {
@@ -21,4 +21,16 @@ export function prepared<Values extends object, Row>(
     );
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
+}
+
+export type Columns = Record<string, 'text' | 'bigint' | 'double precision'>;
+
+/** A table `given` made from a JSON list of lists. */
+export function given(db: Db, json: string, columns: Columns): RawBuilder<unknown> {
+  const postgres = engineOf(db) === 'postgres';
+  const picks = Object.entries(columns).map(([name, type], index) =>
+    sql.raw(`${postgres ? `cast(value ->> ${index} as ${type})` : `value ->> ${index}`} as "${name}"`),
+  );
+  const rows = postgres ? sql`jsonb_array_elements(${json})` : sql`jsonb_each(${json})`;
+  return sql`(select ${sql.join(picks)} from ${rows}) as given`;
 }

@@ -20,10 +20,18 @@ export function sqliteDialect(file: string): Dialect {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
+  // A statement that writes many rows keeps its undo log in a temporary file otherwise.
+  connection.pragma('temp_store = MEMORY');
+  // Each phone rewrites the same page, so that a longer log has far fewer pages to copy back.
+  connection.pragma('wal_autocheckpoint = 4000');
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     memoMethod: (text) => connection.prepare(text),
   });
-  const database: SqliteDatabase = { prepare: (text) => statements.memo(text), close: () => connection.close() };
+  const database: SqliteDatabase = {
+    // A pragma acts as it is prepared, so that a cached one would do nothing.
+    prepare: (text) => (text.startsWith('pragma') ? connection.prepare(text) : statements.memo(text)),
+    close: () => connection.close(),
+  };
   return Object.assign(new SqliteDialect({ database }), { createDriver: () => new ImmediateDriver({ database }) });
 }

@@ -1,7 +1,8 @@
 import type { Role } from '@fleet/domain/statuses';
 import type { Instant } from '@fleet/domain/time';
+import { sql } from 'kysely';
 import type { Db } from '../database/engine.ts';
-import { prepared } from '../database/prepared.ts';
+import { given, prepared } from '../database/prepared.ts';
 import type { Bit, CompanyRow, UserRow } from '../database/tables.ts';
 
 // Signing in comes before any company is known, so these queries alone take no scope.
@@ -52,19 +53,24 @@ export async function insertCompany(db: Db, company: CompanyRow): Promise<void> 
 }
 
 export interface SessionHolder {
+  sessionId: string;
   companyId: string | null;
   role: Role;
   active: Bit;
   lastUsedAt: Instant;
 }
 
-export const findSessionHolder = prepared<{ sessionId: string }, SessionHolder>((db, { sessionId }) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['companyId', 'role', 'active', 'lastUsedAt'])
-    .where('sessions.id', '=', sessionId),
-);
+const selectHolders = prepared<{ ids: string }, SessionHolder>((db, { ids }) => ({
+  compile: () =>
+    sql<SessionHolder>`
+      select sessions.id as "sessionId", "companyId", role, active, "lastUsedAt"
+      from ${given(db, ids, { id: 'text' })} cross join sessions cross join users
+      where sessions.id = given.id and users.id = sessions."userId"`.compile(db),
+}));
+
+export function findSessionHolders(db: Db, sessionIds: readonly string[]): Promise<SessionHolder[]> {
+  return selectHolders(db, { ids: JSON.stringify(sessionIds.map((id) => [id])) });
+}
 
 export async function insertSession(db: Db, id: string, userId: string, now: Instant): Promise<void> {
   await db.insertInto('sessions').values({ id, userId, lastUsedAt: now }).execute();

@@ -1,24 +1,12 @@
 import type { Instant } from '@fleet/domain/time';
 import type { Span, TripTimes } from '@fleet/domain/trip';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { engineOf, type Db } from '../database/engine.ts';
-import { prepared } from '../database/prepared.ts';
+import { sql } from 'kysely';
+import type { Db } from '../database/engine.ts';
+import { given, prepared, type Columns } from '../database/prepared.ts';
 import type { FixRow } from '../database/tables.ts';
 import type { LiveHead } from './trails.ts';
 
 // The hot path: a few statements serve a whole group of requests, whose rows travel as one JSON parameter.
-
-type Columns = Record<string, 'text' | 'bigint' | 'double precision'>;
-
-/** A table `given` made from a JSON list of lists. */
-function given(db: Db, json: string, columns: Columns): RawBuilder<unknown> {
-  const postgres = engineOf(db) === 'postgres';
-  const picks = Object.entries(columns).map(([name, type], index) =>
-    sql.raw(`${postgres ? `cast(value ->> ${index} as ${type})` : `value ->> ${index}`} as "${name}"`),
-  );
-  const rows = postgres ? sql`jsonb_array_elements(${json})` : sql`jsonb_each(${json})`;
-  return sql`(select ${sql.join(picks)} from ${rows}) as given`;
-}
 
 /** Callers look trails up by the signed-in user, which scopes them. */
 export interface IntakeTrail extends TripTimes {
@@ -93,7 +81,7 @@ export async function insertFixes(db: Db, fixes: readonly FixRow[]): Promise<voi
 
 const updateHeads = prepared<{ rows: string }, unknown>((db, { rows }) => ({
   compile: () =>
-    sql`update trails set head = given.head from ${given(db, rows, { id: 'bigint', head: 'text' })} where ${sql<SqlBool>`trails.id = given.id`}`.compile(
+    sql`update trails set head = given.head from ${given(db, rows, { id: 'bigint', head: 'text' })} where trails.id = given.id`.compile(
       db,
     ),
 }));

@@ -3,9 +3,10 @@ import { dropReason } from '@fleet/domain/fixes';
 import { fromIso } from '@fleet/domain/time';
 import { wasAboardAt } from '@fleet/domain/trip';
 import { fixBody, type FixBody, type FixesAnswer } from '@fleet/domain/wire/tracking';
+import { deferredSync } from '../database/deferred-sync.ts';
 import { insertFixes, intakeTrails, knownFixes, saveHeads, type IntakeTrail } from '../repositories/fix-intake.ts';
 import { activeTripIdOf, lockTrails } from '../repositories/trails.ts';
-import { isStorageAway, type Db } from './call.ts';
+import type { Db } from './call.ts';
 import { groupBy } from './group-by.ts';
 import { grouped } from './grouped.ts';
 import { growTrail, type NewFix } from './trail-growth.ts';
@@ -118,21 +119,25 @@ async function store(db: Db, uploads: readonly ReadUpload[]): Promise<FixesAnswe
   return answers;
 }
 
-export type FixIntake = (upload: Upload, sent: readonly unknown[]) => Promise<FixesAnswer>;
+export interface FixIntake {
+  take(upload: Upload, sent: readonly unknown[]): Promise<FixesAnswer>;
+  close(): void;
+}
 
-export function createFixIntake(db: Db): FixIntake {
-  const commit = grouped(
-    MOST_UPLOADS_A_COMMIT,
-    (uploads: ReadUpload[]) => db.transaction().execute((tx) => store(tx, uploads)),
-    isStorageAway,
-  );
-  return async ({ companyId, userId, arrival }, sent) => {
-    const { fixes, unreadable } = readFixes(sent);
-    const answer: FixesAnswer =
-      fixes.length > 0
-        ? await commit({ companyId, userId, arrival, fixes, unreadable })
-        : { accepted: 0, duplicates: 0, dropped: unreadable, activeTripId: null };
-    answer.activeTripId ??= (await activeTripIdOf({ db, companyId }, userId)) ?? null;
-    return answer;
+export async function openFixIntake(db: Db): Promise<FixIntake> {
+  const writer = await deferredSync(db);
+  const commit = grouped(MOST_UPLOADS_A_COMMIT, (uploads: ReadUpload[]) => writer.commit((tx) => store(tx, uploads)));
+  const onDisk = grouped(Infinity, (answers: FixesAnswer[]) => writer.onDisk().then(() => answers));
+  return {
+    async take({ companyId, userId, arrival }, sent) {
+      const { fixes, unreadable } = readFixes(sent);
+      const answer: FixesAnswer =
+        fixes.length > 0
+          ? await onDisk(await commit({ companyId, userId, arrival, fixes, unreadable }))
+          : { accepted: 0, duplicates: 0, dropped: unreadable, activeTripId: null };
+      answer.activeTripId ??= (await activeTripIdOf({ db, companyId }, userId)) ?? null;
+      return answer;
+    },
+    close: () => writer.close(),
   };
 }

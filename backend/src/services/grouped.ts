@@ -1,3 +1,5 @@
+import { isStorageAway } from './call.ts';
+
 interface Waiting<Job, Result> {
   job: Job;
   resolve(result: Result): void;
@@ -5,13 +7,12 @@ interface Waiting<Job, Result> {
 }
 
 /**
- * Serves jobs that arrive together with one call, so that they share one sync to disk. `serve` answers in order.
+ * Serves jobs that arrive together with one call, so that they share one query or commit. `serve` answers in order.
  * A group that fails is tried again one job at a time, so that a bad job fails alone.
  */
 export function grouped<Job, Result>(
   most: number,
   serve: (jobs: Job[]) => Promise<Result[]>,
-  failsAll: (error: unknown) => boolean,
 ): (job: Job) => Promise<Result> {
   const waiting: Waiting<Job, Result>[] = [];
   let running = false;
@@ -20,7 +21,7 @@ export function grouped<Job, Result>(
     try {
       (await serve(group.map(({ job }) => job))).forEach((result, index) => group[index]?.resolve(result));
     } catch (error) {
-      if (group.length === 1 || failsAll(error)) for (const each of group) each.reject(error);
+      if (group.length === 1 || isStorageAway(error)) for (const each of group) each.reject(error);
       else for (const each of group) await settle([each]);
     }
   }

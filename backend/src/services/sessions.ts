@@ -3,13 +3,15 @@ import { DAY, HOUR } from '@fleet/domain/time';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { LRUCache } from 'lru-cache';
 import { randomBytes } from 'node:crypto';
-import { deleteSession, findSessionHolder, insertSession, touchSession } from '../repositories/accounts.ts';
+import { deleteSession, findSessionHolders, insertSession, touchSession } from '../repositories/accounts.ts';
 import { newId } from '../repositories/scope.ts';
 import { settleSetting } from '../repositories/server-state.ts';
 import type { Db } from './call.ts';
+import { grouped } from './grouped.ts';
 import { Refusal } from './refusal.ts';
 
 const SESSION_LASTS_MS = 30 * DAY;
+const MOST_A_LOOKUP = 500;
 
 /** What a token says. Each call checks it against the database. */
 export interface Identity {
@@ -31,6 +33,11 @@ export async function createSessions(db: Db): Promise<Sessions> {
   const verify = createVerifier({ key, algorithms: ['HS256'] });
   const verified = new LRUCache<string, Identity>({ max: 20_000, memoMethod: (token) => verify(token) as Identity });
 
+  const holderOf = grouped(MOST_A_LOOKUP, async (ids: string[]) => {
+    const holders = new Map((await findSessionHolders(db, ids)).map((holder) => [holder.sessionId, holder]));
+    return ids.map((id) => holders.get(id));
+  });
+
   function read(token: string): Identity {
     try {
       return verified.memo(token);
@@ -47,7 +54,7 @@ export async function createSessions(db: Db): Promise<Sessions> {
     },
     async identify(token) {
       const identity = read(token);
-      const [holder] = await findSessionHolder(db, identity);
+      const holder = await holderOf(identity.sessionId);
       const idleMs = Date.now() - (holder?.lastUsedAt ?? 0);
       const stands = holder?.active && holder.role === identity.role && holder.companyId === identity.companyId;
       if (!stands || idleMs > SESSION_LASTS_MS) throw new Refusal('no_session');
