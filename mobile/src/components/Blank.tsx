@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { corners, extents, gaps, useLook, type Tone } from '../theme';
-import { Button, type ButtonProps } from './Button';
+import { Button, type ButtonFace } from './Button';
 import { Card } from './Card';
 import { IconSquare, type Glyph } from './Icon';
 import { Column } from './Layout';
@@ -14,7 +14,7 @@ interface BlankProps {
   /** What to do next. */
   message: string;
   tone?: Tone;
-  action?: Pick<ButtonProps, 'label' | 'onPress' | 'busy' | 'icon'>;
+  action?: Pick<ButtonFace, 'label' | 'onPress' | 'busy' | 'icon'>;
   children?: ReactNode;
 }
 

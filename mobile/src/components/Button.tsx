@@ -15,7 +15,7 @@ const BUTTON_INKS = {
   link: 'violet',
 } as const;
 
-export interface ButtonProps {
+export interface ButtonFace {
   label: string;
   onPress: () => void;
   /** `main` is the screen's one big action. `alarm` and `caution` destroy something. */
@@ -31,7 +31,7 @@ export interface ButtonProps {
   spokenLabel?: string;
 }
 
-export function Button(props: ButtonProps): ReactElement {
+export function Button(props: ButtonFace): ReactElement {
   const { label, onPress, kind = 'main', icon, busy = false, disabled = false, small, grow, spokenLabel } = props;
   const sheet = useSheet();
   const { paints } = useLook();
@@ -54,7 +54,7 @@ export function Button(props: ButtonProps): ReactElement {
   );
 }
 
-interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disabled'> {
+interface IconButtonProps extends Pick<ButtonFace, 'label' | 'onPress' | 'disabled'> {
   icon: Glyph;
   tone?: WordsProps['tone'];
 }

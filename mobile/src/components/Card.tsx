@@ -4,7 +4,7 @@ import { corners, gaps, sheetByLook } from '../theme';
 import { Tap } from './Tap';
 import { Words } from './Words';
 
-interface CardProps {
+interface CardFace {
   children: ReactNode;
   caption?: string;
   /** Makes the whole card one button, so it must hold no other. */
@@ -17,7 +17,7 @@ interface CardProps {
   testID?: string;
 }
 
-export function Card(props: CardProps): ReactElement {
+export function Card(props: CardFace): ReactElement {
   const { children, caption, onPress, spokenLabel, kind = 'raised', selected, testID } = props;
   const sheet = useSheet();
   const style = [

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { corners, gaps, useLook, type Tone } from '../theme';
-import { Button, type ButtonProps } from './Button';
+import { Button, type ButtonFace } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Column, Inline } from './Layout';
 import { Words } from './Words';
@@ -13,7 +13,7 @@ interface NoticeProps {
   title?: string;
   tone?: Tone;
   icon?: Glyph;
-  action?: Pick<ButtonProps, 'label' | 'onPress' | 'busy'>;
+  action?: Pick<ButtonFace, 'label' | 'onPress' | 'busy'>;
   children?: ReactNode;
 }
 

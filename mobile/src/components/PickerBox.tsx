@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 import { gaps } from '../theme';
 import { Icon, type Glyph } from './Icon';
 import { Tap } from './Tap';
-import { useBoxSheet } from './TextBox';
+import { useBoxSheet } from './TypingBox';
 import { Words } from './Words';
 
 interface PickerBoxProps {

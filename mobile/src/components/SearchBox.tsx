@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from './Button';
-import { TextBox } from './TextBox';
+import { TypingBox } from './TypingBox';
 
 interface SearchBoxProps {
   label: string;
@@ -12,7 +12,7 @@ interface SearchBoxProps {
 export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <TextBox
+    <TypingBox
       label={label}
       placeholder={label}
       icon="search-outline"

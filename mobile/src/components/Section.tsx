@@ -3,13 +3,13 @@ import { gaps } from '../theme';
 import { Column, Inline } from './Layout';
 import { Words } from './Words';
 
-interface SectionProps {
+interface SectionFace {
   title: string;
   trailing?: ReactNode;
   children?: ReactNode;
 }
 
-export function Section({ title, trailing, children }: SectionProps): ReactElement {
+export function Section({ title, trailing, children }: SectionFace): ReactElement {
   return (
     <Column style={{ marginTop: gaps.tight }}>
       <Inline spread>

@@ -23,7 +23,7 @@ export { SearchBox } from './SearchBox';
 export { Section } from './Section';
 export { Dialog, Sheet } from './Sheet';
 export { Tap } from './Tap';
-export { TextBox } from './TextBox';
+export { TypingBox } from './TypingBox';
 export { toast } from './Toast';
 export { WhenBox } from './WhenBox';
 export { Words } from './Words';

@@ -1,1 +1,4 @@
-export const settingsScreens = {};
+import { PasswordChangeScreen } from '../screens/account/PasswordChangeScreen';
+import { SettingsScreen } from '../screens/account/SettingsScreen';
+
+export const settingsScreens = { Settings: SettingsScreen, Password: PasswordChangeScreen };

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { speak } from '../locales';
 import { readCredentials, writeCredentials, type Credentials } from '../services/credentials';
 import { eraseSecret } from '../services/secret-slot';
-import { writeServerAddress } from '../services/server-address';
+import { readServerAddress, writeServerAddress } from '../services/server-address';
 import { eraseAccount, readAccount, writeAccount, type Account } from './stored-account';
 
 export interface SessionStanding {
@@ -12,9 +12,16 @@ export interface SessionStanding {
   account: Account | null;
   /** The server ended the last session, and Sign-in says so. */
   expired: boolean;
+  /** The address that Sign-in starts with. */
+  server: string;
 }
 
-export const useSession = create<SessionStanding>(() => ({ restored: false, account: null, expired: false }));
+export const useSession = create<SessionStanding>(() => ({
+  restored: false,
+  account: null,
+  expired: false,
+  server: '',
+}));
 
 function show(account: Account | null, expired = false): void {
   if (account) speak(account.user.language);
@@ -29,6 +36,7 @@ export async function credentialsOf({ server, user }: Account): Promise<Credenti
 
 /** Uses only the device, so that starting without a signal keeps the person signed in. */
 export async function restoreSession(): Promise<void> {
+  if (!useSession.getState().restored) useSession.setState({ server: await readServerAddress() });
   const account = await readAccount();
   const signedIn = account !== null && (await credentialsOf(account).then(Boolean, () => true));
   show(signedIn ? account : null, !signedIn && useSession.getState().expired);

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../Button';
-import { TextBox, type TextBoxProps } from '../TextBox';
+import { TypingBox, type TypingBoxProps } from '../TypingBox';
 import { FieldFrame, type BoundFieldProps } from './FieldFrame';
 
 interface TextFieldProps<Values extends FieldValues, Output>
-  extends BoundFieldProps<Values, Output>, Omit<TextBoxProps, 'value' | 'onChangeText' | 'ref'> {
+  extends BoundFieldProps<Values, Output>, Omit<TypingBoxProps, 'value' | 'onChangeText' | 'ref'> {
   /** The form holds null while the field is empty. */
   emptyAsNull?: boolean;
 }
@@ -19,7 +19,7 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
   } = useController({ control: form.control, name });
   return (
     <FieldFrame label={box.label} hint={hint} grow={grow} error={fieldState.error?.message}>
-      <TextBox
+      <TypingBox
         onSubmitEditing={box.multiline ? undefined : () => form.submit()}
         {...box}
         ref={ref}

@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { callServer, type CallOptions } from '../../api/http';
 
-const PAGE_SIZE = 50;
+const ROWS_PER_PAGE = 50;
 
 interface ReadOptions {
   query?: CallOptions['query'];
@@ -36,7 +36,7 @@ export function usePagedQuery<Item>(path: string, { query, enabled, pollMs }: Re
   return useInfiniteQuery({
     queryKey: [path, query, 'paged'],
     queryFn: ({ pageParam, signal }) =>
-      callServer<Paged<Item>>('GET', path, { query: { limit: PAGE_SIZE, ...query, cursor: pageParam }, signal }),
+      callServer<Paged<Item>>('GET', path, { query: { limit: ROWS_PER_PAGE, ...query, cursor: pageParam }, signal }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: allItems<Item>,

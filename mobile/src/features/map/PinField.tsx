@@ -2,7 +2,7 @@ import { CHECK_IN_RADIUS_M, CHECK_IN_WORST_ACCURACY_M } from '@fleet/domain/chec
 import type { Point } from '@fleet/domain/geo';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, FieldFrame, Inline, Notice, TextBox, Words } from '../../components';
+import { Button, Column, FieldFrame, Inline, Notice, TypingBox, Words } from '../../components';
 import type { MapMark, MapRing } from '../../components/map/map-model';
 import { promptForLocation } from '../../services/location-access';
 import { takeFreshReading } from '../../services/readings';
@@ -59,7 +59,7 @@ export function PinField({ value, onChange, error, near }: PinFieldProps): React
         onTap={entry.tap}
       />
       <FieldFrame label={t('map.pin.coordinates')} hint={t('map.pin.hint')} error={problem}>
-        <TextBox
+        <TypingBox
           label={t('map.pin.coordinates')}
           icon="location-outline"
           keyboardType="numbers-and-punctuation"

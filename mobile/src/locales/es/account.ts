@@ -1,3 +1,45 @@
 import type { accountEn } from '../en/account';
 
-export const accountEs: typeof accountEn = {};
+export const accountEs: typeof accountEn = {
+  tagline: 'Cada viaje a la vista, cada entrega firmada',
+  name: 'Tu nombre',
+  email: 'Correo',
+  password: 'Contraseña',
+  newPassword: 'Contraseña nueva',
+  passwordHint: 'Al menos 8 caracteres',
+  server: 'Dirección del servidor',
+  serverHint: 'Tu coordinador la tiene, como flota.ejemplo.com',
+  signIn: {
+    title: 'Iniciar sesión',
+    waiting_one: 'Hay {{count}} elemento en espera en este dispositivo. Se enviará cuando su dueño inicie sesión.',
+    waiting_other: 'Hay {{count}} elementos en espera en este dispositivo. Se enviarán cuando su dueño inicie sesión.',
+    haveCode: 'Tengo un código de invitación',
+    createCompany: 'Crear una empresa',
+    forgot: '¿Olvidaste tu contraseña? Pide un código nuevo a tu coordinador.',
+  },
+  signUp: {
+    title: 'Crear una empresa',
+    step: 'Paso 1 de 2',
+    headline: 'Primero, tu cuenta',
+    lead: 'Serás el coordinador, que planifica los viajes e invita a los demás.',
+    submit: 'Crear cuenta',
+  },
+  company: {
+    title: 'Datos de la empresa',
+    step: 'Paso 2 de 2',
+    headline: 'Ahora, tu empresa',
+    lead: 'Los clientes ven su nombre en el comprobante de entrega.',
+    name: 'Nombre de la empresa',
+    zone: 'Zona horaria',
+    zoneHint: 'Las franjas y los informes siguen esta hora',
+    submit: 'Crear empresa',
+  },
+  invitation: {
+    title: 'Invitación',
+    headline: 'Únete a tu empresa',
+    lead: 'Escribe el código de tu coordinador y elige una contraseña. Un código nuevo también sustituye una contraseña olvidada.',
+    code: 'Código de invitación',
+    codeHint: 'Las mayúsculas y los guiones no importan',
+    submit: 'Unirme',
+  },
+};

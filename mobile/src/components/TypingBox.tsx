@@ -3,7 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { corners, extents, gaps, lettering, sheetByLook, useLook } from '../theme';
 import { Icon, type Glyph } from './Icon';
 
-export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
+export interface TypingBoxProps extends Omit<TextInputProps, 'style'> {
   label: string;
   icon?: Glyph;
   invalid?: boolean;
@@ -11,7 +11,7 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-export function TextBox({ label, icon, invalid, trailing, onBlur, onFocus, ...input }: TextBoxProps): ReactElement {
+export function TypingBox({ label, icon, invalid, trailing, onBlur, onFocus, ...input }: TypingBoxProps): ReactElement {
   const sheet = useBoxSheet();
   const [focused, setFocused] = useState(false);
   return (
