@@ -36,6 +36,10 @@ export class TestServer {
     return `${this.url}/app/`;
   }
 
+  get pid(): number | undefined {
+    return this.child?.pid;
+  }
+
   /** The time by the server's clock. */
   now(): number {
     return realNow() + this.aheadMs;
