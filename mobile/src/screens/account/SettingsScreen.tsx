@@ -4,6 +4,7 @@ import { Card, Column, IconSquare, Inline, Page, Pill, Row, Section, Words } fro
 import { LanguageSettings } from '../../features/account/LanguageSettings';
 import { SignOutButton } from '../../features/account/SignOutButton';
 import { useAccount } from '../../features/account/use-account';
+import { NotificationSettings } from '../../features/notices';
 import { useStack, type SettingsRoutes } from '../../features/routes';
 import { useSay } from '../../locales';
 
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactElement {
         </Inline>
       </Card>
       <LanguageSettings />
+      <NotificationSettings />
       <Section title={t('settings.account')}>
         <Card kind="rows">
           {company && <Row icon="business-outline" tone="cyan" label={company.name} hint={company.timeZone} />}
