@@ -1,0 +1,33 @@
+import type { Delivery, DeliveryBody } from '@fleet/domain/wire/deliveries';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { callServer } from '../../api/http';
+import { useFormats } from '../format';
+import { useCheckedForm, type CheckedForm } from '../forms';
+import { changesBetween, useCreateOnce } from '../planning/use-saving';
+import { blankDraft, copiedDraft, draftOf, draftRules, type DeliveryDraft } from './delivery-draft';
+
+export type DeliveryFormState = CheckedForm<DeliveryDraft, DeliveryBody>;
+
+export interface DeliverySource {
+  edited?: Delivery;
+  copied?: Delivery;
+}
+
+export function useDeliveryForm({ edited, copied }: DeliverySource, onSaved: (saved: Delivery) => void): DeliveryFormState {
+  const clock = useFormats();
+  const schema = draftRules(clock, useTranslation().t);
+  const create = useCreateOnce<Delivery>('/deliveries');
+  const [defaults] = useState(() => {
+    if (edited) return draftOf(edited, clock);
+    return copied ? copiedDraft(copied, clock, Date.now()) : blankDraft(clock, Date.now());
+  });
+
+  function send(fields: DeliveryBody): Promise<Delivery> {
+    if (!edited) return create(fields);
+    const before = schema.safeParse(defaults).data;
+    return callServer('PATCH', `/deliveries/${edited.id}`, { body: before ? changesBetween(before, fields) : fields });
+  }
+
+  return useCheckedForm({ schema, defaults, send, onSaved, fieldFor: { lat: 'pin', lon: 'pin' } });
+}

@@ -1,0 +1,71 @@
+import type { Delivery } from '@fleet/domain/wire/deliveries';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Button, Column, Page, Section } from '../../components';
+import { columnOf } from '../../components/page-frame';
+import { useStack, type DispatcherRoutes } from '../routes';
+import { AssignmentFields } from './AssignmentFields';
+import { DeliveryChooser } from './DeliveryChooser';
+import { FirstSteps } from './FirstSteps';
+import { PlannedStop } from './PlannedStop';
+import { PlanSummary } from './PlanSummary';
+import { PositionSheet } from './PositionSheet';
+import { usePlanPreview } from './use-plan-preview';
+import { usePlannedStops } from './use-planned-stops';
+import { useTripForm, type PlanSource } from './use-trip-form';
+
+export function PlanEditor(source: PlanSource): ReactElement {
+  const { edited } = source;
+  const { t } = useTranslation();
+  const stack = useStack<DispatcherRoutes>();
+  const form = useTripForm(source, ({ id }) => (edited ? stack.popTo('Trip', { id }) : stack.replace('Trip', { id })));
+  const plan = usePlannedStops(form, source);
+  const preview = usePlanPreview(form, edited?.id);
+  const [choosing, setChoosing] = useState(false);
+  const [moving, setMoving] = useState<Delivery>();
+  const legs = new Map(preview.data?.legs.map((leg) => [leg.deliveryId, leg]));
+  const { deliveryIds: stopsError, ...fieldErrors } = form.formState.errors;
+  const unfinished = Object.keys(fieldErrors).length > 0 ? t('planning.checkFields') : stopsError?.message;
+
+  const add = <Button small kind="tinted" icon="add" label={t('planning.planner.addDeliveries')} onPress={() => setChoosing(true)} />;
+  const head = (
+    <Column>
+      {!edited && <FirstSteps />}
+      <AssignmentFields form={form} edited={edited} clashes={preview.data?.clashes ?? []} />
+      <Section title={t('planning.trip.stops')} trailing={add}>
+        <PlanSummary plan={plan} preview={preview} />
+      </Section>
+    </Column>
+  );
+  return (
+    <Page
+      fill
+      title={t(edited ? 'planning.trip.edit' : 'planning.trips.add')}
+      problem={form.problem ?? unfinished}
+      footer={<Button label={t('planning.planner.save')} busy={form.busy} onPress={form.submit} />}
+    >
+      <FlatList
+        data={plan.stops}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <PlannedStop
+            stop={item}
+            index={index}
+            last={index === plan.stops.length - 1}
+            etaAt={legs.get(item.id)?.etaAt}
+            legSec={legs.get(item.id)?.legSec}
+            moves={plan.moves}
+            onAskPosition={setMoving}
+          />
+        )}
+        ListHeaderComponent={head}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={columnOf('usual')}
+      />
+      {choosing && <DeliveryChooser plan={plan} onClose={() => setChoosing(false)} />}
+      {moving && <PositionSheet stop={moving} plan={plan} onClose={() => setMoving(undefined)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,62 @@
+import { isFinal } from '@fleet/domain/statuses';
+import type { Delivery } from '@fleet/domain/wire/deliveries';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, IconButton, Inline, Tap, Words } from '../../components';
+import { gaps } from '../../theme';
+import { EtaMark } from '../deliveries/DeliveryMarks';
+import { StopNumber } from '../deliveries/StopNumber';
+import { useFormats } from '../format';
+import { DeliveryPill } from '../status';
+import type { StopMoves } from './use-planned-stops';
+
+interface PlannedStopProps {
+  stop: Delivery;
+  index: number;
+  last: boolean;
+  etaAt: string | undefined;
+  legSec: number | undefined;
+  moves: StopMoves;
+  onAskPosition: (stop: Delivery) => void;
+}
+
+export const PlannedStop = memo(function PlannedStop(props: PlannedStopProps): ReactElement {
+  const { stop, index, last, etaAt, legSec, moves, onAskPosition } = props;
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const named = { customer: stop.customerName };
+  const closed = isFinal(stop.status);
+  return (
+    <Card testID="planned-stop" style={{ padding: gaps.tight }}>
+      <Inline gap="hair" align="flex-start">
+        <Column gap="hair">
+          <Tap aria-label={t('planning.planner.moveTo', named)} onPress={() => onAskPosition(stop)} style={{ alignItems: 'center', justifyContent: 'center' }}>
+            <StopNumber order={index + 1} />
+          </Tap>
+          <IconButton icon="close" tone="soft" label={t('planning.planner.remove', named)} disabled={closed} onPress={() => moves.remove(stop.id)} />
+        </Column>
+        <Column grow gap="hair" style={{ paddingVertical: gaps.hair }}>
+          <Words kind="strong" numberOfLines={2}>
+            {stop.customerName}
+          </Words>
+          <Words kind="note" tone="soft" numberOfLines={2}>
+            {stop.address} · {formats.window(stop.windowStart, stop.windowEnd)}
+          </Words>
+          <Inline wrap style={{ minHeight: gaps.wide }}>
+            {etaAt && <EtaMark stop={stop} etaAt={etaAt} />}
+            {legSec ? (
+              <Words kind="note" tone="soft">
+                {t('planning.planner.drive', { duration: formats.duration(legSec) })}
+              </Words>
+            ) : null}
+            {stop.status !== 'pending' && stop.status !== 'assigned' && <DeliveryPill status={stop.status} />}
+          </Inline>
+        </Column>
+        <Column gap="hair">
+          <IconButton icon="arrow-up" label={t('planning.planner.moveUp', named)} disabled={index === 0} onPress={() => moves.move(stop.id, index - 1)} />
+          <IconButton icon="arrow-down" label={t('planning.planner.moveDown', named)} disabled={last} onPress={() => moves.move(stop.id, index + 1)} />
+        </Column>
+      </Inline>
+    </Card>
+  );
+});

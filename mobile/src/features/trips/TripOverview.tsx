@@ -1,0 +1,81 @@
+import type { CrewRole } from '@fleet/domain/statuses';
+import type { Trip } from '@fleet/domain/wire/trips';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, IconButton, Inline, ProgressBar, Row, toast, Words } from '../../components';
+import { useSay } from '../../locales';
+import { openDialler } from '../../services/other-apps';
+import { useFormats } from '../format';
+import { useStack, type DispatcherRoutes } from '../routes';
+import { TripPill } from '../status';
+
+function CrewMemberRow({ role, member }: { role: CrewRole; member: Trip['driver'] }): ReactElement {
+  const { t } = useTranslation();
+  const roleName = useSay()({ key: `role.${role}` });
+  const { name, phone } = member;
+  const call = (number: string): void => void openDialler(number).catch(() => toast(t('planning.trip.noDialler'), 'red'));
+  return (
+    <Row
+      icon={role === 'driver' ? 'person-outline' : 'people-outline'}
+      label={name}
+      hint={phone ? `${roleName} · ${phone}` : roleName}
+      trailing={phone ? <IconButton icon="call-outline" tone="violet" label={t('planning.trip.call', { name })} onPress={() => call(phone)} /> : null}
+    />
+  );
+}
+
+function TripTiming({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { startedAt, stoppedAt, stopCount, closedStopCount } = trip;
+  const progress = t('planning.trips.progress', { closed: closedStopCount, total: stopCount });
+  const times = [
+    startedAt ? t('planning.trip.startedAt', { time: formats.dayAndTime(startedAt) }) : t('planning.trip.waiting'),
+    stoppedAt && t('planning.trip.stoppedAt', { time: formats.dayAndTime(stoppedAt) }),
+  ];
+  return (
+    <Card kind="quiet">
+      <Inline spread wrap>
+        <Words kind="strong">{startedAt ? progress : t('planning.trips.stops', { count: stopCount })}</Words>
+        <Words kind="label">{t('planning.trips.planned', { duration: formats.duration(trip.plannedDurationSec) })}</Words>
+      </Inline>
+      {startedAt && <ProgressBar label={progress} share={closedStopCount / Math.max(1, stopCount)} />}
+      <Words kind="note" tone="soft">
+        {times.filter(Boolean).join(' · ')}
+      </Words>
+    </Card>
+  );
+}
+
+export function TripOverview({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const stack = useStack<DispatcherRoutes>();
+  const { id, status, vehicle } = trip;
+  return (
+    <Column>
+      <Inline>
+        <Column grow gap="hair">
+          <Words kind="capitals" tone="soft">
+            {formats.day(trip.date)} · {vehicle.plate}
+          </Words>
+          <Words kind="headline">{vehicle.label}</Words>
+        </Column>
+        <TripPill large status={status} />
+      </Inline>
+      <TripTiming trip={trip} />
+      <Card kind="rows">
+        <CrewMemberRow role="driver" member={trip.driver} />
+        {trip.helper && <CrewMemberRow role="helper" member={trip.helper} />}
+      </Card>
+      {status !== 'planned' && (
+        <Card kind="rows">
+          {status === 'active' && (
+            <Row icon="map-outline" tone="green" label={t('common.places.LiveMap')} onPress={() => stack.navigate('LiveMap', { tripId: id })} />
+          )}
+          <Row icon="footsteps-outline" tone="blue" label={t('planning.trip.history')} onPress={() => stack.navigate('TripTrack', { id })} />
+        </Card>
+      )}
+    </Column>
+  );
+}

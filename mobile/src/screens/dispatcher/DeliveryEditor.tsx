@@ -1,0 +1,78 @@
+import { isFinal } from '@fleet/domain/statuses';
+import type { Delivery } from '@fleet/domain/wire/deliveries';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Blank, Button, Column, Inline, Page, Section, TextField, toast } from '../../components';
+import { Loaded } from '../../features/data';
+import { CustomerFields } from '../../features/delivery-form/CustomerFields';
+import { PlaceFields } from '../../features/delivery-form/PlaceFields';
+import { useDeliveryForm, type DeliverySource } from '../../features/delivery-form/use-delivery-form';
+import { WindowFields } from '../../features/delivery-form/WindowFields';
+import { useRecordToEdit } from '../../features/planning/use-saving';
+import { useStack, type DispatcherProps, type DispatcherRoutes } from '../../features/routes';
+import { useIsLaptop } from '../../theme';
+
+function DeliverySheet(source: DeliverySource): ReactElement {
+  const { t } = useTranslation();
+  const stack = useStack<DispatcherRoutes>();
+  const laptop = useIsLaptop();
+  const form = useDeliveryForm(source, ({ id }) => {
+    toast(t('planning.form.saved'));
+    if (source.edited) stack.popTo('Delivery', { id });
+    else if (source.copied) stack.replace('Delivery', { id });
+    else stack.goBack();
+  });
+  const unfinished = Object.keys(form.formState.errors).length > 0 ? t('planning.checkFields') : null;
+  return (
+    <Page
+      title={t(source.edited ? 'planning.form.editTitle' : 'planning.deliveries.add')}
+      width={laptop ? 'wide' : 'usual'}
+      problem={form.problem ?? unfinished}
+      footer={<Button label={t(form.problem ? 'common.retry' : 'planning.form.save')} busy={form.busy} onPress={form.submit} />}
+    >
+      <Inline gap={laptop ? 'vast' : 'snug'} align="stretch" style={!laptop && { flexDirection: 'column' }}>
+        <Column grow={laptop}>
+          <CustomerFields form={form} />
+          <WindowFields form={form} />
+          <Section title={t('planning.form.items')}>
+            <TextField form={form} name="itemsNote" multiline label={t('common.optional', { label: t('planning.form.itemsNote') })} />
+          </Section>
+        </Column>
+        <Column grow={laptop}>
+          <PlaceFields form={form} />
+        </Column>
+      </Inline>
+    </Page>
+  );
+}
+
+function DeliveryToEdit({ delivery }: { delivery: Delivery }): ReactElement {
+  const { t } = useTranslation();
+  const stack = useStack<DispatcherRoutes>();
+  // One that closes while it is being edited keeps its form, with what was typed.
+  const [closed] = useState(isFinal(delivery.status));
+  if (!closed) return <DeliverySheet edited={delivery} />;
+  const copy = { label: t('planning.form.copy'), onPress: () => stack.replace('DeliveryForm', { copyOf: delivery.id }) };
+  return (
+    <Page title={t('planning.form.editTitle')}>
+      <Blank icon="lock-closed-outline" title={t('planning.form.closedTitle')} message={t('planning.form.closedBody')} action={copy} />
+    </Page>
+  );
+}
+
+function FromDelivery({ id, copying }: { id: string; copying: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const source = useRecordToEdit<Delivery>(`/deliveries/${encodeURIComponent(id)}`);
+  if (source.data) return copying ? <DeliverySheet copied={source.data} /> : <DeliveryToEdit delivery={source.data} />;
+  return (
+    <Page title={t(copying ? 'planning.deliveries.add' : 'planning.form.editTitle')}>
+      <Loaded query={source}>{() => null}</Loaded>
+    </Page>
+  );
+}
+
+export function DeliveryEditor({ route }: DispatcherProps<'DeliveryForm'>): ReactElement {
+  const { id, copyOf } = route.params ?? {};
+  const sourceId = id ?? copyOf;
+  return sourceId ? <FromDelivery key={`${id}/${copyOf}`} id={sourceId} copying={!id} /> : <DeliverySheet />;
+}

@@ -1,0 +1,57 @@
+import { DELIVERY_STATUSES } from '@fleet/domain/statuses';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Blank, Button, Chips, Page, SearchBox } from '../../components';
+import { PagedList } from '../../features/data';
+import { DeliveryTile } from '../../features/deliveries/DeliveryTile';
+import { useDeliveryList } from '../../features/deliveries/use-delivery-list';
+import { DayFilter } from '../../features/planning/DayFilter';
+import { NoMatch } from '../../features/planning/NoMatch';
+import type { DispatcherProps } from '../../features/routes';
+import { useSay } from '../../locales';
+
+export function DeliveryList({ navigation, route }: DispatcherProps<'Deliveries'>): ReactElement {
+  const { t } = useTranslation();
+  const say = useSay();
+  const { status, date } = route.params ?? {};
+  const [typed, setTyped] = useState('');
+  const deliveries = useDeliveryList({ status, date, typed });
+  const statuses = [
+    { value: undefined, label: t('common.all') },
+    { value: 'open' as const, label: t('planning.deliveries.open') },
+    ...DELIVERY_STATUSES.map((value) => ({ value, label: say({ key: `status.${value}` }) })),
+    { value: 'needs_replanning' as const, label: t('planning.marks.needsReplanning') },
+  ];
+  const showAll = (): void => {
+    setTyped('');
+    navigation.setParams({ status: undefined, date: undefined });
+  };
+
+  return (
+    <Page
+      fill
+      title={t('common.places.Deliveries')}
+      footer={<Button icon="add" label={t('planning.deliveries.add')} onPress={() => navigation.navigate('DeliveryForm')} />}
+    >
+      <PagedList
+        query={deliveries}
+        keyOf={({ id }) => id}
+        row={(delivery) => <DeliveryTile delivery={delivery} />}
+        header={
+          <>
+            <SearchBox label={t('planning.deliveries.search')} value={typed} onChange={setTyped} />
+            <Chips label={t('planning.statusFilter')} choices={statuses} value={status} onChange={(chosen) => navigation.setParams({ status: chosen })} />
+            <DayFilter date={date} onChange={(chosen) => navigation.setParams({ date: chosen })} />
+          </>
+        }
+        empty={
+          status || date || typed ? (
+            <NoMatch onShowAll={showAll} />
+          ) : (
+            <Blank icon="cube-outline" title={t('planning.deliveries.emptyTitle')} message={t('planning.deliveries.emptyBody')} />
+          )
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,49 @@
+import { TRIP_STATUSES } from '@fleet/domain/statuses';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Blank, Button, Chips, Page } from '../../components';
+import { PagedList } from '../../features/data';
+import { DayFilter } from '../../features/planning/DayFilter';
+import { NoMatch } from '../../features/planning/NoMatch';
+import type { DispatcherProps } from '../../features/routes';
+import { TripTile } from '../../features/trips/TripTile';
+import { useTripList } from '../../features/trips/use-trips';
+import { useSay } from '../../locales';
+
+export function TripList({ navigation, route }: DispatcherProps<'Trips'>): ReactElement {
+  const { t } = useTranslation();
+  const say = useSay();
+  const { status, date } = route.params ?? {};
+  const trips = useTripList({ status, date });
+  const statuses = [
+    { value: undefined, label: t('common.all') },
+    ...TRIP_STATUSES.map((value) => ({ value, label: say({ key: `trip.${value}` }) })),
+  ];
+
+  return (
+    <Page
+      fill
+      title={t('common.places.Trips')}
+      footer={<Button icon="add" label={t('planning.trips.add')} onPress={() => navigation.navigate('TripPlanner')} />}
+    >
+      <PagedList
+        query={trips}
+        keyOf={({ id }) => id}
+        row={(trip) => <TripTile trip={trip} onPress={() => navigation.navigate('Trip', { id: trip.id })} />}
+        header={
+          <>
+            <Chips label={t('planning.statusFilter')} choices={statuses} value={status} onChange={(chosen) => navigation.setParams({ status: chosen })} />
+            <DayFilter date={date} onChange={(chosen) => navigation.setParams({ date: chosen })} />
+          </>
+        }
+        empty={
+          status || date ? (
+            <NoMatch onShowAll={() => navigation.setParams({ status: undefined, date: undefined })} />
+          ) : (
+            <Blank icon="git-branch-outline" title={t('planning.trips.emptyTitle')} message={t('planning.trips.emptyBody')} />
+          )
+        }
+      />
+    </Page>
+  );
+}

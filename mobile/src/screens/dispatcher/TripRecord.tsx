@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Column, Page, Section, Words } from '../../components';
+import { columnOf } from '../../components/page-frame';
+import { usePullToRefresh } from '../../components/use-pull-to-refresh';
+import { Loaded } from '../../features/data';
+import { DeliveryTile } from '../../features/deliveries/DeliveryTile';
+import type { DispatcherProps } from '../../features/routes';
+import { hasTripActions, TripActions } from '../../features/trips/TripActions';
+import { TripOverview } from '../../features/trips/TripOverview';
+import { useWatchedTrip } from '../../features/trips/use-trips';
+
+export function TripRecord({ route }: DispatcherProps<'Trip'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useWatchedTrip(route.params.id);
+  const refreshControl = usePullToRefresh(query.refetch);
+  const head = (
+    <Column>
+      <Loaded query={query}>
+        {(trip) => (
+          <>
+            <TripOverview trip={trip} />
+            <Section title={t('planning.trip.stops')}>
+              {trip.stops.length === 0 && <Words tone="soft">{t('planning.trip.noStops')}</Words>}
+            </Section>
+          </>
+        )}
+      </Loaded>
+    </Column>
+  );
+  return (
+    <Page fill title={t('planning.trip.title')} footer={query.data && hasTripActions(query.data) && <TripActions trip={query.data} />}>
+      <FlatList
+        data={query.data?.stops}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <DeliveryTile numbered delivery={item} />}
+        ListHeaderComponent={head}
+        refreshControl={refreshControl}
+        windowSize={7}
+        contentContainerStyle={columnOf('usual')}
+      />
+    </Page>
+  );
+}
