@@ -18,7 +18,7 @@ export type DispatcherRoutes = SettingsRoutes & {
   DeliveryForm: { id?: string; copyOf?: string } | undefined;
   Delivery: { id: string };
   Trips: { status?: TripStatus; date?: string } | undefined;
-  TripPlanner: { id?: string; deliveryId?: string } | undefined;
+  TripPlanner: { id?: string; deliveryId?: string; leftBy?: string } | undefined;
   Trip: { id: string };
   TripTrack: { id: string };
   Fleet: { tab?: 'vehicles' | 'people' } | undefined;

@@ -11,6 +11,11 @@ import { PersonFormScreen } from '../screens/dispatcher/PersonFormScreen';
 import { VehicleFormScreen } from '../screens/dispatcher/VehicleFormScreen';
 import { LiveMapScreen } from '../screens/dispatcher/LiveMapScreen';
 import { TripTrackScreen } from '../screens/dispatcher/TripTrackScreen';
+import { DeliveryEditorScreen } from '../screens/dispatcher/DeliveryEditorScreen';
+import { DeliveryListScreen } from '../screens/dispatcher/DeliveryListScreen';
+import { TripListScreen } from '../screens/dispatcher/TripListScreen';
+import { TripPlannerScreen } from '../screens/dispatcher/TripPlannerScreen';
+import { TripRecordScreen } from '../screens/dispatcher/TripRecordScreen';
 import { useIsLaptop } from '../theme';
 import { dispatcherAddresses } from './addresses';
 import { ScreenStack, type Screens } from './ScreenStack';
@@ -18,7 +23,12 @@ import { settingsScreens } from './settings-screens';
 import { Sidebar, SIDEBAR_SCREENS } from './Sidebar';
 
 const dispatcherScreens: Screens<DispatcherRoutes> = {
+  Deliveries: DeliveryListScreen,
+  DeliveryForm: DeliveryEditorScreen,
   Delivery: DeliveryEvidenceScreen,
+  Trips: TripListScreen,
+  TripPlanner: TripPlannerScreen,
+  Trip: TripRecordScreen,
   ...settingsScreens,
   LiveMap: LiveMapScreen,
   TripTrack: TripTrackScreen,

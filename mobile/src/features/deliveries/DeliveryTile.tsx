@@ -7,7 +7,10 @@ import { DeliveryMarks } from './DeliveryMarks';
 import { StopNumber } from './StopNumber';
 
 /** Opens the delivery. On a trip it is `numbered`. */
-export const DeliveryTile = memo(function DeliveryTile(props: { delivery: Delivery; numbered?: boolean }): ReactElement {
+export const DeliveryTile = memo(function DeliveryTile(props: {
+  delivery: Delivery;
+  numbered?: boolean;
+}): ReactElement {
   const { delivery, numbered } = props;
   const stack = useStack<DispatcherRoutes>();
   return (

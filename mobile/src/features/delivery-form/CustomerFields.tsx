@@ -31,7 +31,13 @@ function KnownCustomers({ form }: { form: DeliveryFormState }): ReactElement | n
   return (
     <Card kind="rows">
       {matches.map((customer) => (
-        <Row key={customer.id} icon="storefront-outline" label={customer.name} hint={`${customer.address} · ${customer.email}`} onPress={() => take(customer)} />
+        <Row
+          key={customer.id}
+          icon="storefront-outline"
+          label={customer.name}
+          hint={`${customer.address} · ${customer.email}`}
+          onPress={() => take(customer)}
+        />
       ))}
     </Card>
   );
@@ -41,7 +47,14 @@ export function CustomerFields({ form }: { form: DeliveryFormState }): ReactElem
   const { t } = useTranslation();
   return (
     <Section title={t('planning.form.customer')}>
-      <TextField form={form} name="customerName" label={t('planning.form.customerName')} icon="person-outline" autoCapitalize="words" autoComplete="off" />
+      <TextField
+        form={form}
+        name="customerName"
+        label={t('planning.form.customerName')}
+        icon="person-outline"
+        autoCapitalize="words"
+        autoComplete="off"
+      />
       <KnownCustomers form={form} />
       <EmailField form={form} name="customerEmail" label={t('planning.form.customerEmail')} autoComplete="off" />
     </Section>

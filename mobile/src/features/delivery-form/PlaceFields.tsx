@@ -15,7 +15,13 @@ export function PlaceFields({ form }: { form: DeliveryFormState }): ReactElement
   const latest = useServerQuery<Paged<Delivery>>('/deliveries', { query: { limit: 1 } }).data?.items[0];
   return (
     <Section title={t('planning.form.place')}>
-      <TextField form={form} name="address" label={t('planning.form.address')} icon="location-outline" autoComplete="off" />
+      <TextField
+        form={form}
+        name="address"
+        label={t('planning.form.address')}
+        icon="location-outline"
+        autoComplete="off"
+      />
       <PinField value={field.value} onChange={field.onChange} error={fieldState.error?.message} near={latest} />
     </Section>
   );

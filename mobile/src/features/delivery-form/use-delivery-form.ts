@@ -14,7 +14,10 @@ export interface DeliverySource {
   copied?: Delivery;
 }
 
-export function useDeliveryForm({ edited, copied }: DeliverySource, onSaved: (saved: Delivery) => void): DeliveryFormState {
+export function useDeliveryForm(
+  { edited, copied }: DeliverySource,
+  onSaved: (saved: Delivery) => void,
+): DeliveryFormState {
   const clock = useFormats();
   const schema = draftRules(clock, useTranslation().t);
   const create = useCreateOnce<Delivery>('/deliveries');

@@ -28,7 +28,12 @@ export function DayFilter({ date, onChange }: DayFilterProps): ReactElement {
   const label = t('planning.dates.label');
   return (
     <Column gap="tight">
-      <Chips label={label} choices={[...usual, { value: PICKED, label: t('planning.dates.pick') }]} value={chosen} onChange={choose} />
+      <Chips
+        label={label}
+        choices={[...usual, { value: PICKED, label: t('planning.dates.pick') }]}
+        value={chosen}
+        onChange={choose}
+      />
       {chosen === PICKED && (
         <WhenBox
           mode="date"

@@ -23,7 +23,10 @@ export function DeliveryChooser({ plan, onClose }: { plan: PlannedStops; onClose
   const query = useDeliveryList({ status: 'plannable', date, typed, limit: PAGE_OF_CANDIDATES });
   const filtered = typed !== '' || date !== undefined;
   const planned = new Set(plan.stops.map(({ id }) => id));
-  const candidates = query.data && [...(filtered ? [] : plan.leftOut), ...query.data.filter(({ id }) => !planned.has(id))];
+  const candidates = query.data && [
+    ...(filtered ? [] : plan.leftOut),
+    ...query.data.filter(({ id }) => !planned.has(id)),
+  ];
   const chosenIds = new Set(chosen.map(({ id }) => id));
   const unchosen = candidates?.filter(({ id }) => !chosenIds.has(id)) ?? [];
   const full = chosen.length >= plan.room;
@@ -53,9 +56,16 @@ export function DeliveryChooser({ plan, onClose }: { plan: PlannedStops; onClose
       <DayFilter date={date} onChange={setDate} />
       <Inline>
         {unchosen.length > 0 && !full && (
-          <Button kind="link" label={t('planning.picker.selectAll')} disabled={query.isPlaceholderData} onPress={() => setChosen([...chosen, ...unchosen].slice(0, plan.room))} />
+          <Button
+            kind="link"
+            label={t('planning.picker.selectAll')}
+            disabled={query.isPlaceholderData}
+            onPress={() => setChosen([...chosen, ...unchosen].slice(0, plan.room))}
+          />
         )}
-        {chosen.length > 0 && <Button kind="link" label={t('planning.picker.selectNone')} onPress={() => setChosen([])} />}
+        {chosen.length > 0 && (
+          <Button kind="link" label={t('planning.picker.selectNone')} onPress={() => setChosen([])} />
+        )}
       </Inline>
     </>
   );
@@ -67,17 +77,32 @@ export function DeliveryChooser({ plan, onClose }: { plan: PlannedStops; onClose
   const empty = filtered ? (
     <Words tone="soft">{t('planning.noMatch.title')}</Words>
   ) : (
-    <Blank icon="cube-outline" title={t('planning.picker.emptyTitle')} message={t('planning.picker.emptyBody')} action={create} />
+    <Blank
+      icon="cube-outline"
+      title={t('planning.picker.emptyTitle')}
+      message={t('planning.picker.emptyBody')}
+      action={create}
+    />
   );
   const footer = (
     <>
       {full && <Notice tone="amber" message={t('planning.planner.full', { max: MAX_STOPS })} />}
-      <Button label={t('planning.picker.add', { count: chosen.length })} disabled={chosen.length === 0} onPress={closeAnd(() => plan.moves.add(chosen))} />
+      <Button
+        label={t('planning.picker.add', { count: chosen.length })}
+        disabled={chosen.length === 0}
+        onPress={closeAnd(() => plan.moves.add(chosen))}
+      />
     </>
   );
   return (
     <Sheet open fill title={t('planning.planner.addDeliveries')} onClose={onClose} footer={footer}>
-      <PagedList query={{ ...query, data: candidates } as PagedQuery<Delivery>} keyOf={({ id }) => id} row={row} header={header} empty={empty} />
+      <PagedList
+        query={{ ...query, data: candidates } as PagedQuery<Delivery>}
+        keyOf={({ id }) => id}
+        row={row}
+        header={header}
+        empty={empty}
+      />
     </Sheet>
   );
 }

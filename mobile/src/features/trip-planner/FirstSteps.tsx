@@ -19,8 +19,16 @@ export function FirstSteps(): ReactElement | null {
   return (
     <Notice title={t('planning.firstSteps.title')} message={t('planning.firstSteps.body')}>
       <Inline wrap>
-        {noVehicle && <Button small label={t('planning.firstSteps.vehicle')} onPress={() => stack.navigate('VehicleForm')} />}
-        {noDriver && <Button small label={t('planning.firstSteps.driver')} onPress={() => stack.navigate('PersonForm', { role: 'driver' })} />}
+        {noVehicle && (
+          <Button small label={t('planning.firstSteps.vehicle')} onPress={() => stack.navigate('VehicleForm')} />
+        )}
+        {noDriver && (
+          <Button
+            small
+            label={t('planning.firstSteps.driver')}
+            onPress={() => stack.navigate('PersonForm', { role: 'driver' })}
+          />
+        )}
       </Inline>
     </Notice>
   );

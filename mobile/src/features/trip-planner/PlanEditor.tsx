@@ -28,7 +28,15 @@ export function PlanEditor(source: PlanSource): ReactElement {
   const { deliveryIds: stopsError, ...fieldErrors } = form.formState.errors;
   const unfinished = Object.keys(fieldErrors).length > 0 ? t('planning.checkFields') : stopsError?.message;
 
-  const add = <Button small kind="tinted" icon="add" label={t('planning.planner.addDeliveries')} onPress={() => setChoosing(true)} />;
+  const add = (
+    <Button
+      small
+      kind="tinted"
+      icon="add"
+      label={t('planning.planner.addDeliveries')}
+      onPress={() => setChoosing(true)}
+    />
+  );
   const head = (
     <Column>
       {!edited && <FirstSteps />}
@@ -43,7 +51,13 @@ export function PlanEditor(source: PlanSource): ReactElement {
       fill
       title={t(edited ? 'planning.trip.edit' : 'planning.trips.add')}
       problem={form.problem ?? unfinished}
-      footer={<Button label={t('planning.planner.save')} busy={form.busy} onPress={form.submit} />}
+      footer={
+        <Button
+          label={t(form.problem ? 'common.retry' : 'planning.planner.save')}
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      }
     >
       <FlatList
         data={plan.stops}

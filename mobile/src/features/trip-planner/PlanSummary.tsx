@@ -8,7 +8,13 @@ import { arrivesLate } from '../deliveries/DeliveryMarks';
 import { useFormats } from '../format';
 import type { PlannedStops } from './use-planned-stops';
 
-export function PlanSummary({ plan, preview }: { plan: PlannedStops; preview: UseQueryResult<PlanPreview> }): ReactElement {
+export function PlanSummary({
+  plan,
+  preview,
+}: {
+  plan: PlannedStops;
+  preview: UseQueryResult<PlanPreview>;
+}): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const { stops, closedCount } = plan;
@@ -24,7 +30,14 @@ export function PlanSummary({ plan, preview }: { plan: PlannedStops; preview: Us
         <Words kind="label" tone="soft">
           {stops.length === 0 ? t('planning.planner.noStops') : totals.filter(Boolean).join(' · ')}
         </Words>
-        {stops.length > 1 && <Button kind="link" icon="swap-vertical" label={t('planning.planner.sortByWindow')} onPress={plan.sortByWindow} />}
+        {stops.length > 1 && (
+          <Button
+            kind="link"
+            icon="swap-vertical"
+            label={t('planning.planner.sortByWindow')}
+            onPress={plan.sortByWindow}
+          />
+        )}
       </Inline>
       {closedCount > 0 && (
         <Words kind="note" tone="soft">

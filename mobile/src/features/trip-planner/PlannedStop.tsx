@@ -30,10 +30,20 @@ export const PlannedStop = memo(function PlannedStop(props: PlannedStopProps): R
     <Card testID="planned-stop" style={{ padding: gaps.tight }}>
       <Inline gap="hair" align="flex-start">
         <Column gap="hair">
-          <Tap aria-label={t('planning.planner.moveTo', named)} onPress={() => onAskPosition(stop)} style={{ alignItems: 'center', justifyContent: 'center' }}>
+          <Tap
+            aria-label={t('planning.planner.moveTo', named)}
+            onPress={() => onAskPosition(stop)}
+            style={{ alignItems: 'center', justifyContent: 'center' }}
+          >
             <StopNumber order={index + 1} />
           </Tap>
-          <IconButton icon="close" tone="soft" label={t('planning.planner.remove', named)} disabled={closed} onPress={() => moves.remove(stop.id)} />
+          <IconButton
+            icon="close"
+            tone="soft"
+            label={t('planning.planner.remove', named)}
+            disabled={closed}
+            onPress={() => moves.remove(stop.id)}
+          />
         </Column>
         <Column grow gap="hair" style={{ paddingVertical: gaps.hair }}>
           <Words kind="strong" numberOfLines={2}>
@@ -53,8 +63,18 @@ export const PlannedStop = memo(function PlannedStop(props: PlannedStopProps): R
           </Inline>
         </Column>
         <Column gap="hair">
-          <IconButton icon="arrow-up" label={t('planning.planner.moveUp', named)} disabled={index === 0} onPress={() => moves.move(stop.id, index - 1)} />
-          <IconButton icon="arrow-down" label={t('planning.planner.moveDown', named)} disabled={last} onPress={() => moves.move(stop.id, index + 1)} />
+          <IconButton
+            icon="arrow-up"
+            label={t('planning.planner.moveUp', named)}
+            disabled={index === 0}
+            onPress={() => moves.move(stop.id, index - 1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            label={t('planning.planner.moveDown', named)}
+            disabled={last}
+            onPress={() => moves.move(stop.id, index + 1)}
+          />
         </Column>
       </Inline>
     </Card>

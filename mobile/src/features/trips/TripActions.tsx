@@ -22,13 +22,21 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement {
   }
 
   if (trip.status === 'stopped')
-    return <Button label={t('planning.trip.replan')} onPress={() => stack.navigate('TripPlanner', { leftBy: trip.id })} />;
+    return (
+      <Button label={t('planning.trip.replan')} onPress={() => stack.navigate('TripPlanner', { leftBy: trip.id })} />
+    );
   return (
     <>
       <Notice tone="red" message={removal.error && explainFailure(removal.error)} />
       <Inline gap="snug" align="stretch">
         {trip.status === 'planned' ? (
-          <Button grow kind="caution" label={t('planning.trip.delete')} busy={removal.isPending} onPress={() => void confirmRemoval()} />
+          <Button
+            grow
+            kind="caution"
+            label={t('planning.trip.delete')}
+            busy={removal.isPending}
+            onPress={() => void confirmRemoval()}
+          />
         ) : (
           <Button grow kind="caution" label={t('planning.trip.stop')} onPress={() => setStopping(true)} />
         )}

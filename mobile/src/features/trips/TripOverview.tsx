@@ -13,13 +13,23 @@ function CrewMemberRow({ role, member }: { role: CrewRole; member: Trip['driver'
   const { t } = useTranslation();
   const roleName = useSay()({ key: `role.${role}` });
   const { name, phone } = member;
-  const call = (number: string): void => void openDialler(number).catch(() => toast(t('planning.trip.noDialler'), 'red'));
+  const call = (number: string): void =>
+    void openDialler(number).catch(() => toast(t('planning.trip.noDialler'), 'red'));
   return (
     <Row
       icon={role === 'driver' ? 'person-outline' : 'people-outline'}
       label={name}
       hint={phone ? `${roleName} · ${phone}` : roleName}
-      trailing={phone ? <IconButton icon="call-outline" tone="violet" label={t('planning.trip.call', { name })} onPress={() => call(phone)} /> : null}
+      trailing={
+        phone ? (
+          <IconButton
+            icon="call-outline"
+            tone="violet"
+            label={t('planning.trip.call', { name })}
+            onPress={() => call(phone)}
+          />
+        ) : null
+      }
     />
   );
 }
@@ -37,7 +47,9 @@ function TripTiming({ trip }: { trip: Trip }): ReactElement {
     <Card kind="quiet">
       <Inline spread wrap>
         <Words kind="strong">{startedAt ? progress : t('planning.trips.stops', { count: stopCount })}</Words>
-        <Words kind="label">{t('planning.trips.planned', { duration: formats.duration(trip.plannedDurationSec) })}</Words>
+        <Words kind="label">
+          {t('planning.trips.planned', { duration: formats.duration(trip.plannedDurationSec) })}
+        </Words>
       </Inline>
       {startedAt && <ProgressBar label={progress} share={closedStopCount / Math.max(1, stopCount)} />}
       <Words kind="note" tone="soft">
@@ -71,9 +83,19 @@ export function TripOverview({ trip }: { trip: Trip }): ReactElement {
       {status !== 'planned' && (
         <Card kind="rows">
           {status === 'active' && (
-            <Row icon="map-outline" tone="green" label={t('common.places.LiveMap')} onPress={() => stack.navigate('LiveMap', { tripId: id })} />
+            <Row
+              icon="map-outline"
+              tone="green"
+              label={t('common.places.LiveMap')}
+              onPress={() => stack.navigate('LiveMap', { tripId: id })}
+            />
           )}
-          <Row icon="footsteps-outline" tone="blue" label={t('planning.trip.history')} onPress={() => stack.navigate('TripTrack', { id })} />
+          <Row
+            icon="footsteps-outline"
+            tone="blue"
+            label={t('planning.trip.history')}
+            onPress={() => stack.navigate('TripTrack', { id })}
+          />
         </Card>
       )}
     </Column>

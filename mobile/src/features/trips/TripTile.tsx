@@ -17,7 +17,10 @@ export function TripTile({ trip, onPress }: { trip: TripSummary; onPress: () => 
         </Words>
         <TripPill status={trip.status} />
       </Inline>
-      <Fact icon={helper ? 'people-outline' : 'person-outline'} value={helper ? `${driver.name}, ${helper.name}` : driver.name} />
+      <Fact
+        icon={helper ? 'people-outline' : 'person-outline'}
+        value={helper ? `${driver.name}, ${helper.name}` : driver.name}
+      />
       <Hairline />
       <Inline spread wrap>
         <Words kind="note" tone="soft">

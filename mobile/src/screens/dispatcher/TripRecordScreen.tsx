@@ -11,7 +11,7 @@ import { hasTripActions, TripActions } from '../../features/trips/TripActions';
 import { TripOverview } from '../../features/trips/TripOverview';
 import { useWatchedTrip } from '../../features/trips/use-trips';
 
-export function TripRecord({ route }: DispatcherProps<'Trip'>): ReactElement {
+export function TripRecordScreen({ route }: DispatcherProps<'Trip'>): ReactElement {
   const { t } = useTranslation();
   const query = useWatchedTrip(route.params.id);
   const refreshControl = usePullToRefresh(query.refetch);
@@ -30,7 +30,11 @@ export function TripRecord({ route }: DispatcherProps<'Trip'>): ReactElement {
     </Column>
   );
   return (
-    <Page fill title={t('planning.trip.title')} footer={query.data && hasTripActions(query.data) && <TripActions trip={query.data} />}>
+    <Page
+      fill
+      title={t('planning.trip.title')}
+      footer={query.data && hasTripActions(query.data) && <TripActions trip={query.data} />}
+    >
       <FlatList
         data={query.data?.stops}
         keyExtractor={({ id }) => id}

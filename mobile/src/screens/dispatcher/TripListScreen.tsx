@@ -10,7 +10,7 @@ import { TripTile } from '../../features/trips/TripTile';
 import { useTripList } from '../../features/trips/use-trips';
 import { useSay } from '../../locales';
 
-export function TripList({ navigation, route }: DispatcherProps<'Trips'>): ReactElement {
+export function TripListScreen({ navigation, route }: DispatcherProps<'Trips'>): ReactElement {
   const { t } = useTranslation();
   const say = useSay();
   const { status, date } = route.params ?? {};
@@ -32,7 +32,12 @@ export function TripList({ navigation, route }: DispatcherProps<'Trips'>): React
         row={(trip) => <TripTile trip={trip} onPress={() => navigation.navigate('Trip', { id: trip.id })} />}
         header={
           <>
-            <Chips label={t('planning.statusFilter')} choices={statuses} value={status} onChange={(chosen) => navigation.setParams({ status: chosen })} />
+            <Chips
+              label={t('planning.statusFilter')}
+              choices={statuses}
+              value={status}
+              onChange={(chosen) => navigation.setParams({ status: chosen })}
+            />
             <DayFilter date={date} onChange={(chosen) => navigation.setParams({ date: chosen })} />
           </>
         }
@@ -40,7 +45,11 @@ export function TripList({ navigation, route }: DispatcherProps<'Trips'>): React
           status || date ? (
             <NoMatch onShowAll={() => navigation.setParams({ status: undefined, date: undefined })} />
           ) : (
-            <Blank icon="git-branch-outline" title={t('planning.trips.emptyTitle')} message={t('planning.trips.emptyBody')} />
+            <Blank
+              icon="git-branch-outline"
+              title={t('planning.trips.emptyTitle')}
+              message={t('planning.trips.emptyBody')}
+            />
           )
         }
       />

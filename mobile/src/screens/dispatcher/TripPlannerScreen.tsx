@@ -26,7 +26,11 @@ function TripToEdit({ trip }: { trip: Trip }): ReactElement {
   if (!stopped) return <PlanEditor edited={trip} />;
   return (
     <Page title={t('planning.trip.edit')}>
-      <Blank icon="flag-outline" title={t('planning.planner.stoppedTitle')} message={t('planning.planner.stoppedBody')} />
+      <Blank
+        icon="flag-outline"
+        title={t('planning.planner.stoppedTitle')}
+        message={t('planning.planner.stoppedBody')}
+      />
     </Page>
   );
 }
@@ -43,7 +47,7 @@ function WithDelivery({ id }: { id: string }): ReactElement {
   return query.data ? <PlanEditor firstStops={[query.data]} /> : <Opening query={query} />;
 }
 
-export function TripPlanner({ route }: DispatcherProps<'TripPlanner'>): ReactElement {
+export function TripPlannerScreen({ route }: DispatcherProps<'TripPlanner'>): ReactElement {
   const { id, leftBy, deliveryId } = route.params ?? {};
   const tripId = id ?? leftBy;
   if (tripId) return <FromTrip key={tripId} id={tripId} editing={id !== undefined} />;

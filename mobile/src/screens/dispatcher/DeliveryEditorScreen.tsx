@@ -28,14 +28,25 @@ function DeliverySheet(source: DeliverySource): ReactElement {
       title={t(source.edited ? 'planning.form.editTitle' : 'planning.deliveries.add')}
       width={laptop ? 'wide' : 'usual'}
       problem={form.problem ?? unfinished}
-      footer={<Button label={t(form.problem ? 'common.retry' : 'planning.form.save')} busy={form.busy} onPress={form.submit} />}
+      footer={
+        <Button
+          label={t(form.problem ? 'common.retry' : 'planning.form.save')}
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      }
     >
       <Inline gap={laptop ? 'vast' : 'snug'} align="stretch" style={!laptop && { flexDirection: 'column' }}>
         <Column grow={laptop}>
           <CustomerFields form={form} />
           <WindowFields form={form} />
           <Section title={t('planning.form.items')}>
-            <TextField form={form} name="itemsNote" multiline label={t('common.optional', { label: t('planning.form.itemsNote') })} />
+            <TextField
+              form={form}
+              name="itemsNote"
+              multiline
+              label={t('common.optional', { label: t('planning.form.itemsNote') })}
+            />
           </Section>
         </Column>
         <Column grow={laptop}>
@@ -52,10 +63,18 @@ function DeliveryToEdit({ delivery }: { delivery: Delivery }): ReactElement {
   // One that closes while it is being edited keeps its form, with what was typed.
   const [closed] = useState(isFinal(delivery.status));
   if (!closed) return <DeliverySheet edited={delivery} />;
-  const copy = { label: t('planning.form.copy'), onPress: () => stack.replace('DeliveryForm', { copyOf: delivery.id }) };
+  const copy = {
+    label: t('planning.form.copy'),
+    onPress: () => stack.replace('DeliveryForm', { copyOf: delivery.id }),
+  };
   return (
     <Page title={t('planning.form.editTitle')}>
-      <Blank icon="lock-closed-outline" title={t('planning.form.closedTitle')} message={t('planning.form.closedBody')} action={copy} />
+      <Blank
+        icon="lock-closed-outline"
+        title={t('planning.form.closedTitle')}
+        message={t('planning.form.closedBody')}
+        action={copy}
+      />
     </Page>
   );
 }
@@ -71,7 +90,7 @@ function FromDelivery({ id, copying }: { id: string; copying: boolean }): ReactE
   );
 }
 
-export function DeliveryEditor({ route }: DispatcherProps<'DeliveryForm'>): ReactElement {
+export function DeliveryEditorScreen({ route }: DispatcherProps<'DeliveryForm'>): ReactElement {
   const { id, copyOf } = route.params ?? {};
   const sourceId = id ?? copyOf;
   return sourceId ? <FromDelivery key={`${id}/${copyOf}`} id={sourceId} copying={!id} /> : <DeliverySheet />;

@@ -10,7 +10,7 @@ import { NoMatch } from '../../features/planning/NoMatch';
 import type { DispatcherProps } from '../../features/routes';
 import { useSay } from '../../locales';
 
-export function DeliveryList({ navigation, route }: DispatcherProps<'Deliveries'>): ReactElement {
+export function DeliveryListScreen({ navigation, route }: DispatcherProps<'Deliveries'>): ReactElement {
   const { t } = useTranslation();
   const say = useSay();
   const { status, date } = route.params ?? {};
@@ -31,7 +31,9 @@ export function DeliveryList({ navigation, route }: DispatcherProps<'Deliveries'
     <Page
       fill
       title={t('common.places.Deliveries')}
-      footer={<Button icon="add" label={t('planning.deliveries.add')} onPress={() => navigation.navigate('DeliveryForm')} />}
+      footer={
+        <Button icon="add" label={t('planning.deliveries.add')} onPress={() => navigation.navigate('DeliveryForm')} />
+      }
     >
       <PagedList
         query={deliveries}
@@ -40,7 +42,12 @@ export function DeliveryList({ navigation, route }: DispatcherProps<'Deliveries'
         header={
           <>
             <SearchBox label={t('planning.deliveries.search')} value={typed} onChange={setTyped} />
-            <Chips label={t('planning.statusFilter')} choices={statuses} value={status} onChange={(chosen) => navigation.setParams({ status: chosen })} />
+            <Chips
+              label={t('planning.statusFilter')}
+              choices={statuses}
+              value={status}
+              onChange={(chosen) => navigation.setParams({ status: chosen })}
+            />
             <DayFilter date={date} onChange={(chosen) => navigation.setParams({ date: chosen })} />
           </>
         }
@@ -48,7 +55,11 @@ export function DeliveryList({ navigation, route }: DispatcherProps<'Deliveries'
           status || date || typed ? (
             <NoMatch onShowAll={showAll} />
           ) : (
-            <Blank icon="cube-outline" title={t('planning.deliveries.emptyTitle')} message={t('planning.deliveries.emptyBody')} />
+            <Blank
+              icon="cube-outline"
+              title={t('planning.deliveries.emptyTitle')}
+              message={t('planning.deliveries.emptyBody')}
+            />
           )
         }
       />
