@@ -29,7 +29,6 @@ function useActiveOnes<Item>(path: string, role?: CrewRole): { items: Item[]; se
 interface PickerProps {
   form: TripForm;
   edited: Trip | undefined;
-  grow: boolean;
 }
 
 export function VehiclePicker({ edited, ...field }: PickerProps): ReactElement {

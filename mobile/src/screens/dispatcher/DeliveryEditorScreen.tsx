@@ -2,12 +2,13 @@ import { isFinal } from '@fleet/domain/statuses';
 import type { Delivery } from '@fleet/domain/wire/deliveries';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, Button, Column, Inline, Page, Section, TextField, toast } from '../../components';
+import { Blank, Button, Page, Section, TextField, toast } from '../../components';
 import { Loaded } from '../../features/data';
 import { CustomerFields } from '../../features/delivery-form/CustomerFields';
 import { PlaceFields } from '../../features/delivery-form/PlaceFields';
 import { useDeliveryForm, type DeliverySource } from '../../features/delivery-form/use-delivery-form';
 import { WindowFields } from '../../features/delivery-form/WindowFields';
+import { SideBySide } from '../../features/planning/SideBySide';
 import { useRecordToEdit } from '../../features/planning/use-saving';
 import { useStack, type DispatcherProps, type DispatcherRoutes } from '../../features/routes';
 import { useIsLaptop } from '../../theme';
@@ -36,8 +37,8 @@ function DeliverySheet(source: DeliverySource): ReactElement {
         />
       }
     >
-      <Inline gap={laptop ? 'vast' : 'snug'} align="stretch" style={!laptop && { flexDirection: 'column' }}>
-        <Column grow={laptop}>
+      <SideBySide gap="vast">
+        <>
           <CustomerFields form={form} />
           <WindowFields form={form} />
           <Section title={t('planning.form.items')}>
@@ -48,11 +49,9 @@ function DeliverySheet(source: DeliverySource): ReactElement {
               label={t('common.optional', { label: t('planning.form.itemsNote') })}
             />
           </Section>
-        </Column>
-        <Column grow={laptop}>
-          <PlaceFields form={form} />
-        </Column>
-      </Inline>
+        </>
+        <PlaceFields form={form} />
+      </SideBySide>
     </Page>
   );
 }
