@@ -1,5 +1,4 @@
 import { travel } from '../domain/src/geo.ts';
-import { SECOND } from '../domain/src/time.ts';
 import { button, deliver, openStop, openTrip, sign, words } from './support/crew-steps.ts';
 import { confirmWithNote, openDelivery } from './support/delivery-steps.ts';
 import { LAPTOP_SIZE } from './support/device.ts';
@@ -24,7 +23,9 @@ test('a wrong pin is mended in one tap, and the retry passes', async ({ company,
 
   await button(phone, /^(Retry|Check In)$/).click();
   await deliver(phone);
-  await expect(words(desk, 'Signed for by Rosa Vidal')).toBeVisible({ timeout: 40 * SECOND });
+  await expect.poll(read).toMatchObject({ status: 'delivered' });
+  await desk.page.reload();
+  await expect(words(desk, 'Signed for by Rosa Vidal')).toBeVisible();
   await expect(words(desk, 'Pin was moved after a refused attempt').first()).toBeVisible();
 });
 

@@ -1,6 +1,11 @@
+const FRAME_ID = 'print-frame';
+
 /** expo-print would print the app itself, so the page goes into a hidden frame, in which no script may run. */
 export async function printPage(html: string): Promise<void> {
+  // Not every browser says when its dialog has closed.
+  document.getElementById(FRAME_ID)?.remove();
   const frame = document.createElement('iframe');
+  frame.id = FRAME_ID;
   frame.sandbox.add('allow-same-origin', 'allow-modals');
   frame.setAttribute('aria-hidden', 'true');
   frame.tabIndex = -1;

@@ -21,7 +21,7 @@ export function OwnDeliveryCard({ delivery, onPress }: { delivery: Delivery; onP
       {!isFinal(delivery.status) && <DeliveryProgress status={delivery.status} brief />}
       <Fact icon="location-outline" value={delivery.address} />
       <Fact icon="calendar-outline" value={span} />
-      <Fact icon="cube-outline" value={delivery.itemsNote.split('\n')[0]} />
+      <Fact icon="cube-outline" value={delivery.itemsNote} />
     </Card>
   );
 }

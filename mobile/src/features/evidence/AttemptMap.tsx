@@ -13,12 +13,14 @@ export function AttemptMap({ delivery }: { delivery: DeliveryDetail }): ReactEle
   const { lat, lon, checkIns } = delivery;
   const drawing = useMemo(() => {
     const pin = { lat, lon };
-    const attempts = (checkIns ?? []).map((attempt, index): MapMark => ({
+    const attempts = (checkIns ?? []).map((attempt, index, all): MapMark => ({
       id: attempt.id,
       at: { lat: attempt.lat, lon: attempt.lon },
       shape: 'dot',
       tone: attemptTone(attempt),
       glyph: String(index + 1),
+      // The pin would hide a check-in made at the door.
+      selected: index === all.length - 1,
       label: `${t('evidence.attempts.numbered', { number: index + 1 })}. ${say(attemptVerdict(attempt))}`,
     }));
     const marks: MapMark[] = [

@@ -1,3 +1,4 @@
+import { isFinal } from '@fleet/domain/statuses';
 import type { DeliveryDetail } from '@fleet/domain/wire/deliveries';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,8 @@ export function DeliveryDossier({ delivery }: { delivery: DeliveryDetail }): Rea
   const { dayAndTime } = useFormats();
   const laptop = useIsLaptop();
   const { status, proof, cancellation, etaAt } = delivery;
+  // A crew may be waiting at the door for the pin to be moved.
+  const checkInsFirst = !laptop && delivery.checkInRefused && !isFinal(status);
   const heldProofs = (state: 'held' | 'dismissed'): ReactElement[] | undefined =>
     delivery.heldProofs
       ?.filter((held) => held.state === state)
@@ -30,10 +33,10 @@ export function DeliveryDossier({ delivery }: { delivery: DeliveryDetail }): Rea
       <DeliveryHeadline caption={t('evidence.facts.customer')} title={delivery.customerName} status={status} />
       <DeliveryActions delivery={delivery} />
       {delivery.needsReplanning && <Notice tone="amber" message={t('evidence.facts.needsReplanning')} />}
-      {delivery.checkInRefused && <Notice tone="amber" message={t('evidence.attempts.refused')} />}
       <Column gap={laptop ? 'wide' : 'snug'} style={laptop && { flexDirection: 'row' }}>
         <Column grow={laptop}>
           {heldProofs('held')}
+          {checkInsFirst && <CheckInSection delivery={delivery} />}
           <DeliveryProgress status={status} />
           {cancellation && <CancellationCard cancellation={cancellation} />}
           <DeliveryFacts delivery={delivery}>
@@ -45,7 +48,7 @@ export function DeliveryDossier({ delivery }: { delivery: DeliveryDetail }): Rea
           {laptop && <SentNotices delivery={delivery} />}
         </Column>
         <Column grow={laptop}>
-          <CheckInSection delivery={delivery} />
+          {!checkInsFirst && <CheckInSection delivery={delivery} />}
           <TimelineSection events={delivery.timeline ?? []} />
           {!laptop && <SentNotices delivery={delivery} />}
         </Column>

@@ -39,7 +39,6 @@ export const evidenceEn = {
     by: '{{name}} ({{role}})',
     accuracy: 'GPS accuracy {{metres}} m',
     hints: 'Flags are hints, not accusations. An honest phone can raise them too.',
-    refused: 'A check-in was refused, and none has passed since. See Check-ins.',
     movePin: 'Move pin here',
     pinMoved: 'Pin moved. The crew can now retry the check-in.',
     undo: 'Undo',

@@ -41,7 +41,6 @@ export const evidenceEs: typeof evidenceEn = {
     by: '{{name}} ({{role}})',
     accuracy: 'Precisión del GPS: {{metres}} m',
     hints: 'Las señales son indicios, no acusaciones. También pueden aparecer sin mala fe.',
-    refused: 'Se rechazó un registro de llegada, y aún no hay ninguno válido.',
     movePin: 'Mover el punto aquí',
     pinMoved: 'Punto movido. El equipo ya puede reintentar el registro.',
     undo: 'Deshacer',
