@@ -109,3 +109,12 @@ test('a helper who is swapped out keeps only their own trail, and is tracked no 
   expect((await helper.get(`/trips/${trip.id}/track`)).crew.map(({ userId }) => userId)).toEqual([helper.id]);
   expect((await helper.get('/map/live')).trips).toEqual([]);
 });
+
+test('a crew no longer reads a stop that has moved to another van', async () => {
+  const first = await fleet.company.planTrip();
+  await fleet.company.dispatcher.patch(`/trips/${first.trip.id}`, { deliveryIds: [] });
+  const second = await fleet.company.activeTrip({ stops: first.stops });
+  const { proof } = await second.driver.deliver(second.stops[0]);
+  for (const path of [`/deliveries/${proof.deliveryId}`, `/files/${proof.id}`])
+    expect((await first.driver.call('GET', path)).status).toBe(404);
+});

@@ -107,3 +107,18 @@ test("a zone's offsets change at the right minute", async () => {
   const { record } = await foundCompany(fleet.server, { timeZone: 'Australia/Adelaide' });
   expect(record.zoneOffsets).toContainEqual({ from: '2026-10-03T16:30:00.000Z', offsetMin: 630 });
 });
+
+test("a code does not outlive a change of its person's role", async () => {
+  const { id, inviteCode: code } = await fleet.company.invite('driver');
+  await fleet.company.dispatcher.patch(`/users/${id}`, { role: 'helper' });
+  expect(
+    verdictOf(await new Caller(fleet.server).call('POST', '/auth/accept-invite', { code, password: 'long enough' })),
+  ).toBe('422 bad_code');
+});
+
+test('someone who began to sign up by mistake can still be invited', async () => {
+  const server = await ownServer({ env: { SIGN_UP: 'first' } });
+  const person = { name: 'Early Bird', email: 'early@example.com' };
+  await new Caller(server).post('/auth/sign-up', { ...person, password: 'long enough' });
+  expect(await (await foundCompany(server)).invite('driver', person)).toMatchObject({ role: 'driver', joined: false });
+});

@@ -100,10 +100,13 @@ test('stops left open are offered first for planning, page by page, until they j
   expect(await exceptionKinds(company, stops[0].id)).toEqual([]);
 });
 
-test('deleting a planned trip frees its stops', async () => {
-  const { trip, stops } = await fleet.company.planTrip();
+test('deleting a planned trip frees its stops, and still keeps a signature from a crew who set off with no signal', async () => {
+  const { trip, stops, driver } = await fleet.company.planTrip();
   await fleet.company.dispatcher.delete(`/trips/${trip.id}`);
   expect((await fleet.company.dispatcher.get(`/deliveries/${stops[0].id}`)).status).toBe('pending');
+  expect([(await driver.get('/me/trips')).trips, (await driver.get('/trips')).items]).toEqual([[], []]);
+  expect(verdictOf(await driver.startTrip(trip))).toBe('404 not_found');
+  expect((await driver.sendProof(stops[0])).body).toMatchObject({ code: 'not_on_trip', kept: true });
 });
 
 test('an edit is in the timeline, and the customer remembers the place', async () => {
@@ -123,4 +126,11 @@ test('a search is a literal part of a name or address, in any case', async () =>
   const count = async (q) =>
     (await fleet.company.dispatcher.get(`/deliveries?q=${encodeURIComponent(q)}`)).items.length;
   expect([await count('é ñan'), await count('%_OFF!'), await count('5_%')]).toEqual([1, 1, 0]);
+});
+
+test('a trip starts without a helper who has left the company', async () => {
+  const { trip, driver, helper } = await fleet.company.planTrip();
+  await fleet.company.dispatcher.patch(`/users/${helper.id}`, { active: false });
+  expect((await driver.startTrip(trip)).body).toMatchObject({ status: 'active', helperId: null });
+  expect((await driver.get('/map/live')).trips[0].crew).toHaveLength(1);
 });

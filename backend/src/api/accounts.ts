@@ -1,6 +1,7 @@
 import * as wire from '@fleet/domain/wire/accounts';
 import {
   acceptInvite,
+  endSession,
   foundCompany,
   replacePassword,
   signInWithPassword,
@@ -27,7 +28,7 @@ export function accountRoutes(api: Api, parts: Parts): void {
     ({ ip, body }) => acceptInvite(parts, ip, body),
   );
   api.post('/auth/sign-out', { config: SIGNED_IN, schema: { response: NO_CONTENT } }, async ({ identity }, reply) => {
-    await parts.sessions.close(identity);
+    await endSession(parts, identity);
     return reply.status(204).send(undefined);
   });
   api.post(

@@ -15,6 +15,7 @@ const TABLES: Record<keyof Tables, true> = {
   receipts: true,
   vehicles: true,
   customers: true,
+  customerTexts: true,
   trips: true,
   deliveries: true,
   placements: true,

@@ -1,5 +1,5 @@
-import { chmodSync, mkdirSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { chmodSync, mkdirSync, readdirSync } from 'node:fs';
+import { basename, dirname } from 'node:path';
 import { connect, type DatabaseAddress } from './connect.ts';
 import type { Db } from './engine.ts';
 import { migrate } from './migrate.ts';
@@ -7,8 +7,10 @@ import { migrate } from './migrate.ts';
 /** Connects and migrates. The embedded database's folder is kept private to its owner. */
 export async function openDatabase(address: DatabaseAddress): Promise<Db> {
   if (address.kind === 'file') {
-    mkdirSync(dirname(address.path), { recursive: true });
-    chmodSync(dirname(address.path), 0o700);
+    const folder = dirname(address.path);
+    mkdirSync(folder, { recursive: true });
+    // A folder shared with other things is not ours to close. The database's own files are private either way.
+    if (readdirSync(folder).every((name) => name.startsWith(basename(address.path)))) chmodSync(folder, 0o700);
   }
   const db = connect(address);
   try {

@@ -67,6 +67,8 @@ export interface TripRow extends Owned {
   startedAt: Instant | null;
   stoppedAt: Instant | null;
   plannedDurationSec: number;
+  /** Deleted, but kept for the uploads of a crew who set off with no signal. */
+  hidden: Bit;
 }
 
 export interface DeliveryRow extends Owned {
@@ -212,6 +214,8 @@ export interface Tables {
   receipts: { userId: string; clientId: string; action: string; outcome: Json };
   vehicles: VehicleRow;
   customers: CustomerRow;
+  /** Each search text that a customer's deliveries have had: a far shorter list than the deliveries. */
+  customerTexts: { companyId: string; customerId: string; searchText: string };
   trips: TripRow;
   deliveries: DeliveryRow;
   /** Every trip that a delivery has ever been on. */

@@ -87,3 +87,11 @@ export async function deleteSession(db: Db, id: string): Promise<void> {
 export async function deleteSessionsOf(db: Db, userId: string, except = ''): Promise<void> {
   await db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', except).execute();
 }
+
+/** Deletes the account with this e-mail, if it has no company. */
+export async function deleteLoneAccount(db: Db, email: string): Promise<void> {
+  const account = await findAccount(db, 'email', email);
+  if (account?.companyId !== null) return;
+  await deleteSessionsOf(db, account.id);
+  await db.deleteFrom('users').where('id', '=', account.id).execute();
+}

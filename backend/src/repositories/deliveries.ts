@@ -36,6 +36,8 @@ export interface DeliveryCriteria {
   status?: DeliveryStatus | 'open' | 'needs_replanning';
   window?: { from: Instant; to: Instant };
   q?: string;
+  /** The only customers whose deliveries can match `q`, where that is known. */
+  customerIds?: string[];
   customerUserId?: string;
   crewUserId?: string;
 }
@@ -46,11 +48,11 @@ export function listDeliveries(
   slice: Slice,
   direction: 'asc' | 'desc',
 ): Promise<DeliveryRecord[]> {
-  const { status, window, q, customerUserId, crewUserId } = criteria;
+  const { status, window, q, customerIds, customerUserId, crewUserId } = criteria;
   const { db, companyId } = scope;
   let query = withCustomer(scope).where('hidden', '=', 0);
   // Where another test picks far fewer rows than the company has, its index should lead.
-  const narrow = Boolean(customerUserId ?? crewUserId) || status === 'needs_replanning';
+  const narrow = Boolean(customerIds ?? customerUserId ?? crewUserId) || status === 'needs_replanning';
   query = narrow ? query.where(belongsTo(scope, 'deliveries')) : query.where('deliveries.companyId', '=', companyId);
   if (status === 'open') query = query.where('closedAt', 'is', null);
   else if (status === 'needs_replanning') {
@@ -62,6 +64,7 @@ export function listDeliveries(
   } else if (status) query = query.where('status', '=', status);
   if (window) query = query.where('windowStart', '>=', window.from).where('windowStart', '<', window.to);
   if (q) query = query.where(contains('deliveries.searchText', q));
+  if (customerIds) query = query.where(isAmong(db, 'customerId', customerIds));
   if (customerUserId)
     query = query.where(
       'customerId',

@@ -46,7 +46,7 @@ export function listTrips(
   slice: Slice,
 ): Promise<TripRecord[]> {
   const { date, status, crewUserId } = criteria;
-  let query = withCrew(scope);
+  let query = withCrew(scope).where('hidden', '=', 0);
   query = crewUserId
     ? query
         .where(belongsTo(scope, 'trips'))
@@ -65,6 +65,7 @@ export async function scheduledTripIds(scope: Scope, userId: string, from: strin
     .select('trips.id')
     .where('userId', '=', userId)
     .where(belongsTo(scope, 'trips'))
+    .where('hidden', '=', 0)
     .where((row) => row.or([row('driverId', '=', userId), row('helperId', '=', userId)]))
     .where((row) => row.or([row('status', '=', 'active'), row.between('date', from, to)]))
     .execute();
@@ -77,6 +78,7 @@ export function unfinishedTripsOn({ db, companyId }: Scope, date: string): Promi
     .selectAll()
     .where('companyId', '=', companyId)
     .where('status', 'in', ['planned', 'active'])
+    .where('hidden', '=', 0)
     .where('date', '=', date)
     .execute();
 }
@@ -92,9 +94,4 @@ export function countStops(
     .where(isAmong(db, 'tripId', tripIds))
     .groupBy('tripId')
     .execute();
-}
-
-export async function deleteTrip({ db, companyId }: Scope, id: string): Promise<void> {
-  await db.deleteFrom('trails').where('tripId', '=', id).where('companyId', '=', companyId).execute();
-  await db.deleteFrom('trips').where('id', '=', id).where('companyId', '=', companyId).execute();
 }

@@ -18,7 +18,7 @@ export interface TripAndCrew {
 }
 
 /** Dispatchers reach every trip, and crew those that they are or were on. */
-export async function reachTrip(call: Call, id: string): Promise<TripAndCrew> {
+async function reachPastTrip(call: Call, id: string): Promise<TripAndCrew> {
   const trip = found(await findRecord(call, 'trips', id));
   const trails = await trailsOf(call, [id]);
   const own = trails.find(({ userId }) => userId === call.userId);
@@ -26,12 +26,18 @@ export async function reachTrip(call: Call, id: string): Promise<TripAndCrew> {
   return { trip, trails, own };
 }
 
+export async function reachTrip(call: Call, id: string): Promise<TripAndCrew> {
+  const reached = await reachPastTrip(call, id);
+  if (reached.trip.hidden) throw new Refusal('not_found');
+  return reached;
+}
+
+/** Crew read a stop only while it is on a trip of theirs: what another crew does with it is not their business. */
 export async function reachDelivery(call: Call, id: string): Promise<DeliveryRecord> {
   const delivery = found((await findDeliveries(call, [id]))[0]);
-  const mine = isCrewRole(call.role)
-    ? await wasOnTripOf(call, id, call.userId)
-    : call.role === 'dispatcher' || delivery.customerUserId === call.userId;
-  if (!mine || delivery.hidden) throw new Refusal('not_found');
+  if (isCrewRole(call.role)) await reachTrip(call, found(delivery.tripId));
+  if (delivery.hidden || (call.role === 'customer' && delivery.customerUserId !== call.userId))
+    throw new Refusal('not_found');
   return delivery;
 }
 
@@ -50,7 +56,7 @@ export interface CrewVisit extends TripAndCrew {
 /** Where a check-in or a proof stands, at the time that it happened. */
 export async function reachVisit(call: Call, deliveryId: string, tripId: string, at: Instant): Promise<CrewVisit> {
   const stop = await reachPastStop(call, deliveryId);
-  const { trip, trails, own: part } = await reachTrip(call, tripId);
+  const { trip, trails, own: part } = await reachPastTrip(call, tripId);
   const own = found(part);
   const tripActive = wasActiveAt(trip, at);
   const swappedOut = tripActive && !wasAboardAt(trip, own.spells, at);

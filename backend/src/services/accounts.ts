@@ -117,9 +117,15 @@ export async function replacePassword(
   }
   const passwordHash = await protectPassword(body.newPassword);
   await db.transaction().execute(async (tx) => {
-    await updateAccount(tx, id, { passwordHash });
+    await updateAccount(tx, id, { passwordHash, inviteHash: null, inviteExpiresAt: null });
     await deleteSessionsOf(tx, id, identity.sessionId);
   });
+}
+
+/** The push token goes too, or the next person on a shared phone would get this one's notices. */
+export async function endSession({ db, sessions }: FrontDesk, identity: Identity): Promise<void> {
+  await updateAccount(db, identity.userId, { pushToken: null });
+  await sessions.close(identity);
 }
 
 /** A code for a locked-out dispatcher, or null when no active one has this e-mail. */

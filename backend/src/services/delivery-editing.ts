@@ -9,6 +9,7 @@ import {
 } from '@fleet/domain/wire/deliveries';
 import type { Phrase } from '@fleet/domain/wording/say';
 import type { DeliveryRow } from '../database/tables.ts';
+import { rememberText } from '../repositories/customer-texts.ts';
 import { eraseIfNeverPlaced, type DeliveryRecord } from '../repositories/deliveries.ts';
 import { proofsOf } from '../repositories/evidence.ts';
 import { rememberCustomer } from '../repositories/fleet.ts';
@@ -32,20 +33,23 @@ type Details = Pick<
 async function detailsFrom(call: Call, body: DeliveryBody): Promise<Details> {
   const { customerName: name, customerEmail: email, address, lat, lon } = body;
   const place = { address, lat, lon };
+  const customerId = await rememberCustomer(call, {
+    id: newId(),
+    name,
+    email,
+    ...place,
+    searchText: searchTextOf(name, email, address),
+  });
+  const searchText = searchTextOf(name, address);
+  await rememberText(call, customerId, searchText);
   return {
     ...place,
-    customerId: await rememberCustomer(call, {
-      id: newId(),
-      name,
-      email,
-      ...place,
-      searchText: searchTextOf(name, email, address),
-    }),
+    customerId,
+    searchText,
     customerName: name,
     windowStart: fromIso(body.windowStart),
     windowEnd: fromIso(body.windowEnd),
     itemsNote: body.itemsNote ?? '',
-    searchText: searchTextOf(name, address),
   };
 }
 

@@ -1,6 +1,7 @@
 import { isCrewRole } from '@fleet/domain/statuses';
 import type { Delivery, DeliveryDetail, DeliveryQuery } from '@fleet/domain/wire/deliveries';
 import type { Paged } from '@fleet/domain/wire/fields';
+import { fewCustomersMatching } from '../repositories/customer-texts.ts';
 import { listDeliveries, type DeliveryCriteria, type DeliveryRecord } from '../repositories/deliveries.ts';
 import { cancellationOf, checkInsOf, proofsOf, signatureOf } from '../repositories/evidence.ts';
 import type { Slice } from '../repositories/lists.ts';
@@ -33,6 +34,7 @@ export async function browseDeliveries(call: Call, query: DeliveryQuery): Promis
   const slice = sliceOf(query, 'number');
   const criteria: DeliveryCriteria = {
     q,
+    customerIds: q ? await fewCustomersMatching(call, q) : undefined,
     window: date === undefined ? undefined : (await calendarOf(call)).bounds(date),
     customerUserId: call.role === 'customer' ? call.userId : undefined,
     crewUserId: isCrewRole(call.role) ? call.userId : undefined,
@@ -66,6 +68,6 @@ export async function readSignature(call: Call, fileId: string): Promise<Buffer>
   const proof = found(await findRecord(call, 'proofs', fileId));
   if (call.role === 'customer' && proof.state !== 'applied') throw new Refusal('not_found');
   // A dismissed proof stays as evidence, even of a delivery that is deleted afterwards.
-  if (call.role !== 'dispatcher') await reachDelivery(call, proof.deliveryId);
+  if (call.role !== 'dispatcher' && proof.capturedBy !== call.userId) await reachDelivery(call, proof.deliveryId);
   return signatureOf(call, proof);
 }

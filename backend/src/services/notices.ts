@@ -2,6 +2,7 @@ import { MINUTE, SECOND, toIso } from '@fleet/domain/time';
 import type { Paged } from '@fleet/domain/wire/fields';
 import type { Notice, NoticeQuery } from '@fleet/domain/wire/overview';
 import { say } from '@fleet/domain/wording/say';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { NoticeRow } from '../database/tables.ts';
 import { claimDueNotices, listNotices, updateNotices } from '../repositories/notices.ts';
 import type { Call, Db } from './call.ts';
@@ -11,6 +12,7 @@ import { mapPage, pageOf, sliceOf } from './paging.ts';
 
 /** The waits before the three retries. */
 const RETRY_AFTER_MS = [5 * SECOND, 30 * SECOND, 2 * MINUTE];
+const SEND_TIMEOUT_MS = 10 * SECOND;
 const LEASE_MS = MINUTE;
 export const NOTICES_A_ROUND = 200;
 
@@ -36,6 +38,18 @@ export async function browseNotices(call: Call, query: NoticeQuery): Promise<Pag
   );
 }
 
+async function isSent(notifier: Notifier, { customerId, kind, deliveryId }: NoticeRow): Promise<boolean> {
+  const settled = new AbortController();
+  try {
+    const sending = notifier.send(customerId, kind, deliveryId).then(() => true);
+    return await Promise.race([sending, sleep(SEND_TIMEOUT_MS, false, settled)]);
+  } catch {
+    return false;
+  } finally {
+    settled.abort();
+  }
+}
+
 /** Makes one attempt at each due notice, and answers how many there were. */
 export async function sendDueNotices(db: Db, notifier: Notifier, now: number): Promise<number> {
   const due = await claimDueNotices(db, now, now + LEASE_MS, NOTICES_A_ROUND);
@@ -44,10 +58,8 @@ export async function sendDueNotices(db: Db, notifier: Notifier, now: number): P
   // One delivery's notices go in order; different deliveries do not wait for each other.
   const inTurn = async (notices: NoticeRow[]): Promise<void> => {
     for (const notice of notices) {
-      await notifier.send(notice.customerId, notice.kind, notice.deliveryId).then(
-        () => sent.push(notice.id),
-        () => failed.push(notice),
-      );
+      if (await isSent(notifier, notice)) sent.push(notice.id);
+      else failed.push(notice);
     }
   };
   await Promise.all([...groupBy(due, ({ deliveryId }) => deliveryId).values()].map(inTurn));

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type { Bookmark, Slice } from '../repositories/lists.ts';
 import { invalidField } from './refusal.ts';
 
-const word = z.string().refine((value) => text(0, 600).safeParse(value).success);
+const word = z.string().refine((value) => text(0, 2000).safeParse(value).success);
 const BOOKMARKS = { text: z.tuple([word, word]), number: z.tuple([z.int(), word]) };
 
 export const cursorOf = (bookmark: Bookmark): string => Buffer.from(JSON.stringify(bookmark)).toString('base64url');

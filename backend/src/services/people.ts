@@ -9,11 +9,11 @@ import type {
   UserChanges,
   UserQuery,
 } from '@fleet/domain/wire/fleet';
-import { deleteSessionsOf, findAccount, insertAccount } from '../repositories/accounts.ts';
+import { deleteLoneAccount, deleteSessionsOf, findAccount, insertAccount } from '../repositories/accounts.ts';
 import { hasOtherDispatcher, linkCustomer, listCustomers, listUsers } from '../repositories/fleet.ts';
 import { searchTextOf } from '../repositories/lists.ts';
 import { findRecord, updateRecord } from '../repositories/records.ts';
-import { emailTaken } from './accounts.ts';
+import { emailTaken, type FrontDesk } from './accounts.ts';
 import { inTransaction, once, type Call } from './call.ts';
 import { mapPage, pageOf, sliceOf } from './paging.ts';
 import { newAccount, presentUser } from './profiles.ts';
@@ -58,9 +58,12 @@ export async function issueInvite(call: Call, id: string): Promise<Invitation> {
 export async function invitePerson(
   call: Call,
   { clientId, phone, active = true, ...person }: UserBody,
+  signUp: FrontDesk['signUp'],
 ): Promise<InvitedUser> {
   const id = await once(call, clientId, 'user', async (tx) => {
     const user = newAccount({ ...person, companyId: tx.companyId, phone: phone || null, active: active ? 1 : 0 });
+    // Someone who began to sign up by mistake can never found a company here, and must not block their own invitation.
+    if (signUp === 'first') await deleteLoneAccount(tx.db, user.email);
     if (!(await insertAccount(tx.db, user))) throw emailTaken();
     await linkCustomer(tx, user);
     return user.id;
@@ -83,6 +86,8 @@ export function editPerson(call: Call, id: string, changes: UserChanges): Promis
       phone: phone || null,
       active: active ? 1 : 0,
       searchText: searchTextOf(name, email),
+      // A code was given to the person as they were.
+      ...((losesAccess || email !== before.email) && { inviteHash: null, inviteExpiresAt: null }),
     });
     await linkCustomer(tx, { id, email, role });
     if (losesAccess) await deleteSessionsOf(tx.db, id);

@@ -1,7 +1,7 @@
 import type { CrewRole } from '@fleet/domain/statuses';
 import type { TripBody } from '@fleet/domain/wire/trips';
 import type { TripRow } from '../database/tables.ts';
-import { findRecord } from '../repositories/records.ts';
+import { findRecord, updateRecord } from '../repositories/records.ts';
 import { activeTripIdOf, putOnTrip, trailsOf, updateTrail } from '../repositories/trails.ts';
 import { findTrips } from '../repositories/trips.ts';
 import type { Call } from './call.ts';
@@ -63,4 +63,13 @@ export async function seat(
   const spells = active ? [...earlier, { from: now, to: null }] : [{ from: null, to: null }];
   await putOnTrip(call, { tripId: trip.id, userId, role, spells, live: active ? 1 : 0 });
   await announce('event.helper_joined', userId);
+}
+
+/** The van leaves without a helper who was deactivated or given another role since the plan. Answers who is left. */
+export async function unseatFormerHelper(call: Call, trip: TripRow): Promise<string | null> {
+  const helper = trip.helperId === null ? undefined : await findRecord(call, 'users', trip.helperId);
+  if (!helper || (helper.active && helper.role === 'helper')) return trip.helperId;
+  await seat(call, trip, 'helper', helper.id, null);
+  await updateRecord(call, 'trips', trip.id, { helperId: null });
+  return null;
 }

@@ -6,10 +6,11 @@ import { routeStopsOf } from '../repositories/deliveries.ts';
 import { findRecord, insertRecord, updateRecord } from '../repositories/records.ts';
 import { newId } from '../repositories/scope.ts';
 import { liveTrails, lockTrails } from '../repositories/trails.ts';
-import { deleteTrip, unfinishedTripsOn } from '../repositories/trips.ts';
+import { unfinishedTripsOn } from '../repositories/trips.ts';
+import { reachTrip } from './access.ts';
 import { inTransaction, once, type Call } from './call.ts';
 import { legsThrough, vanPosition, type Leg } from './etas.ts';
-import { found, Refusal } from './refusal.ts';
+import { Refusal } from './refusal.ts';
 import { checkAssignment, seat } from './trip-crew.ts';
 import { readTrip } from './trip-reading.ts';
 import { arrangeStops, deliveriesInOrder, releaseStops } from './trip-stops.ts';
@@ -41,6 +42,7 @@ export async function planTrip(
       startedAt: null,
       stoppedAt: null,
       plannedDurationSec: 0,
+      hidden: 0,
     });
     await seat(tx, trip, 'driver', null, trip.driverId);
     await seat(tx, trip, 'helper', null, helperId);
@@ -57,7 +59,7 @@ export async function editTrip(
   { deliveryIds, knownDeliveryIds, ...changes }: TripChanges,
 ): Promise<Trip> {
   await inTransaction(call, async (tx) => {
-    const before = found(await findRecord(tx, 'trips', id));
+    const { trip: before } = await reachTrip(tx, id);
     const trip = { ...before, ...changes };
     if (trip.status === 'stopped') throw new Refusal('trip_stopped');
     await checkAssignment(tx, trip, before);
@@ -74,9 +76,9 @@ export async function editTrip(
 
 export function removeTrip(call: Call, id: string): Promise<void> {
   return inTransaction(call, async (tx) => {
-    if (found(await findRecord(tx, 'trips', id)).status !== 'planned') throw new Refusal('not_planned');
+    if ((await reachTrip(tx, id)).trip.status !== 'planned') throw new Refusal('not_planned');
     await releaseStops(tx, id);
-    await deleteTrip(tx, id);
+    await updateRecord(tx, 'trips', id, { hidden: 1 });
   });
 }
 

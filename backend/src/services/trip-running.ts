@@ -13,7 +13,7 @@ import { once, type Call } from './call.ts';
 import { recordEvent } from './history.ts';
 import { invalidField, Refusal, refuseIf } from './refusal.ts';
 import { checkInFields, openOnly, settleTrip } from './stop-changes.ts';
-import { refuseIfBusy } from './trip-crew.ts';
+import { refuseIfBusy, unseatFormerHelper } from './trip-crew.ts';
 import { refreshPlannedDuration } from './trip-planning.ts';
 import { readTrip } from './trip-reading.ts';
 
@@ -28,7 +28,8 @@ export async function startTrip(call: Call, id: string, body: StartBody): Promis
   await once(call, body.clientId, `start ${id}`, async (tx) => {
     const { trip, trails } = await takeCharge(tx, id);
     refuseIf(refuseStart(trip.status, await routeStopsOf(tx, [id])));
-    for (const member of trails.filter(({ userId }) => userId === trip.driverId || userId === trip.helperId)) {
+    const helperId = await unseatFormerHelper(tx, trip);
+    for (const member of trails.filter(({ userId }) => userId === trip.driverId || userId === helperId)) {
       await refuseIfBusy(tx, member.userId);
       await updateTrail(tx, member.id, { live: 1 });
     }

@@ -48,7 +48,7 @@ export const lon = z.number().min(-180).max(180);
 
 export const pageQuery = z.object({
   limit: z.coerce.number<number | string>().int().min(1).max(500).default(100),
-  cursor: text(1, 2400).optional(),
+  cursor: text(1, 6000).optional(),
 });
 export type PageRequest = z.output<typeof pageQuery>;
 

@@ -43,10 +43,14 @@ export async function up(db: Db, engine: Engine): Promise<void> {
     create index customers_by_name on customers ("companyId", "searchText", id);
     create index customers_by_user on customers ("userId") where "userId" is not null;
 
+    create table "customerTexts" (
+      "companyId" ${key} not null, "customerId" ${key} not null, "searchText" text not null,
+      primary key ("companyId", "customerId", "searchText")) ${clustered};
+
     create table trips (
       ${owned}, "vehicleId" ${key} not null references vehicles, "driverId" ${key} not null references users,
       "helperId" ${key} references users, date ${key} not null, status text not null, "startedAt" bigint,
-      "stoppedAt" bigint, "plannedDurationSec" integer not null);
+      "stoppedAt" bigint, "plannedDurationSec" integer not null, hidden smallint not null);
     create index trips_by_date on trips ("companyId", date, id);
     create index trips_by_status on trips ("companyId", status, date, id);
 
@@ -57,7 +61,7 @@ export async function up(db: Db, engine: Engine): Promise<void> {
       "checkInAt" bigint, "checkInLat" double precision, "checkInLon" double precision, "checkInRole" text,
       "closedAt" bigint, "leftAt" bigint, "refusedAt" bigint, "proofHeld" smallint not null, hidden smallint not null,
       "searchText" text not null);
-    create index deliveries_by_window on deliveries ("companyId", "windowStart", id, hidden, "searchText");
+    create index deliveries_by_window on deliveries ("companyId", "windowStart", id);
     create index deliveries_by_status on deliveries ("companyId", status, "windowStart", id);
     create index deliveries_by_trip on deliveries ("tripId", "stopOrder", status);
     create index deliveries_by_customer on deliveries ("customerId", "windowStart", id);
