@@ -40,6 +40,7 @@ export function MapStage(props: GeoMapProps): ReactElement {
       tone: 'violet',
       glyph: String(size),
       badge: badges > 0 ? `${badges} !` : undefined,
+      badgeTone: 'red',
       label: t('map.group', { size, badges }),
     }));
     return { placed: [...arranged.marks, ...bubbles], groups: arranged.groups };

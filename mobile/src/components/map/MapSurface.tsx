@@ -3,7 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import PlatformMap, { Circle, Polyline, type LatLng, type Region } from 'react-native-maps';
 import { useLook } from '../../theme';
-import { FIT_INSETS, strokeOf, type MapCamera, type MapSurfaceProps } from './map-model';
+import { fitInsets, strokeOf, type MapCamera, type MapSurfaceProps } from './map-model';
 import { faceOf } from './MarkFace';
 import { PhoneMark } from './PhoneMark';
 
@@ -37,7 +37,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
   const camera: MapCamera = {
     show: ({ south, west, north, east }) =>
       map.current?.fitToCoordinates([toLatLng({ lat: south, lon: west }), toLatLng({ lat: north, lon: east })], {
-        edgePadding: FIT_INSETS,
+        edgePadding: fitInsets(width.current),
         animated: false,
       }),
     zoomTo: (zoom, centre) => {

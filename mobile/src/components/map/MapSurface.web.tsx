@@ -92,7 +92,7 @@ const useSheet = sheetByLook(({ paints }) => ({
     position: 'absolute',
     right: gaps.tight,
     bottom: gaps.tight,
-    maxWidth: '62%',
+    maxWidth: '70%',
     paddingHorizontal: gaps.hair,
     borderRadius: gaps.hair,
     textAlign: 'right',

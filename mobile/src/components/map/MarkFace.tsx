@@ -6,16 +6,14 @@ import type { PlacedMark } from './map-model';
 
 export const CAPTION_WIDTH = 150;
 
-type FaceProps = Pick<PlacedMark, 'shape' | 'stance' | 'tone' | 'icon' | 'glyph' | 'caption' | 'badge' | 'selected'>;
+type FaceProps = Omit<PlacedMark, 'id' | 'at' | 'label'>;
 
 /** Plain values only, so that a mark which merely moves is not drawn again. */
-export function faceOf({ shape, stance, tone, icon, glyph, caption, badge, selected }: PlacedMark): FaceProps {
-  return { shape, stance, tone, icon, glyph, caption, badge, selected };
-}
+export const faceOf = ({ id: _id, at: _at, label: _label, ...face }: PlacedMark): FaceProps => face;
 
 /** One drawing of a mark for every platform. It fills the target, and its words hang outside. */
 export const MarkFace = memo(function MarkFace(face: FaceProps): ReactElement {
-  const { shape, stance, tone, icon, glyph, caption, badge, selected } = face;
+  const { shape, stance, tone, icon, glyph, caption, badge, badgeTone = tone, selected } = face;
   const { paints, tones } = useLook();
   const { ink, wash } = tones[tone];
   const hollow = shape === 'dot' || shape === 'group';
@@ -49,7 +47,7 @@ export const MarkFace = memo(function MarkFace(face: FaceProps): ReactElement {
               {caption}
             </Text>
           ) : null}
-          {badge ? <MarkBadge text={badge} tone={shape === 'group' ? 'red' : tone} /> : null}
+          {badge ? <MarkBadge text={badge} tone={badgeTone} /> : null}
         </View>
       ) : null}
     </View>

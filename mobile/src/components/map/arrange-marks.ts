@@ -1,11 +1,9 @@
 import Supercluster from 'supercluster';
 import { widen } from './map-bounds';
-import { CLOSEST_ZOOM, type MapMark, type MapWindow, type PlacedMark, type Stance } from './map-model';
+import { CLOSEST_ZOOM, type MapMark, type MapWindow, type PlacedMark } from './map-model';
+import { placeMarks } from './place-marks';
 
 const CROWDED_ABOVE = 60;
-const CAPTIONS_UP_TO = 20;
-/** Partners swap sides only past this many points, so that GPS noise does not shuffle them. */
-const SWAP_BEYOND = 8;
 
 export interface MarkGroup {
   id: string;
@@ -20,21 +18,6 @@ export interface MarkGroup {
 export interface Arrangement {
   marks: PlacedMark[];
   groups: MarkGroup[];
-}
-
-function stancesOf(marks: readonly MapMark[], zoom: number): Map<string, Stance> {
-  const pointsPerDegree = (256 * 2 ** zoom) / 360;
-  const stances = new Map<string, Stance>();
-  const firstOfPair = new Map<string, MapMark>();
-  for (const mark of marks) {
-    if (mark.pair === undefined) continue;
-    const first = firstOfPair.get(mark.pair) ?? mark;
-    firstOfPair.set(mark.pair, first);
-    const swapped = (first.at.lon - mark.at.lon) * pointsPerDegree > SWAP_BEYOND;
-    stances.set(mark.id, swapped ? 'left' : 'right');
-    stances.set(first.id, swapped ? 'right' : 'left');
-  }
-  return stances;
 }
 
 function groupCrowd(crowd: MapMark[], window: MapWindow): { singles: MapMark[]; groups: MarkGroup[] } {
@@ -75,15 +58,7 @@ export function arrangeMarks(all: readonly MapMark[], window: MapWindow): Arrang
   // In a fixed order, since groups form around whichever mark comes first.
   const crowd = all.filter(merges).sort((a, b) => (a.id < b.id ? -1 : 1));
   const { singles, groups } = crowd.length > CROWDED_ABOVE ? groupCrowd(crowd, window) : { singles: crowd, groups: [] };
-  const stances = stancesOf(all, window.zoom);
-  const inSight = singles.filter(
-    ({ at }) => at.lat > window.south && at.lat < window.north && at.lon > window.west && at.lon < window.east,
-  );
-  const busy = inSight.length + groups.length > CAPTIONS_UP_TO;
-  const marks = [...all.filter((mark) => !merges(mark)), ...singles].map((mark) => ({
-    ...mark,
-    caption: busy && merges(mark) ? undefined : mark.caption,
-    stance: stances.get(mark.id) ?? (mark.shape === 'pin' ? 'above' : 'centre'),
-  }));
-  return { marks, groups };
+  const shown = [...all.filter((mark) => !merges(mark)), ...singles];
+  const groupsAt = groups.map(({ at }) => at);
+  return { marks: placeMarks(shown, groupsAt, window.zoom), groups };
 }

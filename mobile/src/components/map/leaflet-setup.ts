@@ -1,6 +1,6 @@
 import type { Point } from '@fleet/domain/geo';
 import { control, gridLayer, map as leafletMap, tileLayer, type LatLngTuple, type Map as LeafletMap } from 'leaflet';
-import { CLOSEST_ZOOM, FIT_INSETS, type MapCamera, type MapWindow } from './map-model';
+import { CLOSEST_ZOOM, fitInsets, type MapCamera, type MapWindow } from './map-model';
 
 export const toLeaflet = ({ lat, lon }: Point): LatLngTuple => [lat, lon];
 
@@ -33,10 +33,9 @@ export function windowOf(map: LeafletMap): MapWindow {
 }
 
 export function cameraOf(map: LeafletMap): MapCamera {
-  const { top, right, bottom, left } = FIT_INSETS;
   return {
     show: ({ south, west, north, east }) => {
-      map.invalidateSize();
+      const { top, right, bottom, left } = fitInsets(map.invalidateSize().getSize().x);
       map.fitBounds([toLeaflet({ lat: south, lon: west }), toLeaflet({ lat: north, lon: east })], {
         paddingTopLeft: [left, top],
         paddingBottomRight: [right, bottom],

@@ -12,9 +12,11 @@ export interface MapMark {
   /** Inside the shape: an icon, or up to three characters. */
   icon?: keyof typeof Ionicons.glyphMap;
   glyph?: string;
-  /** Beside the shape. A busy map drops the caption and keeps the badge. */
+  /** Beside the shape. A caption with no room is dropped, and a badge never is. */
   caption?: string;
   badge?: string;
+  /** The default is the mark's own. */
+  badgeTone?: Tone;
   /** Marks that share this stand on either side of their points, so that one never hides the other. */
   pair?: string;
   /** On a crowded map it may merge into a counted group, which also counts the badges in it. */
@@ -84,7 +86,8 @@ export interface MapSurfaceProps {
 export const CLOSEST_ZOOM = 19;
 
 /** Room around what is fitted, for captions and the controls. */
-export const FIT_INSETS = { top: 72, right: 76, bottom: 56, left: 64 };
+export const fitInsets = (mapWidth: number): Record<'top' | 'right' | 'bottom' | 'left', number> =>
+  mapWidth > 560 ? { top: 72, right: 150, bottom: 56, left: 140 } : { top: 60, right: 76, bottom: 48, left: 64 };
 
 /** The point's place in the target, as shares of its width and height. */
 export const STANCE_ANCHORS: Record<Stance, { x: number; y: number }> = {

@@ -26,6 +26,8 @@ function crewMarks(trip: WatchedTrip, selected: boolean, wording: CrewWording): 
     if (!member.fix) return [];
     const { shape, icon } = CREW_LOOKS[member.role];
     const role = wording.role(member);
+    // A helper who may not be beside the driver needs the vehicle's name too.
+    const namesVehicle = member.role === 'driver' || trip.urgency > 0;
     return {
       id: `${trip.id}/${member.userId}`,
       pair: trip.id,
@@ -35,8 +37,9 @@ function crewMarks(trip: WatchedTrip, selected: boolean, wording: CrewWording): 
       selected,
       groupable: true,
       tone: trackingTones[member.state],
-      caption: member.role === 'driver' ? `${role} · ${trip.vehicle.label}` : role,
+      caption: namesVehicle ? `${role} · ${trip.vehicle.label}` : role,
       badge: wording.badge(member, trip),
+      badgeTone: member.state === 'online' ? 'red' : undefined,
       label: wording.spoken(member, trip),
     };
   });

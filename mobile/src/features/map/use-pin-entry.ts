@@ -1,14 +1,14 @@
 import type { CoordinateProblem, CoordinateReading } from '@fleet/domain/coordinates';
 import type { Point } from '@fleet/domain/geo';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 const sixPlaces = (degrees: number): number => Number(degrees.toFixed(6));
 
 export const pinText = (pin: Point | null): string => (pin ? `${sixPlaces(pin.lat)}, ${sixPlaces(pin.lon)}` : '');
 
-/** The reader is fetched on first use, which keeps it out of the first screen's script. */
-const readTyped = async (typed: string): Promise<CoordinateReading> =>
-  (await import('@fleet/domain/coordinates')).readCoordinates(typed);
+/** Fetched with the field, which keeps it out of the first screen's script. */
+const loadReader = async (): Promise<(typed: string) => CoordinateReading> =>
+  (await import('@fleet/domain/coordinates')).readCoordinates;
 
 export interface PinEntry {
   text: string;
@@ -34,6 +34,8 @@ export function usePinEntry(value: Point | null, onChange: (pin: Point | null) =
   const [entry, setEntry] = useState<OwnEntry>({ pin, text: pin, problem: null, fitKey: pin });
   const [seenPin, setSeenPin] = useState(pin);
   const turns = useRef(0);
+  // A failure shows when something is typed.
+  useEffect(() => void loadReader().catch(() => null), []);
   if (pin !== seenPin) {
     setSeenPin(pin);
     if (pin !== entry.pin) setEntry({ pin, text: pin, problem: null, fitKey: pin });
@@ -51,7 +53,8 @@ export function usePinEntry(value: Point | null, onChange: (pin: Point | null) =
     const turn = (turns.current += 1);
     settle(null, { text });
     if (text.trim() === '') return;
-    void readTyped(text)
+    void loadReader()
+      .then((read) => read(text))
       .catch(() => ({ problem: 'readerMissing' }) as const)
       .then((reading) => {
         if (turn !== turns.current) return;

@@ -1,0 +1,46 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { canDrawMap } from '../src/components/map/map-support';
+import { MapStage } from '../src/components/map/MapStage';
+import '../src/locales';
+
+const mockCamera = { fitToCoordinates: jest.fn(), animateToRegion: jest.fn() };
+
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('react-native-maps', () => {
+  const { createElement, useImperativeHandle } = require('react');
+  function PlatformMap({ ref, ...props }) {
+    useImperativeHandle(ref, () => mockCamera);
+    return createElement('PlatformMap', { ...props, testID: 'map' });
+  }
+  return { __esModule: true, default: PlatformMap, Marker: 'Marker', Circle: 'Circle', Polyline: 'Polyline' };
+});
+
+const van = (lat: number) => [
+  { id: 'd', at: { lat, lon: -3 }, pair: 'van', shape: 'square', tone: 'green', label: 'Driver' },
+  { id: 'h', at: { lat, lon: -3 }, pair: 'van', shape: 'round', tone: 'amber', label: 'Helper', badge: 'Stale' },
+];
+
+test('a phone’s map keeps two people at one spot apart, and moves only when asked', async () => {
+  const onMarkPress = jest.fn();
+  const map = (lat: number, fitKey: number) => (
+    <MapStage label="Map" marks={van(lat)} fitKey={fitKey} onMarkPress={onMarkPress} />
+  );
+  render(map(53, 0));
+  await act(async () => screen.getByTestId('map').props.onMapReady());
+
+  expect(screen.getByLabelText('Driver').props.centerOffset.x).toBeLessThan(0);
+  expect(screen.getByLabelText('Helper').props.centerOffset.x).toBeGreaterThan(0);
+  fireEvent.press(screen.getByText('Stale'));
+  expect(onMarkPress).toHaveBeenCalledWith('h');
+
+  screen.rerender(map(54, 0));
+  expect(screen.getByLabelText('Driver').props.coordinate.latitude).toBe(54);
+  expect(mockCamera.fitToCoordinates).toHaveBeenCalledTimes(1);
+  screen.rerender(map(54, 1));
+  expect(mockCamera.fitToCoordinates).toHaveBeenCalledTimes(2);
+});
+
+test('an Android build without a Google key draws no map', () => {
+  expect(canDrawMap).toBe(Platform.OS !== 'android');
+});
