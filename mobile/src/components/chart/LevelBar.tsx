@@ -14,15 +14,16 @@ interface LevelBarProps {
   max: number;
   /** The bars of one chart give their labels the same room, so that they start in line. */
   labelWidth: number;
+  valueWidth?: number;
 }
 
 /** A label, a bar that lies on its side, and its value. */
-export function LevelBar({ label, bar, max, labelWidth }: LevelBarProps): ReactElement {
+export function LevelBar({ label, bar, max, labelWidth, valueWidth = 76 }: LevelBarProps): ReactElement {
   const { paints, tones } = useLook();
   const { fontScale } = useWindowDimensions();
   return (
     <Inline accessible role="img" aria-label={`${label}: ${bar.shown}`}>
-      <Words kind="note" tone="soft" style={{ width: labelWidth }}>
+      <Words kind="note" tone="soft" style={{ width: labelWidth * fontScale, maxWidth: '45%' }}>
         {label}
       </Words>
       <Column grow>
@@ -31,7 +32,7 @@ export function LevelBar({ label, bar, max, labelWidth }: LevelBarProps): ReactE
           <Rect width={`${100 * shareOf(bar, max)}%`} height={THICKNESS} rx={4} fill={tones[bar.tone].ink} />
         </Svg>
       </Column>
-      <Words kind="label" style={{ width: 72 * fontScale, textAlign: 'right' }}>
+      <Words kind="label" style={{ width: valueWidth * fontScale, textAlign: 'right' }}>
         {bar.shown}
       </Words>
     </Inline>

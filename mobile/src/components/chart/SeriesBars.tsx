@@ -61,7 +61,7 @@ export function SeriesBars({ bars, max = tallest(bars) }: { bars: readonly Serie
       ) : (
         <Column gap="tight">
           {bars.map((bar, index) => (
-            <LevelBar key={index} label={bar.label} bar={bar} max={max} labelWidth={64} />
+            <LevelBar key={index} label={bar.label} bar={bar} max={max} labelWidth={64} valueWidth={48} />
           ))}
         </Column>
       )}

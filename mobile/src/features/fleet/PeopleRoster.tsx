@@ -56,7 +56,7 @@ export function PeopleRoster({ role, onRole, onOpen }: PeopleRosterProps): React
         <FleetCard
           {...ROLE_FACES[person.role]}
           name={person.name}
-          detail={[person.email, person.phone].filter(Boolean).join(' · ')}
+          detail={[person.email, person.phone].filter(Boolean).join('\n')}
           active={person.active}
           pills={pillsOf(person)}
           onPress={() => onOpen(person.id)}

@@ -21,6 +21,7 @@ export function CancellationChart({ report: { cancellationsByReason: counts } }:
           key={reason}
           label={say({ key: `reason.${reason}` })}
           labelWidth={120}
+          valueWidth={40}
           max={Math.max(...all)}
           bar={{ value: counts[reason], shown: String(counts[reason]), tone: 'red' }}
         />

@@ -22,6 +22,7 @@ export function RangePicker({ range, problem, onChange }: RangePickerProps): Rea
   return (
     <Column>
       <Chips
+        wrap
         label={t('reports.range')}
         choices={RANGE_PRESETS.map((value) => ({ value, label: t(`reports.preset.${value}`) }))}
         value={current}

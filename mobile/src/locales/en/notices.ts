@@ -9,7 +9,7 @@ export const noticesEn = {
   group: 'Notifications',
   allow: 'Allow notifications',
   openSettings: 'Open settings',
-  unasked: 'Notifications are not allowed on this device yet.',
+  unasked: 'Notifications are off on this device.',
   deniedPhone: "Notifications are denied. Allow them for this app in your phone's settings.",
   deniedBrowser: 'Notifications are denied. Allow them for this site, from the icon beside its address.',
   unsupported: 'This browser cannot show notifications here. They need a secure (HTTPS) address.',

@@ -27,7 +27,7 @@ export const reportsEn = {
   underPlan: '{{duration}} under',
   onPlan: 'On plan',
   slowestStops: 'Slowest stops',
-  slowestHint: 'A bottleneck takes more than twice the median of {{median}}',
+  slowestHint: 'The median is {{median}}. A bottleneck takes more than twice that.',
   bottleneck: 'Bottleneck',
   drivers: 'Drivers with the longest dwell',
   driversHint: 'Average time from check-in to signature',

@@ -11,7 +11,7 @@ export const noticesEs: typeof noticesEn = {
   group: 'Notificaciones',
   allow: 'Permitir notificaciones',
   openSettings: 'Abrir ajustes',
-  unasked: 'Las notificaciones aún no están permitidas en este dispositivo.',
+  unasked: 'Las notificaciones están desactivadas en este dispositivo.',
   deniedPhone: 'Las notificaciones están denegadas. Permítelas para esta app en los ajustes del teléfono.',
   deniedBrowser: 'Las notificaciones están denegadas. Permítelas para este sitio desde el icono junto a su dirección.',
   unsupported: 'Este navegador no puede mostrar notificaciones aquí. Necesitan una dirección segura (HTTPS).',

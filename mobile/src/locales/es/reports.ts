@@ -29,7 +29,7 @@ export const reportsEs: typeof reportsEn = {
   underPlan: '{{duration}} de menos',
   onPlan: 'Según el plan',
   slowestStops: 'Paradas más lentas',
-  slowestHint: 'Un cuello de botella dura más del doble de la mediana de {{median}}',
+  slowestHint: 'La mediana es {{median}}. Un cuello de botella dura más del doble.',
   bottleneck: 'Cuello de botella',
   drivers: 'Conductores con más tiempo en parada',
   driversHint: 'Tiempo medio de la llegada a la firma',
