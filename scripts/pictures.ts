@@ -3,16 +3,17 @@ import { join } from 'node:path';
 import { chromium, expect, type Browser } from '@playwright/test';
 import sharp from 'sharp';
 import { travel } from '../domain/src/geo.ts';
-import { button, checkIn, drawSignature, openStop, startTrip, words } from '../e2e/support/crew-steps.ts';
+import { button, checkIn, openStop, startTrip, words } from '../e2e/support/crew-steps.ts';
 import { Device, PHONE_SIZE } from '../e2e/support/device.ts';
 import { crewRows, mark, openLiveMap } from '../e2e/support/map-steps.ts';
 import { CHECKOUT } from '../testing/checkout.ts';
 import type { Person } from '../testing/person.ts';
 import { startServer } from '../testing/server.ts';
+import { signatureOf } from './demo/handwriting.ts';
 import { loadDemo, type Demo } from './demo/story.ts';
 import { chromiumLaunchOptions } from './lib/chromium.mjs';
 
-const DESK_SIZE = { width: 1440, height: 720 };
+const DESK_SIZE = { width: 1440, height: 770 };
 const MARGIN = 16;
 
 const server = await startServer({ databaseUrl: 'memory:' });
@@ -42,7 +43,27 @@ async function liveMap(browser: Browser, { people }: Demo): Promise<Buffer> {
   await openLiveMap(desk);
   await crewRows(desk).filter({ hasText: 'Van 3' }).click();
   await expect(mark(desk, 'Stop 1')).toBeVisible();
+  await stillPicture(desk);
+  await button(desk, 'Zoom out').click();
   return stillPicture(desk);
+}
+
+async function signAs({ page }: Device, name: string): Promise<void> {
+  const pad = page.getByRole('img', { name: 'Signature pad' });
+  await pad.hover();
+  const box = (await pad.boundingBox())!;
+  const { width, height, lines } = signatureOf(name);
+  const scale = (1.3 * box.width) / width;
+  for (const line of lines) {
+    for (const [index, [x, y]] of line.entries()) {
+      await page.mouse.move(box.x + x * scale, box.y + box.height / 2 + (y - height / 2) * scale);
+      if (index === 0) await page.mouse.down();
+    }
+    await page.mouse.up();
+  }
+  const receiver = page.getByRole('textbox', { name: 'Receiver name' });
+  await receiver.fill(name);
+  await receiver.blur();
 }
 
 async function crewScreens(browser: Browser, { people, plannedTrip }: Demo): Promise<Buffer[]> {
@@ -50,6 +71,7 @@ async function crewScreens(browser: Browser, { people, plannedTrip }: Demo): Pro
   const phone = await signedIn(browser, people.driver, PHONE_SIZE);
   await phone.moveTo(travel(stop, 220, 340));
   await startTrip(phone);
+  await expect.poll(async () => (await people.helper.get(`/trips/${plannedTrip.id}`)).status).toBe('active');
   await people.helper.sendFixes(plannedTrip, [travel(stop, 220, 344)]);
   await phone.page.reload();
   await expect(words(phone, 'from you')).toBeVisible();
@@ -67,9 +89,7 @@ async function crewScreens(browser: Browser, { people, plannedTrip }: Demo): Pro
 
   await checkIn(phone, stop);
   await button(phone, 'Deliver').click();
-  await drawSignature(phone, 24);
-  await phone.page.getByRole('textbox', { name: 'Receiver name' }).fill('Rosa Vidal');
-  await phone.page.getByRole('textbox', { name: 'Receiver name' }).blur();
+  await signAs(phone, 'Rosa Vidal');
   return [trip, refused, inRange, await stillPicture(phone)];
 }
 
