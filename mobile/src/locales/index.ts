@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import './plural-rules';
 import { LANGUAGES, type Language } from '@fleet/domain/statuses';
 import { say, type Phrase } from '@fleet/domain/wording/say';
 import { getLocales } from 'expo-localization';
