@@ -2,6 +2,8 @@ import type { Delivery, DeliveryFilter } from '@fleet/domain/wire/deliveries';
 import { usePagedQuery, useSettled, type PagedQuery } from '../data';
 import { PLANNING_POLL_MS } from '../planning/polling';
 
+export const deliveryPath = (id: string): string => `/deliveries/${encodeURIComponent(id)}`;
+
 interface DeliverySearch {
   status: DeliveryFilter | undefined;
   date: string | undefined;

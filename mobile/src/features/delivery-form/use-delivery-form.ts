@@ -2,6 +2,7 @@ import type { Delivery, DeliveryBody } from '@fleet/domain/wire/deliveries';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callServer } from '../../api/http';
+import { deliveryPath } from '../deliveries/use-delivery-list';
 import { useFormats } from '../format';
 import { useCheckedForm, type CheckedForm } from '../forms';
 import { changesBetween, useCreateOnce } from '../planning/use-saving';
@@ -29,7 +30,7 @@ export function useDeliveryForm(
   function send(fields: DeliveryBody): Promise<Delivery> {
     if (!edited) return create(fields);
     const before = schema.safeParse(defaults).data;
-    return callServer('PATCH', `/deliveries/${edited.id}`, { body: before ? changesBetween(before, fields) : fields });
+    return callServer('PATCH', deliveryPath(edited.id), { body: before ? changesBetween(before, fields) : fields });
   }
 
   return useCheckedForm({ schema, defaults, send, onSaved, fieldFor: { lat: 'pin', lon: 'pin' } });

@@ -1,17 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { callServer } from '../../api/http';
 import { newClientId } from '../../services/ids';
-
-/** Never from the cache, since a form keeps the values that it opened with. */
-export function useRecordToEdit<Body>(path: string, pollMs?: number): UseQueryResult<Body> {
-  return useQuery({
-    queryKey: [path, 'to edit'],
-    queryFn: ({ signal }) => callServer<Body>('GET', path, { signal }),
-    gcTime: 0,
-    refetchInterval: pollMs,
-  });
-}
 
 /** Only what was changed is sent, so that a colleague's edit to another field survives. */
 export function changesBetween<Fields extends object>(before: Fields, after: Fields): Partial<Fields> {

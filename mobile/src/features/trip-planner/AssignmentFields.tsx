@@ -1,3 +1,4 @@
+import type { Delivery } from '@fleet/domain/wire/deliveries';
 import type { PlanPreview, Trip } from '@fleet/domain/wire/trips';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,16 +12,20 @@ import type { TripForm } from './use-trip-form';
 interface AssignmentFieldsProps {
   form: TripForm;
   edited: Trip | undefined;
+  stops: Delivery[];
   clashes: PlanPreview['clashes'];
 }
 
-export function AssignmentFields({ form, edited, clashes }: AssignmentFieldsProps): ReactElement {
+export function AssignmentFields({ form, edited, stops, clashes }: AssignmentFieldsProps): ReactElement {
   const { t } = useTranslation();
   const date = useWatch({ control: form.control, name: 'date' });
-  const passed = date < useFormats().today() && date !== '' && edited?.status !== 'active';
+  const { today, wall } = useFormats();
+  const dated = date !== '' && edited?.status !== 'active';
+  const otherDays = stops.filter((stop) => date < wall(stop.windowStart).date || date > wall(stop.windowEnd).date);
   const warnings = [
     ...new Set(clashes.map(({ field }) => t(`planning.planner.clash.${field}`))),
-    ...(passed ? [t('planning.planner.pastDate')] : []),
+    dated && date < today() && t('planning.planner.pastDate'),
+    dated && otherDays.length > 0 && t('planning.planner.otherDay', { count: otherDays.length }),
   ];
   const picker = { form, edited };
   return (
@@ -33,7 +38,7 @@ export function AssignmentFields({ form, edited, clashes }: AssignmentFieldsProp
         <PersonPicker {...picker} role="driver" />
         <PersonPicker {...picker} role="helper" />
       </SideBySide>
-      <Notice tone="amber" message={warnings.join(' ')} />
+      <Notice tone="amber" message={warnings.filter(Boolean).join(' ')} />
     </Column>
   );
 }

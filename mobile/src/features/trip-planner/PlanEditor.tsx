@@ -9,7 +9,7 @@ import { AssignmentFields } from './AssignmentFields';
 import { DeliveryChooser } from './DeliveryChooser';
 import { FirstSteps } from './FirstSteps';
 import { PlannedStop } from './PlannedStop';
-import { PlanSummary } from './PlanSummary';
+import { LateStops, PlanSummary } from './PlanSummary';
 import { PositionSheet } from './PositionSheet';
 import { usePlanPreview } from './use-plan-preview';
 import { usePlannedStops } from './use-planned-stops';
@@ -40,7 +40,7 @@ export function PlanEditor(source: PlanSource): ReactElement {
   const head = (
     <Column>
       {!edited && <FirstSteps />}
-      <AssignmentFields form={form} edited={edited} clashes={preview.data?.clashes ?? []} />
+      <AssignmentFields form={form} edited={edited} stops={plan.stops} clashes={preview.data?.clashes ?? []} />
       <Section title={t('planning.trip.stops')} trailing={add}>
         <PlanSummary plan={plan} preview={preview} />
       </Section>
@@ -52,11 +52,14 @@ export function PlanEditor(source: PlanSource): ReactElement {
       title={t(edited ? 'planning.trip.edit' : 'planning.trips.add')}
       problem={form.problem ?? unfinished}
       footer={
-        <Button
-          label={t(form.problem ? 'common.retry' : 'planning.planner.save')}
-          busy={form.busy}
-          onPress={form.submit}
-        />
+        <>
+          <LateStops stops={plan.stops} legs={preview.data?.legs} />
+          <Button
+            label={t(form.problem ? 'common.retry' : 'planning.planner.save')}
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
       }
     >
       <FlatList
@@ -66,6 +69,7 @@ export function PlanEditor(source: PlanSource): ReactElement {
           <PlannedStop
             stop={item}
             index={index}
+            order={plan.orders[index] ?? null}
             last={index === plan.stops.length - 1}
             etaAt={legs.get(item.id)?.etaAt}
             legSec={legs.get(item.id)?.legSec}

@@ -1,3 +1,4 @@
+import type { Delivery } from '@fleet/domain/wire/deliveries';
 import type { PlanPreview } from '@fleet/domain/wire/trips';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -18,12 +19,14 @@ export function PlanSummary({
   const { t } = useTranslation();
   const formats = useFormats();
   const { stops, closedCount } = plan;
-  const etas = new Map(preview.data?.legs.map(({ deliveryId, etaAt }) => [deliveryId, etaAt]));
-  const lateCount = stops.filter((stop) => arrivesLate(stop, etas.get(stop.id) ?? stop.windowEnd)).length;
   const totals = [
     t('planning.trips.stops', { count: stops.length }),
     preview.data && t('planning.trips.planned', { duration: formats.duration(preview.data.plannedDurationSec) }),
   ];
+  const hints = [
+    closedCount > 0 && t('planning.planner.closed', { count: closedCount }),
+    stops.length > 2 && t('planning.planner.moveHint'),
+  ].filter(Boolean);
   return (
     <>
       <Inline spread wrap>
@@ -39,12 +42,11 @@ export function PlanSummary({
           />
         )}
       </Inline>
-      {closedCount > 0 && (
+      {hints.length > 0 && (
         <Words kind="note" tone="soft">
-          {t('planning.planner.closed', { count: closedCount })}
+          {hints.join(' ')}
         </Words>
       )}
-      {lateCount > 0 && <Notice tone="amber" message={t('planning.planner.late', { count: lateCount })} />}
       <Notice
         tone="amber"
         message={preview.error && t('planning.planner.noEtas', { reason: explainFailure(preview.error) })}
@@ -52,4 +54,18 @@ export function PlanSummary({
       />
     </>
   );
+}
+
+/** Stands by the Save button, where its coming and going moves no stop from under the pointer. */
+export function LateStops({
+  stops,
+  legs = [],
+}: {
+  stops: Delivery[];
+  legs?: PlanPreview['legs'];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const etas = new Map(legs.map(({ deliveryId, etaAt }) => [deliveryId, etaAt]));
+  const count = stops.filter((stop) => arrivesLate(stop, etas.get(stop.id) ?? stop.windowEnd)).length;
+  return count > 0 ? <Notice tone="amber" message={t('planning.planner.late', { count })} /> : null;
 }

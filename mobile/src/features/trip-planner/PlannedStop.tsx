@@ -13,6 +13,7 @@ import type { StopMoves } from './use-planned-stops';
 interface PlannedStopProps {
   stop: Delivery;
   index: number;
+  order: number | null;
   last: boolean;
   etaAt: string | undefined;
   legSec: number | undefined;
@@ -21,7 +22,7 @@ interface PlannedStopProps {
 }
 
 export const PlannedStop = memo(function PlannedStop(props: PlannedStopProps): ReactElement {
-  const { stop, index, last, etaAt, legSec, moves, onAskPosition } = props;
+  const { stop, index, order, last, etaAt, legSec, moves, onAskPosition } = props;
   const { t } = useTranslation();
   const formats = useFormats();
   const named = { customer: stop.customerName };
@@ -35,7 +36,7 @@ export const PlannedStop = memo(function PlannedStop(props: PlannedStopProps): R
             onPress={() => onAskPosition(stop)}
             style={{ alignItems: 'center', justifyContent: 'center' }}
           >
-            <StopNumber order={index + 1} />
+            <StopNumber order={order} />
           </Tap>
           <IconButton
             icon="close"

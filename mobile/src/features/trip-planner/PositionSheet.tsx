@@ -18,7 +18,7 @@ export function PositionSheet({ stop, plan, onClose }: PositionSheetProps): Reac
       title={t('planning.planner.moveTitle', { customer: stop.customerName })}
       choices={plan.stops.map(({ customerName }, index) => ({
         value: index,
-        label: t('planning.planner.position', { order: index + 1 }),
+        label: t('planning.planner.position', { order: plan.orders[index] }),
         hint: customerName,
       }))}
       value={plan.stops.findIndex(({ id }) => id === stop.id)}

@@ -14,6 +14,8 @@ export interface StopMoves {
 
 export interface PlannedStops {
   stops: Delivery[];
+  /** The number that each stop will have. Closed stops keep theirs. */
+  orders: number[];
   /** On the saved trip but not in the plan, so they can be put back. */
   leftOut: Delivery[];
   closedCount: number;
@@ -32,12 +34,14 @@ export function usePlannedStops(form: TripForm, { edited, firstStops = [] }: Pla
   const stops = ids.flatMap((id) => byId.get(id) ?? []);
   const unlisted = saved.filter(({ id }) => !ids.includes(id));
   const leftOut = unlisted.filter(({ status }) => !isFinal(status));
-  const closedCount = unlisted.length - leftOut.length;
+  const closedOrders = unlisted.filter(({ status }) => isFinal(status)).map(({ stopOrder }) => stopOrder);
+  const closedCount = closedOrders.length;
+  const allOrders = Array.from({ length: stops.length + closedCount }, (_, index) => index + 1);
 
-  const { rewrite, ...actions } = useMemo(() => {
+  const { rewrite, moves } = useMemo(() => {
     const change = (next: (present: string[]) => string[]): void =>
       setValue('deliveryIds', next(getValues('deliveryIds')), { shouldDirty: true, shouldValidate: true });
-    const moves: StopMoves = {
+    const made: StopMoves = {
       move: (id, index) => change((present) => movedTo(present, id, index)),
       remove: (id) => change((present) => present.filter((other) => other !== id)),
       add: (deliveries) => {
@@ -45,12 +49,13 @@ export function usePlannedStops(form: TripForm, { edited, firstStops = [] }: Pla
         change((present) => [...present, ...deliveries.map(({ id }) => id)]);
       },
     };
-    return { rewrite: change, moves };
+    return { rewrite: change, moves: made };
   }, [getValues, setValue]);
 
   return {
-    ...actions,
+    moves,
     stops,
+    orders: allOrders.filter((order) => !closedOrders.includes(order)),
     leftOut,
     closedCount,
     room: MAX_STOPS - closedCount - stops.length,

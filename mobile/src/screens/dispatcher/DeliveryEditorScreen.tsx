@@ -3,13 +3,13 @@ import type { Delivery } from '@fleet/domain/wire/deliveries';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank, Button, Page, Section, TextField, toast } from '../../components';
-import { Loaded } from '../../features/data';
+import { deliveryPath } from '../../features/deliveries/use-delivery-list';
 import { CustomerFields } from '../../features/delivery-form/CustomerFields';
 import { PlaceFields } from '../../features/delivery-form/PlaceFields';
 import { useDeliveryForm, type DeliverySource } from '../../features/delivery-form/use-delivery-form';
 import { WindowFields } from '../../features/delivery-form/WindowFields';
+import { RecordToEdit } from '../../features/fleet/RecordToEdit';
 import { SideBySide } from '../../features/planning/SideBySide';
-import { useRecordToEdit } from '../../features/planning/use-saving';
 import { useStack, type DispatcherProps, type DispatcherRoutes } from '../../features/routes';
 import { useIsLaptop } from '../../theme';
 
@@ -40,6 +40,9 @@ function DeliverySheet(source: DeliverySource): ReactElement {
       <SideBySide gap="vast">
         <>
           <CustomerFields form={form} />
+          <PlaceFields form={form} />
+        </>
+        <>
           <WindowFields form={form} />
           <Section title={t('planning.form.items')}>
             <TextField
@@ -50,7 +53,6 @@ function DeliverySheet(source: DeliverySource): ReactElement {
             />
           </Section>
         </>
-        <PlaceFields form={form} />
       </SideBySide>
     </Page>
   );
@@ -78,19 +80,15 @@ function DeliveryToEdit({ delivery }: { delivery: Delivery }): ReactElement {
   );
 }
 
-function FromDelivery({ id, copying }: { id: string; copying: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const source = useRecordToEdit<Delivery>(`/deliveries/${encodeURIComponent(id)}`);
-  if (source.data) return copying ? <DeliverySheet copied={source.data} /> : <DeliveryToEdit delivery={source.data} />;
-  return (
-    <Page title={t(copying ? 'planning.deliveries.add' : 'planning.form.editTitle')}>
-      <Loaded query={source}>{() => null}</Loaded>
-    </Page>
-  );
-}
-
 export function DeliveryEditorScreen({ route }: DispatcherProps<'DeliveryForm'>): ReactElement {
+  const { t } = useTranslation();
   const { id, copyOf } = route.params ?? {};
   const sourceId = id ?? copyOf;
-  return sourceId ? <FromDelivery key={`${id}/${copyOf}`} id={sourceId} copying={!id} /> : <DeliverySheet />;
+  if (!sourceId) return <DeliverySheet />;
+  const title = t(id ? 'planning.form.editTitle' : 'planning.deliveries.add');
+  return (
+    <RecordToEdit<Delivery> key={sourceId} title={title} path={deliveryPath(sourceId)}>
+      {(delivery) => (id ? <DeliveryToEdit delivery={delivery} /> : <DeliverySheet copied={delivery} />)}
+    </RecordToEdit>
+  );
 }

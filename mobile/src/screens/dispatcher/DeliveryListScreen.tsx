@@ -9,9 +9,11 @@ import { DayFilter } from '../../features/planning/DayFilter';
 import { NoMatch } from '../../features/planning/NoMatch';
 import type { DispatcherProps } from '../../features/routes';
 import { useSay } from '../../locales';
+import { useIsLaptop } from '../../theme';
 
 export function DeliveryListScreen({ navigation, route }: DispatcherProps<'Deliveries'>): ReactElement {
   const { t } = useTranslation();
+  const laptop = useIsLaptop();
   const say = useSay();
   const { status, date } = route.params ?? {};
   const [typed, setTyped] = useState('');
@@ -43,6 +45,7 @@ export function DeliveryListScreen({ navigation, route }: DispatcherProps<'Deliv
           <>
             <SearchBox label={t('planning.deliveries.search')} value={typed} onChange={setTyped} />
             <Chips
+              wrap={laptop}
               label={t('planning.statusFilter')}
               choices={statuses}
               value={status}

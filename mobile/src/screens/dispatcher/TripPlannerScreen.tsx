@@ -1,23 +1,14 @@
 import type { Delivery } from '@fleet/domain/wire/deliveries';
 import type { Trip } from '@fleet/domain/wire/trips';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank, Page } from '../../components';
-import { Loaded } from '../../features/data';
+import { deliveryPath } from '../../features/deliveries/use-delivery-list';
+import { RecordToEdit } from '../../features/fleet/RecordToEdit';
 import { PLANNING_POLL_MS } from '../../features/planning/polling';
-import { useRecordToEdit } from '../../features/planning/use-saving';
 import type { DispatcherProps } from '../../features/routes';
 import { PlanEditor } from '../../features/trip-planner/PlanEditor';
 import { tripPath } from '../../features/trips/use-trips';
-
-function Opening({ query }: { query: UseQueryResult }): ReactElement {
-  return (
-    <Page title={useTranslation().t('planning.trip.title')}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Page>
-  );
-}
 
 function TripToEdit({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
@@ -35,21 +26,27 @@ function TripToEdit({ trip }: { trip: Trip }): ReactElement {
   );
 }
 
-function FromTrip({ id, editing }: { id: string; editing: boolean }): ReactElement {
-  const query = useRecordToEdit<Trip>(tripPath(id), editing ? PLANNING_POLL_MS : undefined);
-  if (!query.data) return <Opening query={query} />;
-  if (editing) return <TripToEdit trip={query.data} />;
-  return <PlanEditor firstStops={query.data.stops.filter((stop) => stop.needsReplanning)} />;
-}
-
-function WithDelivery({ id }: { id: string }): ReactElement {
-  const query = useRecordToEdit<Delivery>(`/deliveries/${encodeURIComponent(id)}`);
-  return query.data ? <PlanEditor firstStops={[query.data]} /> : <Opening query={query} />;
-}
-
 export function TripPlannerScreen({ route }: DispatcherProps<'TripPlanner'>): ReactElement {
+  const { t } = useTranslation();
   const { id, leftBy, deliveryId } = route.params ?? {};
+  const title = t(id ? 'planning.trip.edit' : 'planning.trips.add');
   const tripId = id ?? leftBy;
-  if (tripId) return <FromTrip key={tripId} id={tripId} editing={id !== undefined} />;
-  return deliveryId ? <WithDelivery key={deliveryId} id={deliveryId} /> : <PlanEditor />;
+  if (tripId)
+    return (
+      <RecordToEdit<Trip> key={tripId} title={title} path={tripPath(tripId)} pollMs={PLANNING_POLL_MS}>
+        {(trip) =>
+          id ? (
+            <TripToEdit trip={trip} />
+          ) : (
+            <PlanEditor firstStops={trip.stops.filter((stop) => stop.needsReplanning)} />
+          )
+        }
+      </RecordToEdit>
+    );
+  if (!deliveryId) return <PlanEditor />;
+  return (
+    <RecordToEdit<Delivery> key={deliveryId} title={title} path={deliveryPath(deliveryId)}>
+      {(delivery) => <PlanEditor firstStops={[delivery]} />}
+    </RecordToEdit>
+  );
 }

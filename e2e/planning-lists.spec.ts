@@ -1,0 +1,72 @@
+import { DAY, HOUR, toIso } from '../domain/src/time.ts';
+import { button, words } from './support/crew-steps.ts';
+import { LAPTOP_SIZE } from './support/device.ts';
+import { expect, test } from './support/fixtures.ts';
+import { chip, field, heading, tile } from './support/planning-steps.ts';
+
+test('deliveries are filtered and searched, and the filters survive a reload', async ({
+  server,
+  company,
+  openDevice,
+}) => {
+  await company.planTrip({ stops: 1 });
+  await company.addDelivery({ customerName: '100% Juice' });
+  const tomorrow = server.now() + DAY;
+  await company.addDelivery({ windowStart: toIso(tomorrow), windowEnd: toIso(tomorrow + HOUR) });
+  const desk = await openDevice(company.dispatcher);
+  const rows = tile(desk, 'Dock Road');
+  await desk.open('deliveries');
+  await expect(rows).toHaveCount(3);
+  await field(desk, 'Search by customer or address').fill('0% j');
+  await expect(rows).toHaveText([/100% Juice/]);
+  await chip(desk, 'Assigned').click();
+  await button(desk, 'Show all').click();
+  await chip(desk, 'Pending').click();
+  await expect(rows).toHaveCount(2);
+  await chip(desk, 'Tomorrow').click();
+  await expect(rows).toHaveText([/Shop 3/]);
+  await desk.page.reload();
+  await expect(chip(desk, 'Pending')).toBeChecked();
+  await expect(rows).toHaveText([/Shop 3/]);
+});
+
+test('a long list loads by pages and draws only what is near', async ({ company, openDevice }) => {
+  for (let count = 0; count < 120; count++) await company.addDelivery();
+  const desk = await openDevice(company.dispatcher);
+  await desk.open('deliveries');
+  await tile(desk, 'Shop 120').hover();
+  await expect(async () => {
+    await desk.page.mouse.wheel(0, 3000);
+    await expect(words(desk, /^Shop 1$/)).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [100] });
+  await expect.poll(() => tile(desk, 'Dock Road').count()).toBeLessThan(70);
+});
+
+test('every planning screen has an address, and reload and Back work', async ({ company, openDevice }) => {
+  const { trip, stops } = await company.activeTrip();
+  const desk = await openDevice(company.dispatcher, { viewport: LAPTOP_SIZE });
+  const { page } = desk;
+  await desk.open('trips?status=active');
+  await tile(desk, 'Van 1').click();
+  await expect(page).toHaveURL(new RegExp(`/app/trips/${trip.id}$`));
+  await tile(desk, 'Shop 2').click();
+  await expect(page).toHaveURL(new RegExp(`/app/deliveries/${stops[1].id}$`));
+  await page.goBack();
+  await button(desk, 'Trip history').click();
+  await expect(page).toHaveURL(new RegExp(`/app/trips/${trip.id}/track$`));
+  await page.goBack();
+
+  await button(desk, 'Edit trip').click();
+  await button(desk, 'Remove Shop 1').click();
+  await page.goBack();
+  await button(desk, 'Keep editing').click();
+  await expect(heading(desk, 'Edit trip')).toBeVisible();
+  await button(desk, 'Back').click();
+  await button(desk, 'Discard').click();
+  await expect(page).toHaveURL(new RegExp(`/app/trips/${trip.id}$`));
+  await page.reload();
+  await expect(tile(desk, 'Dock Road')).toHaveCount(2);
+
+  await desk.open('trips/no-such-trip');
+  await expect(words(desk, 'This was not found')).toBeVisible();
+});
