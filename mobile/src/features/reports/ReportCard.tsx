@@ -19,7 +19,7 @@ export function ReportCard({ title, hint, figure, empty, children }: ReportCardP
       <Card style={{ flexGrow: 1, gap: gaps.snug }}>
         <Column gap="hair">
           <Inline spread>
-            <Words kind="heading" role="heading" aria-level={2} style={{ flexShrink: 1 }}>
+            <Words kind="heading" role="heading" aria-level={2} style={{ flex: 1 }}>
               {title}
             </Words>
             {figure !== undefined && <Words kind="figure">{figure}</Words>}
