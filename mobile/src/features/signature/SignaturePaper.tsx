@@ -25,7 +25,6 @@ function penGesture(padWidth: number, onMove: (line: InkLine) => void, onLift: (
   let line: InkLine = [];
   const follow = (touch: { x: number; y: number }): void => onMove((line = extendLine(line, touch, padWidth)));
   return Gesture.Pan()
-    .withTestId('pen')
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
