@@ -13,6 +13,7 @@ const RealDate = Date;
 const TRAIL_NOTICE = { title: 'On a trip', body: 'Your position is being shared' };
 
 let inHand: Phone | null = null;
+const hold = (phone: Phone) => void (inHand = phone);
 
 const phoneTime = () => (inHand ? inHand.server.now() + inHand.clockAheadMs : RealDate.now());
 globalThis.Date = new Proxy(RealDate, {
@@ -57,7 +58,7 @@ export class Phone extends Hardware {
   }
 
   pickUp() {
-    inHand = this;
+    hold(this);
   }
 
   /** Leaves a process with no screens, as the system starts for a background task. */
