@@ -3,6 +3,7 @@ import { dropReason } from '@fleet/domain/fixes';
 import { fromIso } from '@fleet/domain/time';
 import { wasAboardAt } from '@fleet/domain/trip';
 import { fixBody, type FixBody, type FixesAnswer } from '@fleet/domain/wire/tracking';
+import { compile } from 'zod';
 import { deferredSync } from '../database/deferred-sync.ts';
 import { insertFixes, intakeTrails, knownFixes, saveHeads, type IntakeTrail } from '../repositories/fix-intake.ts';
 import { activeTripIdOf, lockTrails } from '../repositories/trails.ts';
@@ -13,6 +14,8 @@ import { growTrail, type NewFix } from './trail-growth.ts';
 import { rehearWitnesses } from './witnessing.ts';
 
 const MOST_UPLOADS_A_COMMIT = 128;
+const wholeFix = compile(fixBody);
+const namedFix = fixBody.pick({ clientId: true });
 
 interface Upload {
   companyId: string;
@@ -28,11 +31,11 @@ type TrailFinder = (upload: Upload, fix: FixBody) => IntakeTrail | undefined;
 function readFixes(sent: readonly unknown[]): Pick<ReadUpload, 'fixes' | 'unreadable'> {
   const read: Pick<ReadUpload, 'fixes' | 'unreadable'> = { fixes: [], unreadable: [] };
   for (const each of sent) {
-    const { data } = fixBody.safeParse(each);
+    const { data } = wholeFix.safeParse(each);
     if (data) read.fixes.push(data);
     else
       read.unreadable.push({
-        clientId: fixBody.pick({ clientId: true }).safeParse(each).data?.clientId ?? null,
+        clientId: namedFix.safeParse(each).data?.clientId ?? null,
         reason: 'invalid',
       });
   }
