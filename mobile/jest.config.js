@@ -5,7 +5,9 @@ const project = (platform) => ({
   testPathIgnorePatterns: platform === 'ios' ? ['/simulation/', '/native-config'] : [],
   testEnvironment: '<rootDir>/test/support/environment.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/real-network.js'],
-  transformIgnorePatterns: ['/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|uuid|supercluster|kdbush))'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|uuid|supercluster|kdbush))',
+  ],
 });
 
 module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 2 };

@@ -20,9 +20,9 @@ function embeddedFile(address: DatabaseAddress): string {
   return address.path;
 }
 
-async function withDatabase<Result>(address: DatabaseAddress, use: (db: Db) => Promise<Result>): Promise<Result> {
+async function withDatabase<Result>(address: DatabaseAddress, work: (db: Db) => Promise<Result>): Promise<Result> {
   const db = await openDatabase(address);
-  return use(db).finally(() => db.destroy());
+  return work(db).finally(() => db.destroy());
 }
 
 export const COMMANDS: Record<string, Command> = {

@@ -66,53 +66,26 @@ export async function presentDelivery(call: Call, id: string): Promise<Delivery>
   return found((await presentDeliveries(call, await findDeliveries(call, [id])))[0]);
 }
 
-export function presentCheckIn(row: CheckInRecord): CheckIn {
-  const { id, tripId, userId, userName, role, lat, lon, accuracyM, distanceM, result, witness, witnessDistanceM } = row;
+export function presentCheckIn({ companyId, deliveryId, doubtful, pinLat, pinLon, ...row }: CheckInRecord): CheckIn {
   return {
-    ...{ id, tripId, userId, userName, role, lat, lon, accuracyM, distanceM, result, witness, witnessDistanceM },
+    ...row,
     at: toIso(row.at),
     receivedAt: toIso(row.receivedAt),
-    pin: { lat: row.pinLat, lon: row.pinLon },
+    pin: { lat: pinLat, lon: pinLon },
     flags: JSON.parse(row.flags) as CheckInFlag[],
   };
 }
 
-export function presentProof({ role }: Call, row: ProofRecord): Proof {
-  const {
-    id,
-    deliveryId,
-    receiverName,
-    signatureSha256,
-    capturedBy,
-    capturedByName,
-    lat,
-    lon,
-    checkInId,
-    checkInDistanceM,
-    state,
-  } = row;
+export function presentProof({ role }: Call, { companyId, tripId, clockSkewed, ...row }: ProofRecord): Proof {
   return {
-    ...{
-      id,
-      deliveryId,
-      receiverName,
-      signatureSha256,
-      capturedBy,
-      capturedByName,
-      lat,
-      lon,
-      checkInId,
-      checkInDistanceM,
-      state,
-    },
-    signatureFileId: id,
+    ...row,
+    signatureFileId: row.id,
     capturedAt: toIso(row.capturedAt),
     signedAt: toIso(row.signedAt),
     receivedAt: toIso(row.receivedAt),
-    clockCheck: row.clockSkewed ? 'skewed' : 'ok',
-    locationVerified: checkInId !== null,
-    holdReason: role === 'customer' ? null : row.holdReason,
-    reviewNote: role === 'customer' ? null : row.reviewNote,
+    clockCheck: clockSkewed ? 'skewed' : 'ok',
+    locationVerified: row.checkInId !== null,
+    ...(role === 'customer' && { holdReason: null, reviewNote: null }),
   };
 }
 

@@ -19,7 +19,14 @@ interface PagedListProps<Item> {
 }
 
 /** Draws only the rows in view, and loads more near the end. It goes in `<Page fill>` or `<Sheet fill>`. */
-export function PagedList<Item>({ query, keyOf, row, empty, header, width = 'usual' }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item>({
+  query,
+  keyOf,
+  row,
+  empty,
+  header,
+  width = 'usual',
+}: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const nextPageFailed = query.isFetchNextPageError;
   const head = (
