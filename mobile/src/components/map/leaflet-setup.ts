@@ -10,6 +10,7 @@ export function openLeaflet(host: HTMLElement, inPage: boolean): LeafletMap {
     zoom: 1,
     minZoom: 1,
     maxZoom: CLOSEST_ZOOM,
+    zoomSnap: 0.5,
     zoomControl: false,
     attributionControl: false,
     worldCopyJump: true,

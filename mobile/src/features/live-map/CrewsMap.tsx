@@ -54,6 +54,11 @@ export function CrewsMap({ trips, chosen, route, wording, fitKey, onChoose, onOp
     () => [...stops, ...trips.flatMap((trip) => crewMarks(trip, trip.id === chosenId, wording))],
     [stops, trips, chosenId, wording],
   );
+  const wholeTrip = chosen && [
+    ...chosen.crew.flatMap(({ fix }) => fix ?? []),
+    ...stops.map(({ at }) => at),
+    ...lines.flatMap(({ points }) => points),
+  ];
   const press = (id: string): void => {
     const [tripId, userId] = id.split('/');
     if (tripId && userId) onChoose(tripId);
@@ -65,7 +70,7 @@ export function CrewsMap({ trips, chosen, route, wording, fitKey, onChoose, onOp
       marks={marks}
       lines={lines}
       fitKey={fitKey}
-      fitTo={chosen && [...chosen.crew.map(({ fix }) => fix), chosen.nextStop].filter((point) => point !== null)}
+      fitTo={wholeTrip}
       onMarkPress={press}
     />
   );

@@ -36,8 +36,10 @@ export function LiveBoard({ watch, chosenId, onChoose }: LiveBoardProps): ReactE
 
   // A mark that was tapped is in view already. A trip chosen any other way, from the list or by a link, is not.
   const [tappedId, setTappedId] = useState<string>();
-  const [fit, setFit] = useState({ id: lateId, key: 0 });
-  if (fit.id !== lateId) setFit({ id: lateId, key: fit.key + Number(lateId !== undefined && lateId !== tappedId) });
+  const [fit, setFit] = useState<{ id?: string; key: number }>({ key: 0 });
+  const routeAwaited = chosen !== undefined && !route.data && !route.error;
+  if (fit.id !== lateId && !routeAwaited)
+    setFit({ id: lateId, key: fit.key + Number(lateId !== undefined && lateId !== tappedId) });
   const choose = useCallback(
     (id: string | undefined, onMap = false) => {
       setTappedId(onMap ? id : undefined);
