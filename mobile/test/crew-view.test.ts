@@ -90,3 +90,15 @@ describe("a Start while the helper's other trip is still active", () => {
     expect((await depot.delivery(stop)).heldProofs).toHaveLength(1);
   });
 });
+
+test('a trip started with no signal stays active when the server no longer lists it', async () => {
+  const { trip, driver } = await depot.company.planTrip();
+  const phone = await depot.phoneOf(driver);
+  phone.online = false;
+  await phone.engine.startTrip(trip.id);
+  await phone.engine.uploader.now();
+  await depot.company.dispatcher.patch(`/trips/${trip.id}`, { date: '2020-01-01' });
+  phone.online = true;
+  await phone.engine.refresh();
+  expect(phone.statuses).toEqual(['en_route', 'assigned']);
+});

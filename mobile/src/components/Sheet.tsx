@@ -25,7 +25,14 @@ function Overlay({
   const sheet = useSheet();
   if (!open) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={sheet.scrim}>
         <View onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={StyleSheet.absoluteFill} />
         <View style={[sheet.stage, centred && sheet.centred]}>{children}</View>

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,25 +27,17 @@ export function WhenBox({ mode, value, onChange, ...box }: WhenBoxProps): ReactE
     close();
     onChange(format(chosen, pattern));
   };
+  const open = (): void => {
+    const first = value ? new Date(read(value)) : new Date();
+    if (Platform.OS === 'ios') return setDraft(first);
+    // As a component, Android's dialog starts over whenever a poll renders the screen again.
+    DateTimePickerAndroid.open({ mode, value: first, is24Hour: true, onValueChange: (_, chosen) => choose(chosen) });
+  };
   const shown = mode === 'date' && value ? formatCalendarDate(value, 'PP', language) : value;
   return (
     <>
-      <PickerBox
-        {...box}
-        icon={icon}
-        shown={shown}
-        onPress={() => setDraft(value ? new Date(read(value)) : new Date())}
-      />
-      {draft && Platform.OS === 'android' && (
-        <DateTimePicker
-          mode={mode}
-          value={draft}
-          is24Hour
-          onValueChange={(_, chosen) => choose(chosen)}
-          onDismiss={close}
-        />
-      )}
-      {draft && Platform.OS === 'ios' && (
+      <PickerBox {...box} icon={icon} shown={shown} onPress={open} />
+      {draft && (
         <Sheet
           open
           title={box.label}

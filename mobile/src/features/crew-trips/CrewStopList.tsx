@@ -52,6 +52,7 @@ export function CrewStopList({ trip, children }: { trip: Trip; children: ReactNo
   const done = trip.stops.filter((stop) => !isStillToVisit(stop));
   return (
     <FlatList
+      keyboardShouldPersistTaps="handled"
       data={[...toVisit, ...done]}
       keyExtractor={(stop) => stop.id}
       renderItem={({ item: stop }) => (

@@ -5,7 +5,7 @@ import { callServer } from '../../api/http';
 import { deliveryPath } from '../deliveries/use-delivery-list';
 import { useFormats } from '../format';
 import { useCheckedForm, type CheckedForm } from '../forms';
-import { changesBetween, useCreateOnce } from '../planning/use-saving';
+import { changesBetween, useCreateOnce } from '../data/use-saving';
 import { blankDraft, copiedDraft, draftOf, draftRules, type DeliveryDraft } from './delivery-draft';
 
 export type DeliveryFormState = CheckedForm<DeliveryDraft, DeliveryBody>;

@@ -2,12 +2,11 @@ import { ROLES, type Role } from '@fleet/domain/statuses';
 import type { User } from '@fleet/domain/wire/accounts';
 import { userBody, vehicleBody, type Invitation, type Vehicle } from '@fleet/domain/wire/fleet';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
 import type * as z from 'zod';
 import { callServer } from '../../api/http';
-import { newClientId } from '../../services/ids';
 import { keepProfile } from '../../store/session';
 import { useAccount } from '../account/use-account';
+import { useCreateOnce } from '../data/use-saving';
 import { useCheckedForm, type CheckedForm } from '../forms';
 
 const vehicleEntry = vehicleBody.pick({ label: true, plate: true });
@@ -18,18 +17,17 @@ export type PersonStart = { role?: Role; name?: string; email?: string };
 export const vehiclePath = (id: string): string => `/vehicles/${encodeURIComponent(id)}`;
 export const personPath = (id: string): string => `/users/${encodeURIComponent(id)}`;
 
+const requestCode = (userId: string): Promise<Invitation> => callServer('POST', `${personPath(userId)}/invite`);
+
 export function useVehicleForm(
   vehicle: Vehicle | undefined,
   onSaved: () => void,
 ): CheckedForm<z.input<typeof vehicleEntry>> {
-  const [clientId] = useState(newClientId);
+  const create = useCreateOnce<Vehicle>('/vehicles');
   return useCheckedForm({
     schema: vehicleEntry,
     defaults: { label: vehicle?.label ?? '', plate: vehicle?.plate ?? '' },
-    send: (body) =>
-      vehicle
-        ? callServer('PATCH', vehiclePath(vehicle.id), { body })
-        : callServer('POST', '/vehicles', { body: { ...body, clientId } }),
+    send: (body) => (vehicle ? callServer('PATCH', vehiclePath(vehicle.id), { body }) : create(body)),
     onSaved,
   });
 }
@@ -40,7 +38,7 @@ export function usePersonForm(
   start: PersonStart,
   onSaved: (saved: User & Partial<Invitation>) => void,
 ): CheckedForm<z.input<typeof personEntry>> {
-  const [clientId] = useState(newClientId);
+  const create = useCreateOnce<User & Partial<Invitation>>('/users');
   const { user: self, company } = useAccount();
   const { name = '', email = '', role: wanted } = person ?? start;
   // The web address can hold any word.
@@ -50,7 +48,11 @@ export function usePersonForm(
     defaults: { name, email, role, phone: person?.phone ?? '' },
     fieldFor: { email_taken: 'email', last_dispatcher: 'role' },
     async send(body) {
-      if (!person) return callServer<User & Invitation>('POST', '/users', { body: { ...body, clientId } });
+      if (!person) {
+        const made = await create(body);
+        // A retry with corrections ends in an edit, which answers with no code and may have ended the first.
+        return made.inviteCode ? made : { ...made, ...(await requestCode(made.id)) };
+      }
       const saved = await callServer<User>('PATCH', personPath(person.id), { body });
       if (saved.id === self.id) await keepProfile({ user: { ...self, name: saved.name, email: saved.email }, company });
       return saved;
@@ -63,4 +65,4 @@ export const useActiveChange = (path: string): UseMutationResult<void, Error, bo
   useMutation({ mutationFn: (active: boolean) => callServer('PATCH', path, { body: { active } }) });
 
 export const useNewCode = (userId: string): UseMutationResult<Invitation, Error, void> =>
-  useMutation({ mutationFn: () => callServer<Invitation>('POST', `${personPath(userId)}/invite`) });
+  useMutation({ mutationFn: () => requestCode(userId) });

@@ -42,6 +42,17 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
     if (sure) run((engine) => engine.sendForReviewInstead(clientId));
   }
 
+  async function dismiss(): Promise<void> {
+    const onlyCopy = kind === 'proof' && progress === 'rejected';
+    const question = {
+      title: t('queue.eraseTitle'),
+      message: t('queue.eraseBody'),
+      yes: t('queue.dismiss'),
+      alarm: true,
+    };
+    if (!onlyCopy || (await ask(question))) run((engine) => engine.dismiss(clientId));
+  }
+
   return (
     <Card>
       <Inline gap="snug">
@@ -61,13 +72,7 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
         <Button small kind="tinted" label={t('queue.giveUp')} busy={busy} onPress={() => void offerReview()} />
       )}
       {!isUnsent(item) && (
-        <Button
-          small
-          kind="outline"
-          label={t('queue.dismiss')}
-          busy={busy}
-          onPress={() => run((engine) => engine.dismiss(clientId))}
-        />
+        <Button small kind="outline" label={t('queue.dismiss')} busy={busy} onPress={() => void dismiss()} />
       )}
     </Card>
   );

@@ -2,7 +2,7 @@ import { strokePath } from '@fleet/domain/proof';
 import { memo, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView, type PanGesture } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Svg, { G, Path } from 'react-native-svg';
 import { corners, gaps, lettering, sheetByLook, useLook } from '../../theme';
 import { extendLine, PAPER, type InkLine } from './ink';
@@ -46,7 +46,7 @@ export function SignaturePaper({ ref, lines, state, onLine }: SignaturePaperProp
   const pen = useMemo(() => penGesture(padWidth, setWetLine, onLine).enabled(open), [padWidth, onLine, open]);
 
   return (
-    <GestureHandlerRootView style={[sheet.frame, sheet[state]]}>
+    <View style={[sheet.frame, sheet[state]]}>
       <GestureDetector gesture={pen}>
         <View
           accessible
@@ -68,7 +68,7 @@ export function SignaturePaper({ ref, lines, state, onLine }: SignaturePaperProp
           </View>
         </View>
       </GestureDetector>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

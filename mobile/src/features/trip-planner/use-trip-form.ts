@@ -7,7 +7,7 @@ import * as z from 'zod';
 import { callServer } from '../../api/http';
 import { useFormats } from '../format';
 import { useCheckedForm, type CheckedForm } from '../forms';
-import { changesBetween, useCreateOnce } from '../planning/use-saving';
+import { changesBetween, useCreateOnce } from '../data/use-saving';
 import { tripPath } from '../trips/use-trips';
 
 export interface TripDraft {

@@ -28,6 +28,8 @@ export const queueEn = {
   heldBody: 'Your dispatcher has this signature, and will review it.',
   blockedBody: 'This trip’s work uploads as soon as that trip is stopped.',
   dismiss: 'Dismiss',
+  eraseTitle: 'Erase this signature?',
+  eraseBody: 'The server did not take it, so this is its only copy.',
   giveUp: 'Send signatures for review',
   giveUpTitle: 'Send for review instead?',
   giveUpBody: 'This trip will count as not started. Its signatures go to your dispatcher, who can accept each one.',

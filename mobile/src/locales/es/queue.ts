@@ -36,6 +36,8 @@ export const queueEs: typeof queueEn = {
   heldBody: 'Tu coordinador tiene esta firma y la revisará.',
   blockedBody: 'El trabajo de este viaje se enviará en cuanto termine aquel.',
   dismiss: 'Descartar',
+  eraseTitle: '¿Borrar esta firma?',
+  eraseBody: 'El servidor no la aceptó, así que esta es la única copia.',
   giveUp: 'Enviar las firmas a revisión',
   giveUpTitle: '¿Enviar a revisión?',
   giveUpBody: 'Este viaje contará como no iniciado. Sus firmas irán a tu coordinador, que podrá aceptar cada una.',

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button, Column, Fact, Inline, Notice, Page, TextField, Words } from '../../components';
 import { useCrewStop } from '../../features/crew-trips/use-schedule';
 import type { CrewProps } from '../../features/routes';
@@ -21,51 +22,54 @@ export default function CrewSigningScreen({ route, navigation }: CrewProps<'Sign
   // A stroke from the left edge must not swipe the screen away.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
+  // The gesture root stands outside the page's scroll view, or on Android a stroke would scroll the page.
   return (
-    <Page
-      title={t('crew.signature.title')}
-      width="narrow"
-      problem={signing.problem}
-      footer={<Button icon="checkmark" label={t('crew.signature.confirm')} busy={form.busy} onPress={form.submit} />}
-    >
-      <Column gap="hair">
-        <Words kind="headline" numberOfLines={1}>
-          {stop?.customerName}
-        </Words>
-        <Fact icon="cube-outline" value={stop?.itemsNote} />
-      </Column>
-      {held && !form.busy && (
-        <Notice tone="amber" message={t('crew.signature.forReview', { why: say({ key: `held.${held}` }) })} />
-      )}
-      <SignaturePaper
-        ref={paper}
-        lines={lines}
-        state={accepted ? 'accepted' : blank ? 'faulty' : 'open'}
-        onLine={signing.addLine}
-      />
-      <Notice tone="red" message={blank} />
-      <Inline gap="snug">
-        <Button grow small kind="outline" icon="trash-outline" label={t('common.clear')} onPress={signing.clear} />
-        <Button
-          grow
-          small
-          kind="tinted"
-          icon="checkmark"
-          label={t('crew.signature.accept')}
-          disabled={accepted}
-          onPress={() => void signing.accept()}
+    <GestureHandlerRootView>
+      <Page
+        title={t('crew.signature.title')}
+        width="narrow"
+        problem={signing.problem}
+        footer={<Button icon="checkmark" label={t('crew.signature.confirm')} busy={form.busy} onPress={form.submit} />}
+      >
+        <Column gap="hair">
+          <Words kind="headline" numberOfLines={1}>
+            {stop?.customerName}
+          </Words>
+          <Fact icon="cube-outline" value={stop?.itemsNote} />
+        </Column>
+        {held && !form.busy && (
+          <Notice tone="amber" message={t('crew.signature.forReview', { why: say({ key: `held.${held}` }) })} />
+        )}
+        <SignaturePaper
+          ref={paper}
+          lines={lines}
+          state={accepted ? 'accepted' : blank ? 'faulty' : 'open'}
+          onLine={signing.addLine}
         />
-      </Inline>
-      <TextField
-        form={form}
-        name="receiverName"
-        label={t('crew.signature.receiver')}
-        icon="person-outline"
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
-    </Page>
+        <Notice tone="red" message={blank} />
+        <Inline gap="snug">
+          <Button grow small kind="outline" icon="trash-outline" label={t('common.clear')} onPress={signing.clear} />
+          <Button
+            grow
+            small
+            kind="tinted"
+            icon="checkmark"
+            label={t('crew.signature.accept')}
+            disabled={accepted}
+            onPress={() => void signing.accept()}
+          />
+        </Inline>
+        <TextField
+          form={form}
+          name="receiverName"
+          label={t('crew.signature.receiver')}
+          icon="person-outline"
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+      </Page>
+    </GestureHandlerRootView>
   );
 }

@@ -1,7 +1,9 @@
 import { arrivalOf, CLOCK_TOLERANCE_MS } from '@fleet/domain/clock';
 import { DAY, fromIso, SECOND } from '@fleet/domain/time';
-import type { CrewSchedule } from '@fleet/domain/wire/trips';
+import type { CrewSchedule, Trip } from '@fleet/domain/wire/trips';
+import { readValue } from '../../services/key-value';
 import { withLock } from '../../services/lock';
+import type { Account } from '../../store/stored-account';
 import { callAsOwner, type CrewContext } from '../context';
 import { amendItem, eraseItem, listSlots, readItems, type StoredItem } from '../queue/items';
 import { withStorageLock, writeMakingRoom } from '../queue/room';
@@ -13,6 +15,17 @@ async function retire(stored: StoredItem): Promise<void> {
   const { progress, at, shownByServer } = stored.item;
   if (progress === 'sent' || Date.now() - at > DAY) await eraseItem(stored);
   else if (!shownByServer) await amendItem(stored, { shownByServer: true });
+}
+
+/** The server takes a trip whose Start it has not heard of for planned, and stops listing it after its date. */
+async function startedUnheard(owner: Account, listed: readonly Trip[], received: readonly string[]): Promise<Trip[]> {
+  const stored = await readValue<StoredSchedule>(scheduleKeyOf(owner));
+  const unlisted = stored?.trips.filter(({ id }) => !listed.some((trip) => trip.id === id)) ?? [];
+  if (unlisted.length === 0) return [];
+  const starts = (await readItems(await listSlots(owner))).filter(
+    ({ key, item }) => item.kind === 'start' && item.progress !== 'rejected' && !received.includes(key),
+  );
+  return unlisted.filter(({ id }) => starts.some(({ item }) => item.tripId === id));
 }
 
 async function fetchSchedule(context: CrewContext): Promise<void> {
@@ -31,9 +44,10 @@ async function fetchSchedule(context: CrewContext): Promise<void> {
   const measured = Math.abs(refreshedAt - askedAt) < CLOCK_TOLERANCE_MS;
   const skewMs = measured ? arrivalOf(refreshedAt, fromIso(schedule.serverTime)).skewMs : state.getState().skewMs;
   // A helper who was swapped out is no longer tracked, though the trip goes on.
-  const trips = schedule.trips.filter(({ driverId, helperId }) => [driverId, helperId].includes(owner.user.id));
+  const listed = schedule.trips.filter(({ driverId, helperId }) => [driverId, helperId].includes(owner.user.id));
 
   await withStorageLock(async () => {
+    const trips = [...listed, ...(await startedUnheard(owner, listed, received))];
     await writeMakingRoom(scheduleKeyOf(owner), { trips, refreshedAt, skewMs } satisfies StoredSchedule);
     const slots = (await listSlots(owner)).filter(({ key }) => received.includes(key));
     for (const stored of await readItems(slots)) await retire(stored);
