@@ -5,8 +5,9 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { PageFrameContext, type PageFrame } from '../components/page-frame';
 import { useLook } from '../theme';
-import { linksFor, type Addresses } from './addresses';
+import type { Addresses } from './addresses';
 import { Crashed } from './Crashed';
+import { linksFor } from './links';
 
 const NativeStack = createNativeStackNavigator();
 
