@@ -50,6 +50,7 @@ export function Chips<Value>({ label, choices, value, onChange, wrap }: ChipsPro
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={sheet.strip}
+      contentContainerStyle={sheet.stripContent}
     >
       {group}
     </ScrollView>
@@ -57,7 +58,9 @@ export function Chips<Value>({ label, choices, value, onChange, wrap }: ChipsPro
 }
 
 const useSheet = sheetByLook(({ paints }) => ({
-  strip: { flexGrow: 0, flexShrink: 0 },
+  // It runs into the page's margins, so that a chip is cut by the edge of the screen.
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -gaps.gutter },
+  stripContent: { paddingHorizontal: gaps.gutter },
   chip: {
     justifyContent: 'center',
     paddingHorizontal: gaps.gutter,

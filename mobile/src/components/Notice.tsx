@@ -36,7 +36,7 @@ export function Notice({ message, title, tone = 'violet', icon, action, children
         )}
         <Words tone={title === undefined ? tone : undefined}>{message}</Words>
         {action && (
-          <Inline>
+          <Inline style={{ marginTop: gaps.hair }}>
             <Button {...action} kind="outline" small />
           </Inline>
         )}

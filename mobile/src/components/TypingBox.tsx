@@ -30,7 +30,7 @@ export function TypingBox({ label, icon, invalid, trailing, onBlur, onFocus, ...
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[sheet.input, input.multiline && sheet.tall]}
+        style={[sheet.input, !trailing && sheet.alone, input.multiline && sheet.tall]}
       />
       {trailing}
     </View>
@@ -63,5 +63,6 @@ export const useBoxSheet = sheetByLook(({ paints, tones }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  alone: { marginRight: gaps.tight },
   tall: { minHeight: 96, textAlignVertical: 'top' },
 }));

@@ -10,7 +10,10 @@ export interface WordsProps extends TextProps {
 
 export function Words({ kind = 'plain', tone, centred, style, ...text }: WordsProps): ReactElement {
   const color = useInk(tone);
-  return <Text {...text} style={[lettering[kind], { color }, centred && { textAlign: 'center' }, style]} />;
+  // Without minWidth, a browser lets one long word push its neighbours out of their row.
+  return (
+    <Text {...text} style={[lettering[kind], { color, minWidth: 0 }, centred && { textAlign: 'center' }, style]} />
+  );
 }
 
 export function useInk(tone: WordsProps['tone']): string {

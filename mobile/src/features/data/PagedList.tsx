@@ -46,7 +46,7 @@ export function PagedList<Item>({
       data={query.data}
       keyExtractor={keyOf}
       renderItem={({ item }) => row(item)}
-      ListHeaderComponent={head}
+      ListHeaderComponent={header || query.isError || !query.data?.length ? head : null}
       ListFooterComponent={foot}
       onEndReached={() => loadNextPage(query)}
       refreshControl={usePullToRefresh(query.refetch)}

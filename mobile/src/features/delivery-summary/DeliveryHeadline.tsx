@@ -11,16 +11,16 @@ interface DeliveryHeadlineProps {
 
 export function DeliveryHeadline({ caption, title, status }: DeliveryHeadlineProps): ReactElement {
   return (
-    <Inline gap="snug">
-      <Column grow gap="hair">
-        <Words kind="capitals" tone="soft">
+    <Column gap="hair">
+      <Inline>
+        <Words kind="capitals" tone="soft" style={{ flex: 1 }}>
           {caption}
         </Words>
-        <Words kind="headline" role="heading" aria-level={2} selectable>
-          {title}
-        </Words>
-      </Column>
-      <DeliveryPill status={status} large />
-    </Inline>
+        <DeliveryPill status={status} large />
+      </Inline>
+      <Words kind="headline" role="heading" aria-level={2} selectable>
+        {title}
+      </Words>
+    </Column>
   );
 }

@@ -17,14 +17,14 @@ export function OwnDeliveriesScreen({ navigation }: CustomerProps<'Home'>): Reac
     <Page
       fill
       title={t('customer.title')}
-      leading={
+      actions={
         <IconButton
           icon="settings-outline"
           label={t('common.places.Settings')}
           onPress={() => navigation.navigate('Settings')}
         />
       }
-      actions={
+      leading={
         <IconButton
           icon="notifications-outline"
           label={t('customer.notices')}
