@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Card, Column, Inline, Section, Words } from '../../components';
-import { columnOf } from '../../components/page-frame';
+import { columnOf, SMALL_BATCHES } from '../../components/page-frame';
 import { usePullToRefresh } from '../../components/use-pull-to-refresh';
 import { corners, gaps, sheetByLook } from '../../theme';
 import { useFormats } from '../format';
@@ -65,8 +65,7 @@ export function CrewStopList({ trip, children }: { trip: Trip; children: ReactNo
       ListHeaderComponent={<Column>{children}</Column>}
       ListEmptyComponent={<Words tone="soft">{t('crew.trip.noStops')}</Words>}
       refreshControl={usePullToRefresh(useScheduleRefresh())}
-      initialNumToRender={8}
-      windowSize={5}
+      {...SMALL_BATCHES}
       contentContainerStyle={columnOf('usual')}
     />
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { explainFailure } from '../../api/failure';
 import { Column, LoadingBlocks, Notice } from '../../components';
-import { columnOf, type PageWidth } from '../../components/page-frame';
+import { columnOf, SMALL_BATCHES, type PageWidth } from '../../components/page-frame';
 import { usePullToRefresh } from '../../components/use-pull-to-refresh';
 import { Loaded } from './Loaded';
 import { loadNextPage, type PagedQuery } from './use-server-query';
@@ -50,7 +50,7 @@ export function PagedList<Item>({
       ListFooterComponent={foot}
       onEndReached={() => loadNextPage(query)}
       refreshControl={usePullToRefresh(query.refetch)}
-      windowSize={7}
+      {...SMALL_BATCHES}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={columnOf(width)}
     />

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Button, Column, Page, Section } from '../../components';
-import { columnOf } from '../../components/page-frame';
+import { columnOf, SMALL_BATCHES } from '../../components/page-frame';
 import { useStack, type DispatcherRoutes } from '../routes';
 import { AssignmentFields } from './AssignmentFields';
 import { DeliveryChooser } from './DeliveryChooser';
@@ -78,7 +78,7 @@ export function PlanEditor(source: PlanSource): ReactElement {
           />
         )}
         ListHeaderComponent={head}
-        windowSize={5}
+        {...SMALL_BATCHES}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={columnOf('usual')}
       />

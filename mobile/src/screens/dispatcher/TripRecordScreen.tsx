@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Column, Page, Section, Words } from '../../components';
-import { columnOf } from '../../components/page-frame';
+import { columnOf, SMALL_BATCHES } from '../../components/page-frame';
 import { usePullToRefresh } from '../../components/use-pull-to-refresh';
 import { Loaded } from '../../features/data';
 import { DeliveryTile } from '../../features/deliveries/DeliveryTile';
@@ -41,7 +41,7 @@ export function TripRecordScreen({ route }: DispatcherProps<'Trip'>): ReactEleme
         renderItem={({ item }) => <DeliveryTile numbered delivery={item} />}
         ListHeaderComponent={head}
         refreshControl={refreshControl}
-        windowSize={7}
+        {...SMALL_BATCHES}
         contentContainerStyle={columnOf('usual')}
       />
     </Page>
