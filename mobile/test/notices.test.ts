@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { openDepot } from './support/depot';
+import { noticesOf } from './support/notices';
 import type { Phone } from './support/phone';
 
 const isAndroid = Platform.OS === 'android';
@@ -44,9 +45,7 @@ async function customerWithPhone() {
   const planned = await depot.company.planTrip({ stops: 1 });
   const [stop] = planned.stops;
   const customer = await depot.company.addCustomerOf(stop);
-  const sent = async (kind: string) => {
-    while (!(await depot.noticesOf(stop)).includes(kind));
-  };
+  const sent = (kind: string) => noticesOf(depot.company.dispatcher, stop, kind);
   await sent('assigned');
   const phone = await depot.phoneOf(planned.driver);
   phone.close();
