@@ -27,7 +27,7 @@ export function useVehicleForm(
   return useCheckedForm({
     schema: vehicleEntry,
     defaults: { label: vehicle?.label ?? '', plate: vehicle?.plate ?? '' },
-    send: (body) => (vehicle ? callServer('PATCH', vehiclePath(vehicle.id), { body }) : create(body)),
+    send: (body) => (vehicle ? callServer<Vehicle>('PATCH', vehiclePath(vehicle.id), { body }) : create(body)),
     onSaved,
   });
 }
