@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { explainFailure } from '../../api/failure';
@@ -16,6 +16,12 @@ interface PagedListProps<Item> {
   /** Search and filters, which scroll with the rows. */
   header?: ReactNode;
   width?: PageWidth;
+}
+
+/** Drawn with the last row. `onEndReached` calls once, and is lost if a refresh is under way just then. */
+function NextPageCall({ query }: { query: PagedQuery<unknown> }): null {
+  useEffect(() => loadNextPage(query), [query]);
+  return null;
 }
 
 /** Draws only the rows in view, and loads more near the end. It goes in `<Page fill>` or `<Sheet fill>`. */
@@ -45,10 +51,14 @@ export function PagedList<Item>({
     <FlatList
       data={query.data}
       keyExtractor={keyOf}
-      renderItem={({ item }) => row(item)}
+      renderItem={({ item, index }) => (
+        <>
+          {row(item)}
+          {index + 1 === query.data?.length && <NextPageCall query={query} />}
+        </>
+      )}
       ListHeaderComponent={header || query.isError || !query.data?.length ? head : null}
       ListFooterComponent={foot}
-      onEndReached={() => loadNextPage(query)}
       refreshControl={usePullToRefresh(query.refetch)}
       {...SMALL_BATCHES}
       keyboardShouldPersistTaps="handled"
