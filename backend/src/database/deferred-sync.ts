@@ -31,6 +31,8 @@ export async function deferredSync(db: Db): Promise<DeferredSync> {
       onDisk: () => Promise.resolve(),
       close: () => undefined,
     };
+  // A statement that writes many rows keeps its undo log in a temporary file otherwise.
+  await sql`pragma temp_store = MEMORY`.execute(db);
   const log = openSync(`${file}-wal`, 'r+');
   return {
     commit: (work) =>

@@ -20,8 +20,6 @@ export function sqliteDialect(file: string): Dialect {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
-  // A statement that writes many rows keeps its undo log in a temporary file otherwise.
-  connection.pragma('temp_store = MEMORY');
   // Each phone rewrites the same page, so that a longer log has far fewer pages to copy back.
   connection.pragma('wal_autocheckpoint = 4000');
   const statements = new LRUCache<string, Sqlite.Statement>({

@@ -17,7 +17,7 @@ export function threadedReporter(
   let queue: Promise<unknown> = Promise.resolve();
 
   async function ask(order: ReportOrder): Promise<Report> {
-    thread ??= new Worker(script, { workerData: databaseFile });
+    thread ??= new Worker(script, { workerData: databaseFile, resourceLimits: { maxYoungGenerationSizeMb: 4 } });
     thread.postMessage(order);
     try {
       return (await once(thread, 'message'))[0] as Report;
