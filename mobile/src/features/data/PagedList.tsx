@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { explainFailure } from '../../api/failure';
@@ -34,6 +34,7 @@ export function PagedList<Item>({
   width = 'usual',
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
+  const rows = useDeferredValue(query.data);
   const nextPageFailed = query.isFetchNextPageError;
   const head = (
     <Column>
@@ -49,7 +50,7 @@ export function PagedList<Item>({
   ) : null;
   return (
     <FlatList
-      data={query.data}
+      data={rows}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
         <>
