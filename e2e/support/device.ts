@@ -1,6 +1,3 @@
-import { mkdirSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { expect, type BrowserContext, type Page } from '@playwright/test';
 import type { Point } from '../../domain/src/geo.ts';
 import type { TestServer } from '../../testing/server.ts';
@@ -40,26 +37,5 @@ export class Device {
 
   goOnline(): Promise<void> {
     return this.context.setOffline(false);
-  }
-
-  /** Saves the screen at both sizes, light and dark, in SCREENSHOT_DIR or a temporary folder. Answers with the paths. */
-  async photograph(name: string): Promise<string[]> {
-    const folder = process.env.SCREENSHOT_DIR ?? join(tmpdir(), 'fleet-screens');
-    mkdirSync(folder, { recursive: true });
-    const [ownSize, paths] = [this.page.viewportSize() ?? PHONE_SIZE, [] as string[]];
-    for (const size of [PHONE_SIZE, LAPTOP_SIZE]) {
-      for (const colorScheme of ['dark', 'light'] as const) {
-        await this.page.setViewportSize(size);
-        await this.page.emulateMedia({ colorScheme });
-        await this.page.evaluate(
-          () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
-        );
-        const path = join(folder, `${name}-${size.width}-${colorScheme}.png`);
-        await this.page.screenshot({ path, animations: 'disabled' });
-        paths.push(path);
-      }
-    }
-    await this.page.setViewportSize(ownSize);
-    return paths;
   }
 }
