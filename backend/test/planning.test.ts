@@ -1,8 +1,8 @@
 import { HOUR, toIso } from '@fleet/domain/time';
 import { expect, test } from 'vitest';
-import { fixedRouter } from '../src/services/router.ts';
-import { legsThrough } from '../src/services/etas.ts';
 import { DEPOT, foundCompany } from '../../testing/company.ts';
+import { legsThrough } from '../src/services/trips/etas.ts';
+import { fixedRouter } from '../src/services/trips/router.ts';
 import { exceptionKinds, noticeKinds, sharedFleet, SOON, verdictOf } from './support/fleet.ts';
 
 const fleet = sharedFleet();

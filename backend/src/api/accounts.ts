@@ -6,8 +6,8 @@ import {
   replacePassword,
   signInWithPassword,
   signUpDispatcher,
-} from '../services/accounts.ts';
-import { changeProfile, readProfile } from '../services/profiles.ts';
+} from '../services/accounts/accounts.ts';
+import { changeProfile, readProfile } from '../services/accounts/profiles.ts';
 import { ANYONE, SIGNED_IN } from './guards.ts';
 import { NO_CONTENT, type Api, type Parts } from './parts.ts';
 

@@ -1,10 +1,10 @@
 import { cancelAnswer, cancelBody, checkInAnswer, checkInBody } from '@fleet/domain/wire/crew-actions';
 import { delivery, deliveryBody, deliveryChanges, deliveryDetail, deliveryQuery } from '@fleet/domain/wire/deliveries';
 import { paged } from '@fleet/domain/wire/fields';
-import { cancelDelivery } from '../services/cancelling.ts';
-import { checkIn } from '../services/checking-in.ts';
-import { addDelivery, editDelivery, removeDelivery } from '../services/delivery-editing.ts';
-import { browseDeliveries, readDelivery } from '../services/delivery-reading.ts';
+import { cancelDelivery } from '../services/deliveries/cancelling.ts';
+import { addDelivery, editDelivery, removeDelivery } from '../services/deliveries/delivery-editing.ts';
+import { browseDeliveries, readDelivery } from '../services/deliveries/delivery-reading.ts';
+import { checkIn } from '../services/evidence/checking-in.ts';
 import { CREW, DISPATCHERS, DISPATCHERS_AND_DRIVERS, EVERY_ROLE } from './guards.ts';
 import { NO_CONTENT, params, type Api } from './parts.ts';
 

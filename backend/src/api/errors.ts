@@ -4,8 +4,8 @@ import type { RefusalCode } from '@fleet/domain/wording/refusals';
 import { say } from '@fleet/domain/wording/say';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
-import { isStorageAway } from '../services/call.ts';
-import { Refusal } from '../services/refusal.ts';
+import { isStorageAway } from '../services/common/call.ts';
+import { Refusal } from '../services/common/refusal.ts';
 import { languageOf } from './guards.ts';
 
 /** Every other refusal is of a wrong state: 409. */

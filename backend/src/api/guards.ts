@@ -3,9 +3,9 @@ import { CREW_ROLES, LANGUAGES, ROLES, type Language, type Role } from '@fleet/d
 import { fromIso } from '@fleet/domain/time';
 import { time } from '@fleet/domain/wire/fields';
 import type { FastifyRequest } from 'fastify';
-import type { Call } from '../services/call.ts';
-import { Refusal } from '../services/refusal.ts';
-import type { Identity } from '../services/sessions.ts';
+import type { Identity } from '../services/accounts/sessions.ts';
+import type { Call } from '../services/common/call.ts';
+import { Refusal } from '../services/common/refusal.ts';
 import type { Api, Parts } from './parts.ts';
 
 /** `signed-in` needs no company yet. Roles do. */

@@ -1,8 +1,8 @@
 import { paged, pageQuery } from '@fleet/domain/wire/fields';
 import { dashboard, fleetException, notice, noticeQuery } from '@fleet/domain/wire/overview';
 import { report, reportQuery } from '@fleet/domain/wire/reports';
-import { browseExceptions, readDashboard } from '../services/exceptions.ts';
-import { browseNotices } from '../services/notices.ts';
+import { browseNotices } from '../services/notices/notices.ts';
+import { browseExceptions, readDashboard } from '../services/overview/exceptions.ts';
 import { DISPATCHERS, DISPATCHERS_AND_CUSTOMERS } from './guards.ts';
 import type { Api, Parts } from './parts.ts';
 

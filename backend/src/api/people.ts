@@ -8,7 +8,7 @@ import {
   invitePerson,
   issueInvite,
   readPerson,
-} from '../services/people.ts';
+} from '../services/fleet/people.ts';
 import { DISPATCHERS as config } from './guards.ts';
 import { params, type Api, type Parts } from './parts.ts';
 

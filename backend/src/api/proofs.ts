@@ -4,10 +4,10 @@ import { proofAnswer, proofBody, reviewBody } from '@fleet/domain/wire/crew-acti
 import { id } from '@fleet/domain/wire/fields';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { readSignature } from '../services/delivery-reading.ts';
-import { reviewProof } from '../services/proof-review.ts';
-import { submitProof } from '../services/proofs.ts';
-import { Refusal } from '../services/refusal.ts';
+import { Refusal } from '../services/common/refusal.ts';
+import { readSignature } from '../services/deliveries/delivery-reading.ts';
+import { reviewProof } from '../services/evidence/proof-review.ts';
+import { submitProof } from '../services/evidence/proofs.ts';
 import { CREW, DISPATCHERS, EVERY_ROLE } from './guards.ts';
 import { params, type Api } from './parts.ts';
 

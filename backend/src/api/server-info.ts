@@ -1,7 +1,7 @@
 import { serverInfo } from '@fleet/domain/wire/accounts';
 import { paged } from '@fleet/domain/wire/fields';
 import * as z from 'zod';
-import { checkHealth, isSignUpOpen } from '../services/accounts.ts';
+import { checkHealth, isSignUpOpen } from '../services/accounts/accounts.ts';
 import { ANYONE } from './guards.ts';
 import type { Api, Parts } from './parts.ts';
 

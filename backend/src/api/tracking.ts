@@ -1,8 +1,8 @@
 import * as wire from '@fleet/domain/wire/tracking';
-import { openFixIntake } from '../services/fix-intake.ts';
-import { readLiveMap } from '../services/live-map.ts';
-import { reportStatus } from '../services/status-reports.ts';
-import { readTrack } from '../services/trip-track.ts';
+import { openFixIntake } from '../services/tracking/fix-intake.ts';
+import { readLiveMap } from '../services/tracking/live-map.ts';
+import { reportStatus } from '../services/tracking/status-reports.ts';
+import { readTrack } from '../services/tracking/trip-track.ts';
 import { CREW, STAFF } from './guards.ts';
 import { params, type Api, type Parts } from './parts.ts';
 

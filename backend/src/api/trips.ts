@@ -1,9 +1,9 @@
 import { startBody, stopBody } from '@fleet/domain/wire/crew-actions';
 import { paged } from '@fleet/domain/wire/fields';
 import * as wire from '@fleet/domain/wire/trips';
-import { editTrip, planTrip, previewPlan, removeTrip } from '../services/trip-planning.ts';
-import { browseTrips, readSchedule, readTrip } from '../services/trip-reading.ts';
-import { startTrip, stopTrip } from '../services/trip-running.ts';
+import { editTrip, planTrip, previewPlan, removeTrip } from '../services/trips/trip-planning.ts';
+import { browseTrips, readSchedule, readTrip } from '../services/trips/trip-reading.ts';
+import { startTrip, stopTrip } from '../services/trips/trip-running.ts';
 import { CREW, DISPATCHERS, DISPATCHERS_AND_DRIVERS, DRIVERS, EVERY_ROLE } from './guards.ts';
 import { NO_CONTENT, params, type Api } from './parts.ts';
 

@@ -1,6 +1,6 @@
 import { paged } from '@fleet/domain/wire/fields';
 import { vehicle, vehicleBody, vehicleChanges, vehicleQuery } from '@fleet/domain/wire/fleet';
-import { addVehicle, browseVehicles, editVehicle, readVehicle } from '../services/vehicles.ts';
+import { addVehicle, browseVehicles, editVehicle, readVehicle } from '../services/fleet/vehicles.ts';
 import { DISPATCHERS as config } from './guards.ts';
 import { params, type Api } from './parts.ts';
 

@@ -2,7 +2,7 @@ import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { extname } from 'node:path';
-import { Refusal } from '../services/refusal.ts';
+import { Refusal } from '../services/common/refusal.ts';
 
 const HASHED_NAME = /[.-][0-9a-f]{20,}[.@]/;
 

@@ -1,6 +1,6 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { connect } from '../database/connect.ts';
-import { reporterOn } from '../services/reports.ts';
+import { reporterOn } from '../services/overview/reports.ts';
 import type { ReportOrder } from '../workers/threaded-reporter.ts';
 
 const report = reporterOn(connect({ kind: 'file', path: workerData as string }));

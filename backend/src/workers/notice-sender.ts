@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Db } from '../services/call.ts';
-import { NOTICES_A_ROUND, sendDueNotices } from '../services/notices.ts';
-import type { Notifier } from '../services/notifier.ts';
+import type { Db } from '../services/common/call.ts';
+import { NOTICES_A_ROUND, sendDueNotices } from '../services/notices/notices.ts';
+import type { Notifier } from '../services/notices/notifier.ts';
 
 const REST_MS = 250;
 const REST_AFTER_FAULT_MS = 2000;

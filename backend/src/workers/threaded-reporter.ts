@@ -1,7 +1,7 @@
 import type { Report, ReportQuery } from '@fleet/domain/wire/reports';
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import type { Reporter } from '../services/reports.ts';
+import type { Reporter } from '../services/overview/reports.ts';
 
 export interface ReportOrder {
   companyId: string;

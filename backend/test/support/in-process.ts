@@ -6,9 +6,9 @@ import { scratchPostgres } from '../../../testing/scratch-postgres.ts';
 import { buildServer } from '../../src/api/build-server.ts';
 import type { DatabaseAddress } from '../../src/database/connect.ts';
 import { openDatabase } from '../../src/database/open.ts';
-import { reporterOn } from '../../src/services/reports.ts';
-import { fixedRouter } from '../../src/services/router.ts';
-import { createSessions } from '../../src/services/sessions.ts';
+import { createSessions } from '../../src/services/accounts/sessions.ts';
+import { reporterOn } from '../../src/services/overview/reports.ts';
+import { fixedRouter } from '../../src/services/trips/router.ts';
 import { onPostgres } from './fleet.ts';
 
 export function scratchFolder() {

@@ -1,0 +1,37 @@
+import { toIso, type Instant } from '@fleet/domain/time';
+import type { EventKind, HistoryEvent } from '@fleet/domain/wire/evidence';
+import { say, type Phrase } from '@fleet/domain/wording/say';
+import { eventsOf, insertEvent } from '../../repositories/evidence.ts';
+import { newId } from '../../repositories/scope.ts';
+import type { Call } from './call.ts';
+
+interface Happening {
+  kind: EventKind;
+  /** Stored unworded, so that each reader gets their own language. */
+  phrase: Phrase;
+  deliveryId?: string;
+  tripId?: string | null;
+  at?: Instant;
+  /** The caller, unless given. Null for what follows by itself. */
+  userId?: string | null;
+}
+
+export function recordEvent(call: Call, event: Happening): Promise<void> {
+  const { kind, phrase, deliveryId = null, tripId = null, at = call.arrival.receivedAt, userId = call.userId } = event;
+  return insertEvent(call, { id: newId(), kind, deliveryId, tripId, at, userId, phrase: JSON.stringify(phrase) });
+}
+
+export async function readHistory(call: Call, subject: 'deliveryId' | 'tripId', id: string): Promise<HistoryEvent[]> {
+  return (await eventsOf(call, subject, id)).map(
+    ({ id, kind, at, userId, userName, deliveryId, customerName, phrase }) => ({
+      id,
+      kind,
+      at: toIso(at),
+      userId,
+      userName,
+      deliveryId,
+      customerName,
+      description: say(call.language, JSON.parse(phrase) as Phrase),
+    }),
+  );
+}

@@ -1,0 +1,73 @@
+import { isCrewRole } from '@fleet/domain/statuses';
+import type { Delivery, DeliveryDetail, DeliveryQuery } from '@fleet/domain/wire/deliveries';
+import type { Paged } from '@fleet/domain/wire/fields';
+import { fewCustomersMatching } from '../../repositories/customer-texts.ts';
+import { listDeliveries, type DeliveryCriteria, type DeliveryRecord } from '../../repositories/deliveries.ts';
+import { cancellationOf, checkInsOf, proofsOf, signatureOf } from '../../repositories/evidence.ts';
+import type { Slice } from '../../repositories/lists.ts';
+import { findRecord } from '../../repositories/records.ts';
+import { reachDelivery } from '../common/access.ts';
+import { calendarOf } from '../common/calendar.ts';
+import type { Call } from '../common/call.ts';
+import { readHistory } from '../common/history.ts';
+import { pageOf, sliceOf } from '../common/paging.ts';
+import { found, Refusal } from '../common/refusal.ts';
+import { presentCancellation, presentCheckIn, presentDeliveries, presentProof } from './delivery-views.ts';
+
+/** Those that need replanning, then the pending ones. The bookmark's own row tells which of the two a page resumes in. */
+async function listPlannable(call: Call, criteria: DeliveryCriteria, slice: Slice): Promise<DeliveryRecord[]> {
+  const resumesPending = slice.after !== null && !(await findRecord(call, 'deliveries', slice.after[1]))?.leftAt;
+  const left = resumesPending
+    ? []
+    : await listDeliveries(call, { ...criteria, status: 'needs_replanning' }, slice, 'asc');
+  const pending = await listDeliveries(
+    call,
+    { ...criteria, status: 'pending' },
+    { ...slice, after: resumesPending ? slice.after : null },
+    'asc',
+  );
+  return [...left, ...pending];
+}
+
+export async function browseDeliveries(call: Call, query: DeliveryQuery): Promise<Paged<Delivery>> {
+  const { status, date, q } = query;
+  const slice = sliceOf(query, 'number');
+  const criteria: DeliveryCriteria = {
+    q,
+    customerIds: q ? await fewCustomersMatching(call, q) : undefined,
+    window: date === undefined ? undefined : (await calendarOf(call)).bounds(date),
+    customerUserId: call.role === 'customer' ? call.userId : undefined,
+    crewUserId: isCrewRole(call.role) ? call.userId : undefined,
+  };
+  const rows = await (status === 'plannable'
+    ? listPlannable(call, criteria, slice)
+    : listDeliveries(call, { ...criteria, status }, slice, status === 'open' ? 'asc' : 'desc'));
+  const { items, nextCursor } = pageOf(rows, slice, (row) => row.windowStart);
+  return { items: await presentDeliveries(call, items), nextCursor };
+}
+
+export async function readDelivery(call: Call, id: string): Promise<DeliveryDetail> {
+  const [delivery] = await presentDeliveries(call, [await reachDelivery(call, id)]);
+  const proofs = (await proofsOf(call, id)).map((proof) => presentProof(call, proof));
+  const cancellation = await cancellationOf(call, id);
+  const detail = {
+    ...found(delivery),
+    proof: proofs.find(({ state }) => state === 'applied') ?? null,
+    cancellation: cancellation ? presentCancellation(call, cancellation) : null,
+  };
+  if (call.role === 'customer') return detail;
+  return {
+    ...detail,
+    checkIns: (await checkInsOf(call, id)).map(presentCheckIn),
+    heldProofs: proofs.filter(({ state }) => state !== 'applied'),
+    timeline: await readHistory(call, 'deliveryId', id),
+  };
+}
+
+export async function readSignature(call: Call, fileId: string): Promise<Buffer> {
+  const proof = found(await findRecord(call, 'proofs', fileId));
+  if (call.role === 'customer' && proof.state !== 'applied') throw new Refusal('not_found');
+  // A dismissed proof stays as evidence, even of a delivery that is deleted afterwards.
+  if (call.role !== 'dispatcher' && proof.capturedBy !== call.userId) await reachDelivery(call, proof.deliveryId);
+  return signatureOf(call, proof);
+}

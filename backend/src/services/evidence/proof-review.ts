@@ -1,0 +1,37 @@
+import { isFinal } from '@fleet/domain/statuses';
+import type { ProofAnswer } from '@fleet/domain/wire/crew-actions';
+import { findRecord, updateRecord } from '../../repositories/records.ts';
+import { reachDelivery } from '../common/access.ts';
+import { inTransaction, type Call } from '../common/call.ts';
+import { recordEvent } from '../common/history.ts';
+import { found, Refusal } from '../common/refusal.ts';
+import { answerWithProof, deliver, markHeld } from './proofs.ts';
+
+export function reviewProof(
+  call: Call,
+  ids: { id: string; proofId: string },
+  verdict: 'accepted' | 'dismissed',
+  note: string,
+): Promise<ProofAnswer> {
+  return inTransaction(call, async (tx) => {
+    const stop = await reachDelivery(tx, ids.id);
+    const proof = found(await findRecord(tx, 'proofs', ids.proofId));
+    if (proof.deliveryId !== stop.id) throw new Refusal('not_found');
+    if (verdict === 'accepted' && isFinal(stop.status)) throw new Refusal('already_final');
+    if (proof.state !== 'held') throw new Refusal('already_reviewed');
+    await recordEvent(tx, {
+      kind: `proof_${verdict}`,
+      phrase: { key: `event.proof_${verdict}`, values: { note } },
+      deliveryId: stop.id,
+      tripId: proof.tripId,
+    });
+    await updateRecord(tx, 'proofs', proof.id, { reviewNote: note });
+    if (verdict === 'accepted') {
+      await deliver(tx, stop, proof, (await findRecord(tx, 'trips', proof.tripId))?.driverId ?? proof.capturedBy);
+    } else {
+      await updateRecord(tx, 'proofs', proof.id, { state: 'dismissed' });
+      await markHeld(tx, stop);
+    }
+    return answerWithProof(tx, stop.id, proof.id);
+  });
+}

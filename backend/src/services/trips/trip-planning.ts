@@ -1,0 +1,99 @@
+import { plannedDurationSec } from '@fleet/domain/eta';
+import type { Point } from '@fleet/domain/geo';
+import { toIso } from '@fleet/domain/time';
+import type { PlanBody, PlanPreview, Trip, TripBody, TripChanges } from '@fleet/domain/wire/trips';
+import { routeStopsOf } from '../../repositories/deliveries.ts';
+import { findRecord, insertRecord, updateRecord } from '../../repositories/records.ts';
+import { newId } from '../../repositories/scope.ts';
+import { liveTrails, lockTrails } from '../../repositories/trails.ts';
+import { unfinishedTripsOn } from '../../repositories/trips.ts';
+import { reachTrip } from '../common/access.ts';
+import { inTransaction, once, type Call } from '../common/call.ts';
+import { Refusal } from '../common/refusal.ts';
+import { legsThrough, vanPosition, type Leg } from './etas.ts';
+import { checkAssignment, seat } from './trip-crew.ts';
+import { readTrip } from './trip-reading.ts';
+import { arrangeStops, deliveriesInOrder, releaseStops } from './trip-stops.ts';
+
+const durationOf = (legs: readonly Leg[]): number => plannedDurationSec(legs.map(({ legSec }) => legSec));
+
+/** The plan follows every edit until Start, which freezes it. */
+export async function refreshPlannedDuration(
+  call: Call,
+  tripId: string | null,
+  from: Point | null = null,
+): Promise<void> {
+  if (tripId === null || (await findRecord(call, 'trips', tripId))?.status !== 'planned') return;
+  const legs = await legsThrough(call, await routeStopsOf(call, [tripId]), from);
+  await updateRecord(call, 'trips', tripId, { plannedDurationSec: durationOf(legs) });
+}
+
+export async function planTrip(
+  call: Call,
+  { clientId, deliveryIds, helperId = null, ...body }: TripBody,
+): Promise<Trip> {
+  const id = await once(call, clientId, 'trip', async (tx) => {
+    await checkAssignment(tx, { ...body, helperId });
+    const trip = await insertRecord(tx, 'trips', {
+      id: newId(),
+      ...body,
+      helperId,
+      status: 'planned',
+      startedAt: null,
+      stoppedAt: null,
+      plannedDurationSec: 0,
+      hidden: 0,
+    });
+    await seat(tx, trip, 'driver', null, trip.driverId);
+    await seat(tx, trip, 'helper', null, helperId);
+    await arrangeStops(tx, trip, deliveryIds);
+    await refreshPlannedDuration(tx, trip.id);
+    return trip.id;
+  });
+  return readTrip(call, id);
+}
+
+export async function editTrip(
+  call: Call,
+  id: string,
+  { deliveryIds, knownDeliveryIds, ...changes }: TripChanges,
+): Promise<Trip> {
+  await inTransaction(call, async (tx) => {
+    const { trip: before } = await reachTrip(tx, id);
+    const trip = { ...before, ...changes };
+    if (trip.status === 'stopped') throw new Refusal('trip_stopped');
+    await checkAssignment(tx, trip, before);
+    if (trip.status === 'active' && trip.driverId !== before.driverId) throw new Refusal('trip_under_way');
+    await lockTrails(tx.db, [id]);
+    await updateRecord(tx, 'trips', id, changes);
+    await seat(tx, trip, 'driver', before.driverId, trip.driverId);
+    await seat(tx, trip, 'helper', before.helperId, trip.helperId);
+    if (deliveryIds) await arrangeStops(tx, trip, deliveryIds, knownDeliveryIds);
+    await refreshPlannedDuration(tx, id);
+  });
+  return readTrip(call, id);
+}
+
+export function removeTrip(call: Call, id: string): Promise<void> {
+  return inTransaction(call, async (tx) => {
+    if ((await reachTrip(tx, id)).trip.status !== 'planned') throw new Refusal('not_planned');
+    await releaseStops(tx, id);
+    await updateRecord(tx, 'trips', id, { hidden: 1 });
+  });
+}
+
+export async function previewPlan(call: Call, plan: PlanBody): Promise<PlanPreview> {
+  const from = plan.tripId ? vanPosition(await liveTrails(call, plan.tripId)) : null;
+  const stops = (await deliveriesInOrder(call, plan.deliveryIds)).map((stop) =>
+    stop.tripId === plan.tripId ? stop : { ...stop, proofHeld: 0 as const },
+  );
+  const legs = await legsThrough(call, stops, from);
+  const others = plan.date ? (await unfinishedTripsOn(call, plan.date)).filter(({ id }) => id !== plan.tripId) : [];
+  return {
+    plannedDurationSec: durationOf(legs),
+    legs: legs.map((leg) => ({ ...leg, legSec: Math.round(leg.legSec), etaAt: toIso(leg.etaAt) })),
+    clashes: (['vehicleId', 'driverId', 'helperId'] as const).flatMap((field) =>
+      others.filter((other) => plan[field] && other[field] === plan[field]).map(({ id }) => ({ field, tripId: id })),
+    ),
+  };
+}

@@ -1,0 +1,71 @@
+import { isFinal } from '@fleet/domain/statuses';
+import { MAX_STOPS } from '@fleet/domain/trip';
+import type { DeliveryRow, TripRow } from '../../database/tables.ts';
+import { addPlacement, findDeliveries, stopsOf, type DeliveryRecord } from '../../repositories/deliveries.ts';
+import { findRecord, updateRecord } from '../../repositories/records.ts';
+import type { Call } from '../common/call.ts';
+import { recordEvent } from '../common/history.ts';
+import { found, invalidField, Refusal } from '../common/refusal.ts';
+import { changeAndNotify, checkInFields, settleTrip } from '../deliveries/stop-changes.ts';
+
+const FRESH_VISIT = { ...checkInFields(undefined), leftAt: null, proofHeld: 0 } as const;
+
+export async function deliveriesInOrder(call: Call, ids: readonly string[]): Promise<DeliveryRecord[]> {
+  const rows = new Map((await findDeliveries(call, ids)).filter(({ hidden }) => !hidden).map((row) => [row.id, row]));
+  return ids.map((id) => found(rows.get(id)));
+}
+
+async function takeOff(call: Call, stop: DeliveryRow): Promise<void> {
+  const unplanned = { tripId: null, stopOrder: null };
+  if (isFinal(stop.status)) return updateRecord(call, 'deliveries', stop.id, unplanned);
+  await updateRecord(call, 'deliveries', stop.id, { ...FRESH_VISIT, ...unplanned, status: 'pending' });
+  await recordEvent(call, {
+    kind: 'unassigned',
+    phrase: { key: 'event.unassigned' },
+    deliveryId: stop.id,
+    tripId: stop.tripId,
+  });
+}
+
+async function putOn(call: Call, trip: TripRow, vehicle: string, stop: DeliveryRow, stopOrder: number): Promise<void> {
+  if (stop.status !== 'pending' && stop.leftAt === null)
+    throw new Refusal('delivery_unavailable', { values: { customer: stop.customerName } });
+  await changeAndNotify(call, stop, { ...FRESH_VISIT, tripId: trip.id, stopOrder, status: 'assigned' });
+  await addPlacement(call, stop.id, trip.id);
+  const tripId = trip.status === 'active' ? trip.id : null;
+  await recordEvent(call, {
+    kind: 'assigned',
+    phrase: { key: 'event.assigned', values: { vehicle, date: trip.date } },
+    deliveryId: stop.id,
+    tripId,
+  });
+}
+
+/** Makes a trip's stops the listed ones. Unlisted, a closed stop stays in its place, and one that the editor never saw stays at the end. */
+export async function arrangeStops(
+  call: Call,
+  trip: TripRow,
+  ids: readonly string[],
+  knownIds?: readonly string[],
+): Promise<void> {
+  const present = await stopsOf(call, trip.id);
+  const stops = await deliveriesInOrder(call, ids);
+  for (const [index, stop] of present.entries()) {
+    if (ids.includes(stop.id)) continue;
+    if (isFinal(stop.status)) stops.splice(index, 0, stop);
+    else if (knownIds?.includes(stop.id) === false) stops.push(stop);
+    else await takeOff(call, stop);
+  }
+  if (stops.length > MAX_STOPS)
+    throw invalidField('deliveryIds', { key: 'field.too_many', values: { max: MAX_STOPS } });
+  const { label } = found(await findRecord(call, 'vehicles', trip.vehicleId));
+  for (const [index, stop] of stops.entries()) {
+    if (stop.tripId !== trip.id) await putOn(call, trip, label, stop, index + 1);
+    else if (stop.stopOrder !== index + 1) await updateRecord(call, 'deliveries', stop.id, { stopOrder: index + 1 });
+  }
+  await settleTrip(call, trip.id);
+}
+
+export async function releaseStops(call: Call, tripId: string): Promise<void> {
+  for (const stop of await stopsOf(call, tripId)) await takeOff(call, stop);
+}
