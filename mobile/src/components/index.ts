@@ -22,6 +22,7 @@ export { OptionRow, Row, SwitchRow } from './Row';
 export { SearchBox } from './SearchBox';
 export { Section } from './Section';
 export { Dialog, Sheet } from './Sheet';
+export { SideBySide } from './SideBySide';
 export { Tap } from './Tap';
 export { TypingBox } from './TypingBox';
 export { toast } from './Toast';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NoticeWatch } from '../features/notices';
 import type { DispatcherRoutes } from '../features/routes';
-import { DeliveryEvidenceScreen } from '../screens/dispatcher/DeliveryEvidenceScreen';
+import { DeliveryRecordScreen } from '../screens/dispatcher/DeliveryRecordScreen';
 import { DispatcherHomeScreen } from '../screens/dispatcher/DispatcherHomeScreen';
 import { ExceptionsScreen } from '../screens/dispatcher/ExceptionsScreen';
 import { FleetStaffScreen } from '../screens/dispatcher/FleetStaffScreen';
@@ -11,7 +11,7 @@ import { PersonFormScreen } from '../screens/dispatcher/PersonFormScreen';
 import { VehicleFormScreen } from '../screens/dispatcher/VehicleFormScreen';
 import { LiveMapScreen } from '../screens/dispatcher/LiveMapScreen';
 import { TripTrackScreen } from '../screens/dispatcher/TripTrackScreen';
-import { DeliveryEditorScreen } from '../screens/dispatcher/DeliveryEditorScreen';
+import { DeliveryFormScreen } from '../screens/dispatcher/DeliveryFormScreen';
 import { DeliveryListScreen } from '../screens/dispatcher/DeliveryListScreen';
 import { TripListScreen } from '../screens/dispatcher/TripListScreen';
 import { TripPlannerScreen } from '../screens/dispatcher/TripPlannerScreen';
@@ -24,8 +24,8 @@ import { Sidebar, SIDEBAR_SCREENS } from './Sidebar';
 
 const dispatcherScreens: Screens<DispatcherRoutes> = {
   Deliveries: DeliveryListScreen,
-  DeliveryForm: DeliveryEditorScreen,
-  Delivery: DeliveryEvidenceScreen,
+  DeliveryForm: DeliveryFormScreen,
+  Delivery: DeliveryRecordScreen,
   Trips: TripListScreen,
   TripPlanner: TripPlannerScreen,
   Trip: TripRecordScreen,

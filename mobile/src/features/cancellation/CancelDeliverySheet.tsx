@@ -24,10 +24,12 @@ export function CancelDeliverySheet({ deliveryId, open, onClose }: CancelDeliver
     onSaved: onClose,
     askBeforeLeaving: open,
   });
-  const confirm = <Button kind="alarm" label={t('evidence.actions.cancel')} busy={form.busy} onPress={form.submit} />;
+  const confirm = (
+    <Button kind="alarm" label={t('deliveryRecord.actions.cancel')} busy={form.busy} onPress={form.submit} />
+  );
   return (
-    <Sheet open={open} title={t('evidence.cancellation.title')} onClose={onClose} footer={confirm}>
-      <Words tone="soft">{t('evidence.cancellation.body')}</Words>
+    <Sheet open={open} title={t('deliveryRecord.cancellation.title')} onClose={onClose} footer={confirm}>
+      <Words tone="soft">{t('deliveryRecord.cancellation.body')}</Words>
       <Notice tone="red" message={form.problem} />
       <CancelReasonFields form={form} />
     </Sheet>

@@ -13,11 +13,11 @@ export function CancelReasonFields({ form }: { form: CheckedForm<CancelFields> }
   const say = useSay();
   const chosen = useWatch({ control: form.control, name: 'reasonCode' });
   const reasons = CANCEL_REASONS.map((value) => ({ value, label: say({ key: `reason.${value}` }) }));
-  const hint = t('evidence.cancellation.noteHint', { min: shortestNote(chosen), max: MAX_NOTE_LENGTH });
+  const hint = t('deliveryRecord.cancellation.noteHint', { min: shortestNote(chosen), max: MAX_NOTE_LENGTH });
   return (
     <>
-      <ChoiceField form={form} name="reasonCode" label={t('evidence.cancellation.reason')} choices={reasons} />
-      <TextField form={form} name="note" label={t('evidence.cancellation.note')} hint={hint} multiline />
+      <ChoiceField form={form} name="reasonCode" label={t('deliveryRecord.cancellation.reason')} choices={reasons} />
+      <TextField form={form} name="note" label={t('deliveryRecord.cancellation.note')} hint={hint} multiline />
     </>
   );
 }

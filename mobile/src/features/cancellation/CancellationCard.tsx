@@ -10,10 +10,10 @@ export function CancellationCard({ cancellation }: { cancellation: Cancellation 
   const reason = useSay()({ key: `reason.${cancellation.reasonCode}` });
   const when = useFormats().stamp(cancellation.createdAt);
   return (
-    <Card caption={t('evidence.cancellation.heading')}>
-      <Fact icon="close-circle-outline" label={t('evidence.cancellation.reason')} value={reason} />
-      <Fact icon="chatbox-outline" label={t('evidence.cancellation.note')} value={cancellation.note} />
-      <Fact icon="time-outline" label={t('evidence.cancellation.at')} value={when} />
+    <Card caption={t('deliveryRecord.cancellation.heading')}>
+      <Fact icon="close-circle-outline" label={t('deliveryRecord.cancellation.reason')} value={reason} />
+      <Fact icon="chatbox-outline" label={t('deliveryRecord.cancellation.note')} value={cancellation.note} />
+      <Fact icon="time-outline" label={t('deliveryRecord.cancellation.at')} value={when} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { SECOND } from '@fleet/domain/time';
 import type { Paged } from '@fleet/domain/wire/fields';
 import { useIsFocused } from '@react-navigation/native';
 import {
@@ -10,6 +11,9 @@ import {
 import { callServer, type CallOptions } from '../../api/http';
 
 const ROWS_PER_PAGE = 50;
+
+/** For what crews and colleagues change while it is on screen. As often as the Live Map, so that the two agree. */
+export const POLL_MS = 15 * SECOND;
 
 interface ReadOptions {
   query?: CallOptions['query'];

@@ -25,10 +25,10 @@ export function EtaMark({ stop, etaAt }: { stop: Timed; etaAt: string }): ReactE
   return (
     <>
       <Words kind="label" tone={late ? 'red' : 'violet'}>
-        {t('planning.eta', { time: timeOf(etaAt) })}
+        {t('deliveries.eta', { time: timeOf(etaAt) })}
       </Words>
-      {late && <Pill tone="red" icon="alert-circle-outline" label={t('planning.marks.missesWindow')} />}
-      {Date.parse(etaAt) < Date.parse(stop.windowStart) && <Pill tone="amber" label={t('planning.marks.early')} />}
+      {late && <Pill tone="red" icon="alert-circle-outline" label={t('deliveries.marks.missesWindow')} />}
+      {Date.parse(etaAt) < Date.parse(stop.windowStart) && <Pill tone="amber" label={t('deliveries.marks.early')} />}
     </>
   );
 }
@@ -48,11 +48,11 @@ export function DeliveryMarks({ delivery }: { delivery: Delivery }): ReactElemen
       <Words kind="note" tone="soft" style={{ flexGrow: 1 }}>
         {formats.window(delivery.windowStart, delivery.windowEnd)}
       </Words>
-      {deliveredAt && <Words kind="label">{t('planning.deliveredAt', { time: timeOf(deliveredAt) })}</Words>}
-      {arrivedAt && <Words kind="label">{t('planning.arrivedAt', { time: timeOf(arrivedAt) })}</Words>}
+      {deliveredAt && <Words kind="label">{t('deliveries.deliveredAt', { time: timeOf(deliveredAt) })}</Words>}
+      {arrivedAt && <Words kind="label">{t('deliveries.arrivedAt', { time: timeOf(arrivedAt) })}</Words>}
       {etaAt && !arrivedAt && !isFinal(status) && <EtaMark stop={delivery} etaAt={etaAt} />}
       {troubles.map((trouble) => (
-        <Pill key={trouble} tone="amber" icon="warning-outline" label={t(`planning.marks.${trouble}`)} />
+        <Pill key={trouble} tone="amber" icon="warning-outline" label={t(`deliveries.marks.${trouble}`)} />
       ))}
     </Inline>
   );

@@ -1,8 +1,5 @@
 import type { Delivery, DeliveryFilter } from '@fleet/domain/wire/deliveries';
-import { usePagedQuery, useSettled, type PagedQuery } from '../data';
-import { PLANNING_POLL_MS } from '../planning/polling';
-
-export const deliveryPath = (id: string): string => `/deliveries/${encodeURIComponent(id)}`;
+import { POLL_MS, usePagedQuery, useSettled, type PagedQuery } from '../data';
 
 interface DeliverySearch {
   status: DeliveryFilter | undefined;
@@ -12,5 +9,5 @@ interface DeliverySearch {
 }
 
 export function useDeliveryList({ typed, ...filters }: DeliverySearch): PagedQuery<Delivery> {
-  return usePagedQuery('/deliveries', { query: { ...filters, q: useSettled(typed) }, pollMs: PLANNING_POLL_MS });
+  return usePagedQuery('/deliveries', { query: { ...filters, q: useSettled(typed) }, pollMs: POLL_MS });
 }

@@ -46,17 +46,17 @@ function KnownCustomers({ form }: { form: DeliveryFormState }): ReactElement | n
 export function CustomerFields({ form }: { form: DeliveryFormState }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Section title={t('planning.form.customer')}>
+    <Section title={t('deliveryForm.customer')}>
       <TextField
         form={form}
         name="customerName"
-        label={t('planning.form.customerName')}
+        label={t('deliveryForm.customerName')}
         icon="person-outline"
         autoCapitalize="words"
         autoComplete="off"
       />
       <KnownCustomers form={form} />
-      <EmailField form={form} name="customerEmail" label={t('planning.form.customerEmail')} autoComplete="off" />
+      <EmailField form={form} name="customerEmail" label={t('deliveryForm.customerEmail')} autoComplete="off" />
     </Section>
   );
 }

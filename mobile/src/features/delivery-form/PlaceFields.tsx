@@ -14,11 +14,11 @@ export function PlaceFields({ form }: { form: DeliveryFormState }): ReactElement
   // The empty map opens where the company last delivered.
   const latest = useServerQuery<Paged<Delivery>>('/deliveries', { query: { limit: 1 } }).data?.items[0];
   return (
-    <Section title={t('planning.form.place')}>
+    <Section title={t('deliveryForm.place')}>
       <TextField
         form={form}
         name="address"
-        label={t('planning.form.address')}
+        label={t('deliveryForm.address')}
         icon="location-outline"
         autoComplete="off"
       />

@@ -32,15 +32,15 @@ export function WindowFields({ form }: { form: DeliveryFormState }): ReactElemen
   const zone = useAccount().company?.timeZone.replaceAll('_', ' ');
   useEndFollowsStart(form);
   return (
-    <Section title={t('planning.form.window')}>
+    <Section title={t('deliveryForm.window')}>
       {(['start', 'end'] as const).map((edge) => (
         <Inline key={edge} gap="snug" align="flex-start">
-          <WhenField grow form={form} mode="date" name={`window.${edge}Date`} label={t(`planning.form.${edge}Date`)} />
-          <WhenField grow form={form} mode="time" name={`window.${edge}Time`} label={t(`planning.form.${edge}Time`)} />
+          <WhenField grow form={form} mode="date" name={`window.${edge}Date`} label={t(`deliveryForm.${edge}Date`)} />
+          <WhenField grow form={form} mode="time" name={`window.${edge}Time`} label={t(`deliveryForm.${edge}Time`)} />
         </Inline>
       ))}
       <Words kind="note" tone="soft">
-        {t('planning.form.zone', { zone })}
+        {t('deliveryForm.zone', { zone })}
       </Words>
     </Section>
   );

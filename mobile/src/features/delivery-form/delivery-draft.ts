@@ -26,7 +26,7 @@ export function draftRules(clock: CompanyTime, t: TFunction): z.ZodType<Delivery
     const windowEnd = clock.fromWall({ date: endDate, time: endTime });
     if (windowStart === null || windowEnd === null) {
       const path = [windowStart === null ? 'startTime' : 'endTime'];
-      context.addIssue({ code: 'custom', message: t('planning.form.skippedTime'), path });
+      context.addIssue({ code: 'custom', message: t('deliveryForm.skippedTime'), path });
       return z.NEVER;
     }
     if (endsBeforeItStarts({ windowStart, windowEnd }))
@@ -36,7 +36,7 @@ export function draftRules(clock: CompanyTime, t: TFunction): z.ZodType<Delivery
   const pin = deliveryFields
     .pick({ lat: true, lon: true })
     .nullable()
-    .refine((point): point is Point => point !== null, t('planning.form.pinMissing'));
+    .refine((point): point is Point => point !== null, t('deliveryForm.pinMissing'));
   return deliveryFields
     .pick({ customerName: true, customerEmail: true, address: true, itemsNote: true })
     .extend({ pin, window })

@@ -2,10 +2,11 @@ import type { Delivery, DeliveryBody } from '@fleet/domain/wire/deliveries';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callServer } from '../../api/http';
-import { deliveryPath } from '../deliveries/use-delivery-list';
+import { deliveryPath } from '../data/record-paths';
 import { useFormats } from '../format';
 import { useCheckedForm, type CheckedForm } from '../forms';
-import { changesBetween, useCreateOnce } from '../data/use-saving';
+import { changesBetween } from '../forms/changes-between';
+import { useCreateOnce } from '../forms/use-create-once';
 import { blankDraft, copiedDraft, draftOf, draftRules, type DeliveryDraft } from './delivery-draft';
 
 export type DeliveryFormState = CheckedForm<DeliveryDraft, DeliveryBody>;

@@ -9,10 +9,10 @@ export function DeliveryFacts({ delivery, children }: { delivery: Delivery; chil
   const { t } = useTranslation();
   const span = useFormats().window(delivery.windowStart, delivery.windowEnd);
   return (
-    <Card caption={t('evidence.facts.heading')}>
-      <Fact icon="location-outline" label={t('evidence.facts.address')} value={delivery.address} />
-      <Fact icon="calendar-outline" label={t('evidence.facts.window')} value={span} />
-      <Fact icon="cube-outline" label={t('evidence.facts.items')} value={delivery.itemsNote} />
+    <Card caption={t('deliveryRecord.facts.heading')}>
+      <Fact icon="location-outline" label={t('deliveryRecord.facts.address')} value={delivery.address} />
+      <Fact icon="calendar-outline" label={t('deliveryRecord.facts.window')} value={span} />
+      <Fact icon="cube-outline" label={t('deliveryRecord.facts.items')} value={delivery.itemsNote} />
       {children}
     </Card>
   );

@@ -9,7 +9,7 @@ const MILESTONES: readonly DeliveryStatus[] = ['assigned', 'en_route', 'arrived'
 
 /** A cancelled delivery has no progress. `brief` is the bar alone, for a list. */
 export function DeliveryProgress({ status, brief }: { status: DeliveryStatus; brief?: boolean }): ReactElement | null {
-  const label = useTranslation().t('evidence.facts.progress');
+  const label = useTranslation().t('deliveryRecord.facts.progress');
   const say = useSay();
   if (status === 'cancelled') return null;
   const reached = MILESTONES.indexOf(status) + 1;

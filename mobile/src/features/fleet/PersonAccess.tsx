@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { explainFailure } from '../../api/failure';
 import { Button, Notice, Section, Words } from '../../components';
+import { personPath } from '../data/record-paths';
 import { ActiveControl } from './ActiveControl';
 import { InviteCodeDialog } from './InviteCodeDialog';
-import { personPath, useNewCode } from './records';
+import { useNewCode } from './records';
 
 export function PersonAccess({ person }: { person: User }): ReactElement {
   const { t } = useTranslation();

@@ -6,16 +6,14 @@ import type * as z from 'zod';
 import { callServer } from '../../api/http';
 import { keepProfile } from '../../store/session';
 import { useAccount } from '../account/use-account';
-import { useCreateOnce } from '../data/use-saving';
+import { personPath, vehiclePath } from '../data/record-paths';
 import { useCheckedForm, type CheckedForm } from '../forms';
+import { useCreateOnce } from '../forms/use-create-once';
 
 const vehicleEntry = vehicleBody.pick({ label: true, plate: true });
 const personEntry = userBody.pick({ name: true, email: true, role: true, phone: true });
 
 export type PersonStart = { role?: Role; name?: string; email?: string };
-
-export const vehiclePath = (id: string): string => `/vehicles/${encodeURIComponent(id)}`;
-export const personPath = (id: string): string => `/users/${encodeURIComponent(id)}`;
 
 const requestCode = (userId: string): Promise<Invitation> => callServer('POST', `${personPath(userId)}/invite`);
 

@@ -2,16 +2,15 @@ import type { Dashboard } from '@fleet/domain/wire/overview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountTile, Inline, LoadingBlocks } from '../../components';
-import { Loaded, useServerQuery } from '../data';
+import { Loaded, POLL_MS, useServerQuery } from '../data';
 import { useStack, type DispatcherRoutes } from '../routes';
-import { KEPT_FRESH } from './freshness';
 
 export function TodayCounts(): ReactElement {
   const { t } = useTranslation();
   const stack = useStack<DispatcherRoutes>();
   return (
     <Loaded
-      query={useServerQuery<Dashboard>('/dashboard', KEPT_FRESH)}
+      query={useServerQuery<Dashboard>('/dashboard', { pollMs: POLL_MS })}
       loading={<LoadingBlocks count={1} height={136} />}
     >
       {({ activeTrips, openDeliveries, exceptionsToday }) => (

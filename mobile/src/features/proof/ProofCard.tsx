@@ -8,21 +8,11 @@ export function ProofCard({ delivery, proof, audience }: ProofRecordProps): Reac
   const { t } = useTranslation();
   const print = useSheetPrinter(delivery, proof);
   return (
-    <Card caption={t('evidence.proof.heading')}>
+    <Card caption={t('proof.heading')}>
       <ProofRecord delivery={delivery} proof={proof} audience={audience} />
-      <Button
-        icon="print-outline"
-        label={t('evidence.proof.print')}
-        disabled={!print}
-        onPress={() => print?.(audience)}
-      />
+      <Button icon="print-outline" label={t('proof.print')} disabled={!print} onPress={() => print?.(audience)} />
       {audience === 'office' && (
-        <Button
-          kind="link"
-          label={t('evidence.proof.printForCustomer')}
-          disabled={!print}
-          onPress={() => print?.('customer')}
-        />
+        <Button kind="link" label={t('proof.printForCustomer')} disabled={!print} onPress={() => print?.('customer')} />
       )}
     </Card>
   );

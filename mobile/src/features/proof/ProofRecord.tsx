@@ -17,7 +17,7 @@ const SHORT_VALUE_LENGTH = 24;
 
 /** A signature and what is known about it. Short facts stand two to a row. */
 export function ProofRecord({ delivery, proof, audience }: ProofRecordProps): ReactElement {
-  const receiver = { label: useTranslation().t('evidence.proof.receiver'), value: proof.receiverName };
+  const receiver = { label: useTranslation().t('proof.receiver'), value: proof.receiverName };
   const statements = useProofStatements(delivery, proof)[audience];
   return (
     <>

@@ -10,7 +10,7 @@ import { useSignatureImage } from './use-signature';
 const SIGNATURE_HEIGHT = 160;
 
 export function SignatureImage({ proof }: { proof: Proof }): ReactElement {
-  const label = useTranslation().t('evidence.proof.signatureOf', { name: proof.receiverName });
+  const label = useTranslation().t('proof.signatureOf', { name: proof.receiverName });
   const sheet = useSheet();
   return (
     <Loaded query={useSignatureImage(proof)} loading={<LoadingBlocks count={1} height={SIGNATURE_HEIGHT} />}>

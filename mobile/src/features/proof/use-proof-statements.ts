@@ -21,11 +21,11 @@ export function useProofStatements(delivery: DeliveryDetail, proof: Proof): Reco
   function clockCorrection(): string | null {
     const shiftMs = Math.abs(fromIso(proof.signedAt) - fromIso(proof.capturedAt));
     if (shiftMs < CLOCK_TOLERANCE_MS) return null;
-    return t('evidence.proof.clockCorrected', { time: stamp(proof.capturedAt), amount: duration(shiftMs / SECOND) });
+    return t('proof.clockCorrected', { time: stamp(proof.capturedAt), amount: duration(shiftMs / SECOND) });
   }
 
   function checkIn(): string | null {
-    if (proof.checkInDistanceM === null) return proof.state === 'applied' ? t('evidence.proof.unverified') : null;
+    if (proof.checkInDistanceM === null) return proof.state === 'applied' ? t('proof.unverified') : null;
     const verdict = say({ key: 'attempt.accepted', values: { distanceM: proof.checkInDistanceM } });
     return delivery.checkInAt === null ? verdict : `${verdict} (${stamp(delivery.checkInAt)})`;
   }
@@ -34,22 +34,22 @@ export function useProofStatements(delivery: DeliveryDetail, proof: Proof): Reco
   function place(): string | null {
     const { lat, lon, locationVerified } = proof;
     if (locationVerified) return null;
-    if (lat === null || lon === null) return t('evidence.held.noPlace');
-    return t('evidence.held.distance', { distance: distance(distanceM(delivery, { lat, lon })) });
+    if (lat === null || lon === null) return t('proof.held.noPlace');
+    return t('proof.held.distance', { distance: distance(distanceM(delivery, { lat, lon })) });
   }
 
   const lines: [label: string, value: string | null | undefined, only?: Audience][] = [
-    [t('evidence.proof.collectedBy'), proof.capturedByName],
-    [t('evidence.proof.signed'), stamp(proof.signedAt)],
-    [t('evidence.proof.received'), stamp(proof.receivedAt)],
-    [t('evidence.proof.clock'), clockCorrection()],
-    [t('evidence.proof.checkIn'), checkIn()],
-    [t('evidence.proof.witness'), attempt && say(describeTestimony(attempt.role, attempt)), 'office'],
-    [t('evidence.proof.flags'), attempt?.flags.map((flag) => say({ key: `flag.${flag}` })).join('. '), 'office'],
-    [t('evidence.held.place'), place(), 'office'],
-    [t('evidence.proof.heldBecause'), proof.holdReason && say({ key: `held.${proof.holdReason}` }), 'office'],
-    [t('evidence.proof.reviewNote'), proof.reviewNote, 'office'],
-    [t('evidence.proof.digest'), proof.signatureSha256],
+    [t('proof.collectedBy'), proof.capturedByName],
+    [t('proof.signed'), stamp(proof.signedAt)],
+    [t('proof.received'), stamp(proof.receivedAt)],
+    [t('proof.clock'), clockCorrection()],
+    [t('proof.checkIn'), checkIn()],
+    [t('proof.witness'), attempt && say(describeTestimony(attempt.role, attempt)), 'office'],
+    [t('proof.flags'), attempt?.flags.map((flag) => say({ key: `flag.${flag}` })).join('. '), 'office'],
+    [t('proof.held.place'), place(), 'office'],
+    [t('proof.heldBecause'), proof.holdReason && say({ key: `held.${proof.holdReason}` }), 'office'],
+    [t('proof.reviewNote'), proof.reviewNote, 'office'],
+    [t('proof.digest'), proof.signatureSha256],
   ];
   const shownTo = (audience: Audience): Statement[] =>
     lines.flatMap(([label, value, only = audience]) => (value && only === audience ? [{ label, value }] : []));

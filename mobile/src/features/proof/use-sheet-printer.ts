@@ -20,28 +20,28 @@ export function useSheetPrinter(delivery: DeliveryDetail, proof: Proof): ((audie
   if (uri === undefined || company === null) return null;
 
   const facts = [
-    { label: t('evidence.facts.customer'), value: delivery.customerName },
-    { label: t('evidence.facts.address'), value: delivery.address },
-    { label: t('evidence.facts.items'), value: delivery.itemsNote || '—' },
-    { label: t('evidence.facts.window'), value: `${stamp(delivery.windowStart)} – ${stamp(delivery.windowEnd)}` },
-    { label: t('evidence.sheet.reference'), value: delivery.id },
+    { label: t('deliveryRecord.facts.customer'), value: delivery.customerName },
+    { label: t('deliveryRecord.facts.address'), value: delivery.address },
+    { label: t('deliveryRecord.facts.items'), value: delivery.itemsNote || '—' },
+    { label: t('deliveryRecord.facts.window'), value: `${stamp(delivery.windowStart)} – ${stamp(delivery.windowEnd)}` },
+    { label: t('proof.sheet.reference'), value: delivery.id },
   ];
   return (audience) => {
     const page = renderSheet({
       language: i18n.language,
       company: company.name,
-      title: t('evidence.proof.heading'),
-      copy: t(`evidence.sheet.${audience}Copy`),
+      title: t('proof.heading'),
+      copy: t(`proof.sheet.${audience}Copy`),
       signature: {
         uri,
-        description: t('evidence.proof.signatureOf', { name: proof.receiverName }),
-        receiver: { label: t('evidence.proof.receiver'), value: proof.receiverName },
+        description: t('proof.signatureOf', { name: proof.receiverName }),
+        receiver: { label: t('proof.receiver'), value: proof.receiverName },
       },
       sections: [
-        { heading: t('evidence.sheet.delivery'), statements: facts },
-        { heading: t('evidence.sheet.record'), statements: statements[audience] },
+        { heading: t('proof.sheet.delivery'), statements: facts },
+        { heading: t('proof.sheet.record'), statements: statements[audience] },
       ],
-      footnote: `${t('evidence.sheet.zone', { zone: company.timeZone })} ${t('evidence.sheet.digestNote')}`,
+      footnote: `${t('proof.sheet.zone', { zone: company.timeZone })} ${t('proof.sheet.digestNote')}`,
     });
     printPage(page).catch((failure) => toast(explainFailure(failure), 'red'));
   };

@@ -3,9 +3,8 @@ import type { PlanPreview, Trip } from '@fleet/domain/wire/trips';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Column, Notice, WhenField } from '../../components';
+import { Column, Notice, SideBySide, WhenField } from '../../components';
 import { useFormats } from '../format';
-import { SideBySide } from '../planning/SideBySide';
 import { PersonPicker, VehiclePicker } from './CrewPickers';
 import type { TripForm } from './use-trip-form';
 
@@ -23,16 +22,16 @@ export function AssignmentFields({ form, edited, stops, clashes }: AssignmentFie
   const dated = date !== '' && edited?.status !== 'active';
   const otherDays = stops.filter((stop) => date < wall(stop.windowStart).date || date > wall(stop.windowEnd).date);
   const warnings = [
-    ...new Set(clashes.map(({ field }) => t(`planning.planner.clash.${field}`))),
-    dated && date < today() && t('planning.planner.pastDate'),
-    dated && otherDays.length > 0 && t('planning.planner.otherDay', { count: otherDays.length }),
+    ...new Set(clashes.map(({ field }) => t(`tripPlanner.clash.${field}`))),
+    dated && date < today() && t('tripPlanner.pastDate'),
+    dated && otherDays.length > 0 && t('tripPlanner.otherDay', { count: otherDays.length }),
   ];
   const picker = { form, edited };
   return (
     <Column>
       <SideBySide gap="snug">
         <VehiclePicker {...picker} />
-        <WhenField form={form} name="date" mode="date" label={t('planning.dates.label')} />
+        <WhenField form={form} name="date" mode="date" label={t('filters.dates.label')} />
       </SideBySide>
       <SideBySide gap="snug">
         <PersonPicker {...picker} role="driver" />

@@ -15,7 +15,7 @@ function useActiveOnes<Item>(path: string, role?: CrewRole): { items: Item[]; se
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const query = usePagedQuery<Item>(path, { query: { role, active: true, q: useSettled(typed) } });
-  const nothing = <Words tone="soft">{t(typed ? 'common.noMatches' : 'planning.planner.noneYet')}</Words>;
+  const nothing = <Words tone="soft">{t(typed ? 'common.noMatches' : 'tripPlanner.noneYet')}</Words>;
   return {
     items: query.data ?? [],
     searching: {
@@ -40,7 +40,7 @@ export function VehiclePicker({ edited, ...field }: PickerProps): ReactElement {
       {...searching}
       name="vehicleId"
       icon="bus-outline"
-      label={t('planning.planner.vehicle')}
+      label={t('tripPlanner.vehicle')}
       firstLabel={edited?.vehicle.label}
       choices={items.map(({ id, label, plate }) => ({ value: id, label, hint: plate }))}
     />
@@ -53,12 +53,12 @@ export function PersonPicker({ role, edited, ...field }: PickerProps & { role: C
   const people = items.map(({ id, name, email, joined }) => ({
     value: id,
     label: name,
-    hint: joined ? email : t('planning.planner.notJoined'),
+    hint: joined ? email : t('tripPlanner.notJoined'),
   }));
   const shared = { ...field, ...searching, firstLabel: edited?.[role]?.name };
   if (role === 'helper') {
-    const label = t('common.optional', { label: t('planning.planner.helper') });
-    const choices = [{ value: null, label: t('planning.trip.noHelper') }, ...people];
+    const label = t('common.optional', { label: t('tripPlanner.helper') });
+    const choices = [{ value: null, label: t('trips.record.noHelper') }, ...people];
     return <PickerField {...shared} name="helperId" icon="people-outline" label={label} choices={choices} />;
   }
   const fixed = edited?.status === 'active';
@@ -67,10 +67,10 @@ export function PersonPicker({ role, edited, ...field }: PickerProps & { role: C
       {...shared}
       name="driverId"
       icon="person-outline"
-      label={t('planning.planner.driver')}
+      label={t('tripPlanner.driver')}
       choices={people}
       disabled={fixed}
-      hint={fixed ? t('planning.planner.driverFixed') : undefined}
+      hint={fixed ? t('tripPlanner.driverFixed') : undefined}
     />
   );
 }

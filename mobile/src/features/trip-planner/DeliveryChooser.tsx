@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Blank, Button, Card, Inline, Notice, OptionRow, SearchBox, Sheet, Words } from '../../components';
 import { PagedList, type PagedQuery } from '../data';
 import { useDeliveryList } from '../deliveries/use-delivery-list';
+import { DayFilter } from '../filters/DayFilter';
 import { useFormats } from '../format';
-import { DayFilter } from '../planning/DayFilter';
 import { useStack, type DispatcherRoutes } from '../routes';
 import type { PlannedStops } from './use-planned-stops';
 
@@ -34,7 +34,7 @@ export function DeliveryChooser({ plan, onClose }: { plan: PlannedStops; onClose
   const row = (delivery: Delivery): ReactElement => {
     const ticked = chosenIds.has(delivery.id);
     const window = formats.window(delivery.windowStart, delivery.windowEnd);
-    const when = delivery.needsReplanning ? `${t('planning.marks.needsReplanning')} · ${window}` : window;
+    const when = delivery.needsReplanning ? `${t('deliveries.marks.needsReplanning')} · ${window}` : window;
     return (
       <Card kind="rows" selected={ticked}>
         <OptionRow
@@ -52,19 +52,19 @@ export function DeliveryChooser({ plan, onClose }: { plan: PlannedStops; onClose
   };
   const header = (
     <>
-      <SearchBox label={t('planning.deliveries.search')} value={typed} onChange={setTyped} />
+      <SearchBox label={t('deliveries.search')} value={typed} onChange={setTyped} />
       <DayFilter date={date} onChange={setDate} />
       <Inline>
         {unchosen.length > 0 && !full && (
           <Button
             kind="link"
-            label={t('planning.picker.selectAll')}
+            label={t('tripPlanner.chooser.selectAll')}
             disabled={query.isPlaceholderData}
             onPress={() => setChosen([...chosen, ...unchosen].slice(0, plan.room))}
           />
         )}
         {chosen.length > 0 && (
-          <Button kind="link" label={t('planning.picker.selectNone')} onPress={() => setChosen([])} />
+          <Button kind="link" label={t('tripPlanner.chooser.selectNone')} onPress={() => setChosen([])} />
         )}
       </Inline>
     </>
@@ -73,29 +73,29 @@ export function DeliveryChooser({ plan, onClose }: { plan: PlannedStops; onClose
     onClose();
     act();
   };
-  const create = { label: t('planning.deliveries.add'), onPress: closeAnd(() => stack.navigate('DeliveryForm')) };
+  const create = { label: t('deliveries.add'), onPress: closeAnd(() => stack.navigate('DeliveryForm')) };
   const empty = filtered ? (
-    <Words tone="soft">{t('planning.noMatch.title')}</Words>
+    <Words tone="soft">{t('filters.noMatch.title')}</Words>
   ) : (
     <Blank
       icon="cube-outline"
-      title={t('planning.picker.emptyTitle')}
-      message={t('planning.picker.emptyBody')}
+      title={t('tripPlanner.chooser.emptyTitle')}
+      message={t('tripPlanner.chooser.emptyBody')}
       action={create}
     />
   );
   const footer = (
     <>
-      {full && <Notice tone="amber" message={t('planning.planner.full', { max: MAX_STOPS })} />}
+      {full && <Notice tone="amber" message={t('tripPlanner.full', { max: MAX_STOPS })} />}
       <Button
-        label={t('planning.picker.add', { count: chosen.length })}
+        label={t('tripPlanner.chooser.add', { count: chosen.length })}
         disabled={chosen.length === 0}
         onPress={closeAnd(() => plan.moves.add(chosen))}
       />
     </>
   );
   return (
-    <Sheet open fill title={t('planning.planner.addDeliveries')} onClose={onClose} footer={footer}>
+    <Sheet open fill title={t('tripPlanner.addDeliveries')} onClose={onClose} footer={footer}>
       <PagedList
         query={{ ...query, data: candidates } as PagedQuery<Delivery>}
         keyOf={({ id }) => id}

@@ -7,7 +7,7 @@ import { columnOf, SMALL_BATCHES } from '../../components/page-frame';
 import { useStack, type DispatcherRoutes } from '../routes';
 import { AssignmentFields } from './AssignmentFields';
 import { DeliveryChooser } from './DeliveryChooser';
-import { FirstSteps } from './FirstSteps';
+import { MissingFleet } from './MissingFleet';
 import { PlannedStop } from './PlannedStop';
 import { LateStops, PlanSummary } from './PlanSummary';
 import { PositionSheet } from './PositionSheet';
@@ -26,22 +26,16 @@ export function PlanEditor(source: PlanSource): ReactElement {
   const [moving, setMoving] = useState<Delivery>();
   const legs = new Map(preview.data?.legs.map((leg) => [leg.deliveryId, leg]));
   const { deliveryIds: stopsError, ...fieldErrors } = form.formState.errors;
-  const unfinished = Object.keys(fieldErrors).length > 0 ? t('planning.checkFields') : stopsError?.message;
+  const unfinished = Object.keys(fieldErrors).length > 0 ? t('common.checkFields') : stopsError?.message;
 
   const add = (
-    <Button
-      small
-      kind="tinted"
-      icon="add"
-      label={t('planning.planner.addDeliveries')}
-      onPress={() => setChoosing(true)}
-    />
+    <Button small kind="tinted" icon="add" label={t('tripPlanner.addDeliveries')} onPress={() => setChoosing(true)} />
   );
   const head = (
     <Column>
-      {!edited && <FirstSteps />}
+      {!edited && <MissingFleet />}
       <AssignmentFields form={form} edited={edited} stops={plan.stops} clashes={preview.data?.clashes ?? []} />
-      <Section title={t('planning.trip.stops')} trailing={add}>
+      <Section title={t('trips.record.stops')} trailing={add}>
         <PlanSummary plan={plan} preview={preview} />
       </Section>
     </Column>
@@ -49,13 +43,13 @@ export function PlanEditor(source: PlanSource): ReactElement {
   return (
     <Page
       fill
-      title={t(edited ? 'planning.trip.edit' : 'planning.trips.add')}
+      title={t(edited ? 'trips.record.edit' : 'trips.add')}
       problem={form.problem ?? unfinished}
       footer={
         <>
           <LateStops stops={plan.stops} legs={preview.data?.legs} />
           <Button
-            label={t(form.problem ? 'common.retry' : 'planning.planner.save')}
+            label={t(form.problem ? 'common.retry' : 'tripPlanner.save')}
             busy={form.busy}
             onPress={form.submit}
           />

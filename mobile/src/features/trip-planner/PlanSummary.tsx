@@ -20,26 +20,21 @@ export function PlanSummary({
   const formats = useFormats();
   const { stops, closedCount } = plan;
   const totals = [
-    t('planning.trips.stops', { count: stops.length }),
-    preview.data && t('planning.trips.planned', { duration: formats.duration(preview.data.plannedDurationSec) }),
+    t('trips.stops', { count: stops.length }),
+    preview.data && t('trips.planned', { duration: formats.duration(preview.data.plannedDurationSec) }),
   ];
   const hints = [
-    closedCount > 0 && t('planning.planner.closed', { count: closedCount }),
-    stops.length > 2 && t('planning.planner.moveHint'),
+    closedCount > 0 && t('tripPlanner.closed', { count: closedCount }),
+    stops.length > 2 && t('tripPlanner.moveHint'),
   ].filter(Boolean);
   return (
     <>
       <Inline spread wrap>
         <Words kind="label" tone="soft">
-          {stops.length === 0 ? t('planning.planner.noStops') : totals.filter(Boolean).join(' · ')}
+          {stops.length === 0 ? t('tripPlanner.noStops') : totals.filter(Boolean).join(' · ')}
         </Words>
         {stops.length > 1 && (
-          <Button
-            kind="link"
-            icon="swap-vertical"
-            label={t('planning.planner.sortByWindow')}
-            onPress={plan.sortByWindow}
-          />
+          <Button kind="link" icon="swap-vertical" label={t('tripPlanner.sortByWindow')} onPress={plan.sortByWindow} />
         )}
       </Inline>
       {hints.length > 0 && (
@@ -49,7 +44,7 @@ export function PlanSummary({
       )}
       <Notice
         tone="amber"
-        message={preview.error && t('planning.planner.noEtas', { reason: explainFailure(preview.error) })}
+        message={preview.error && t('tripPlanner.noEtas', { reason: explainFailure(preview.error) })}
         action={{ label: t('common.retry'), onPress: () => void preview.refetch(), busy: preview.isFetching }}
       />
     </>
@@ -67,5 +62,5 @@ export function LateStops({
   const { t } = useTranslation();
   const etas = new Map(legs.map(({ deliveryId, etaAt }) => [deliveryId, etaAt]));
   const count = stops.filter((stop) => arrivesLate(stop, etas.get(stop.id) ?? stop.windowEnd)).length;
-  return count > 0 ? <Notice tone="amber" message={t('planning.planner.late', { count })} /> : null;
+  return count > 0 ? <Notice tone="amber" message={t('tripPlanner.late', { count })} /> : null;
 }

@@ -32,7 +32,7 @@ export const PlannedStop = memo(function PlannedStop(props: PlannedStopProps): R
       <Inline gap="hair" align="flex-start">
         <Column gap="hair">
           <Tap
-            aria-label={t('planning.planner.moveTo', named)}
+            aria-label={t('tripPlanner.moveTo', named)}
             onPress={() => onAskPosition(stop)}
             style={{ alignItems: 'center', justifyContent: 'center' }}
           >
@@ -41,7 +41,7 @@ export const PlannedStop = memo(function PlannedStop(props: PlannedStopProps): R
           <IconButton
             icon="close"
             tone="soft"
-            label={t('planning.planner.remove', named)}
+            label={t('tripPlanner.remove', named)}
             disabled={closed}
             onPress={() => moves.remove(stop.id)}
           />
@@ -57,7 +57,7 @@ export const PlannedStop = memo(function PlannedStop(props: PlannedStopProps): R
             {etaAt && <EtaMark stop={stop} etaAt={etaAt} />}
             {legSec ? (
               <Words kind="note" tone="soft">
-                {t('planning.planner.drive', { duration: formats.duration(legSec) })}
+                {t('tripPlanner.drive', { duration: formats.duration(legSec) })}
               </Words>
             ) : null}
             {stop.status !== 'pending' && stop.status !== 'assigned' && <DeliveryPill status={stop.status} />}
@@ -66,13 +66,13 @@ export const PlannedStop = memo(function PlannedStop(props: PlannedStopProps): R
         <Column gap="hair">
           <IconButton
             icon="arrow-up"
-            label={t('planning.planner.moveUp', named)}
+            label={t('tripPlanner.moveUp', named)}
             disabled={index === 0}
             onPress={() => moves.move(stop.id, index - 1)}
           />
           <IconButton
             icon="arrow-down"
-            label={t('planning.planner.moveDown', named)}
+            label={t('tripPlanner.moveDown', named)}
             disabled={last}
             onPress={() => moves.move(stop.id, index + 1)}
           />

@@ -15,10 +15,10 @@ export function PositionSheet({ stop, plan, onClose }: PositionSheetProps): Reac
   const { t } = useTranslation();
   return (
     <PickerSheet
-      title={t('planning.planner.moveTitle', { customer: stop.customerName })}
+      title={t('tripPlanner.moveTitle', { customer: stop.customerName })}
       choices={plan.stops.map(({ customerName }, index) => ({
         value: index,
-        label: t('planning.planner.position', { order: plan.orders[index] }),
+        label: t('tripPlanner.position', { order: plan.orders[index] }),
         hint: customerName,
       }))}
       value={plan.stops.findIndex(({ id }) => id === stop.id)}

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { callServer } from '../../api/http';
-import { PLANNING_POLL_MS } from '../planning/polling';
+import { POLL_MS } from '../data';
 import type { TripForm } from './use-trip-form';
 
 /** The server's ETAs and clashes for the plan as it stands in the form. */
@@ -21,7 +21,7 @@ export function usePlanPreview({ control }: TripForm, tripId: string | undefined
     queryKey: ['/trips/preview', body],
     queryFn: ({ signal }) => callServer<PlanPreview>('POST', '/trips/preview', { body, signal }),
     placeholderData: keepPreviousData,
-    refetchInterval: PLANNING_POLL_MS,
+    refetchInterval: POLL_MS,
     enabled: useIsFocused(),
     gcTime: 0,
   });

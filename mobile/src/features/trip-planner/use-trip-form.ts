@@ -5,10 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { callServer } from '../../api/http';
+import { tripPath } from '../data/record-paths';
 import { useFormats } from '../format';
 import { useCheckedForm, type CheckedForm } from '../forms';
-import { changesBetween, useCreateOnce } from '../data/use-saving';
-import { tripPath } from '../trips/use-trips';
+import { changesBetween } from '../forms/changes-between';
+import { useCreateOnce } from '../forms/use-create-once';
 
 export interface TripDraft {
   vehicleId: string;
@@ -47,8 +48,8 @@ export function useTripForm({ edited, firstStops = [] }: PlanSource, onSaved: (s
     };
   });
   const schema = tripBody.omit({ clientId: true }).extend({
-    vehicleId: z.string().min(1, t('planning.planner.choose.vehicleId')),
-    driverId: z.string().min(1, t('planning.planner.choose.driverId')),
+    vehicleId: z.string().min(1, t('tripPlanner.choose.vehicleId')),
+    driverId: z.string().min(1, t('tripPlanner.choose.driverId')),
   });
 
   function send(draft: TripDraft): Promise<Trip> {

@@ -6,8 +6,8 @@ import * as z from 'zod';
 import { callServer } from '../../api/http';
 import { Button, Dialog, Notice, TextField, Words } from '../../components';
 import { newClientId } from '../../services/ids';
+import { tripPath } from '../data/record-paths';
 import { useCheckedForm } from '../forms';
-import { tripPath } from './use-trips';
 
 const schema = z.object({ note: dispatcherNote });
 
@@ -32,14 +32,14 @@ export function StopTripDialog({ trip, open, onClose }: StopTripDialogProps): Re
   const footer = (
     <>
       <Button grow kind="outline" label={t('common.cancel')} onPress={onClose} />
-      <Button grow kind="alarm" label={t('planning.trip.stop')} busy={form.busy} onPress={form.submit} />
+      <Button grow kind="alarm" label={t('trips.record.stop')} busy={form.busy} onPress={form.submit} />
     </>
   );
   return (
-    <Dialog open={open} title={t('planning.trip.stopTitle')} onClose={onClose} footer={footer}>
-      <Words tone="soft">{t('planning.trip.stopBody')}</Words>
-      {count > 0 && <Notice tone="amber" message={t('planning.trip.stopOpen', { count })} />}
-      <TextField form={form} name="note" multiline label={t('planning.trip.stopNote')} />
+    <Dialog open={open} title={t('trips.record.stopTitle')} onClose={onClose} footer={footer}>
+      <Words tone="soft">{t('trips.record.stopBody')}</Words>
+      {count > 0 && <Notice tone="amber" message={t('trips.record.stopOpen', { count })} />}
+      <TextField form={form} name="note" multiline label={t('trips.record.stopNote')} />
       <Notice tone="red" message={form.problem} />
     </Dialog>
   );

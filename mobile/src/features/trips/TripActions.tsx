@@ -17,13 +17,13 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement {
   const removal = useTripRemoval(trip.id, () => stack.popTo('Trips'));
 
   async function confirmRemoval(): Promise<void> {
-    const question = { title: t('planning.trip.deleteTitle'), message: t('planning.trip.deleteBody'), alarm: true };
-    if (await ask({ ...question, yes: t('planning.trip.delete'), no: t('planning.trip.keep') })) removal.mutate();
+    const question = { title: t('trips.record.deleteTitle'), message: t('trips.record.deleteBody'), alarm: true };
+    if (await ask({ ...question, yes: t('trips.record.delete'), no: t('trips.record.keep') })) removal.mutate();
   }
 
   if (trip.status === 'stopped')
     return (
-      <Button label={t('planning.trip.replan')} onPress={() => stack.navigate('TripPlanner', { leftBy: trip.id })} />
+      <Button label={t('trips.record.replan')} onPress={() => stack.navigate('TripPlanner', { leftBy: trip.id })} />
     );
   return (
     <>
@@ -33,14 +33,14 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement {
           <Button
             grow
             kind="caution"
-            label={t('planning.trip.delete')}
+            label={t('trips.record.delete')}
             busy={removal.isPending}
             onPress={() => void confirmRemoval()}
           />
         ) : (
-          <Button grow kind="caution" label={t('planning.trip.stop')} onPress={() => setStopping(true)} />
+          <Button grow kind="caution" label={t('trips.record.stop')} onPress={() => setStopping(true)} />
         )}
-        <Button grow label={t('planning.trip.edit')} onPress={() => stack.navigate('TripPlanner', { id: trip.id })} />
+        <Button grow label={t('trips.record.edit')} onPress={() => stack.navigate('TripPlanner', { id: trip.id })} />
       </Inline>
       <StopTripDialog trip={trip} open={stopping} onClose={() => setStopping(false)} />
     </>

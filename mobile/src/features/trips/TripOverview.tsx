@@ -14,7 +14,7 @@ function CrewMemberRow({ role, member }: { role: CrewRole; member: Trip['driver'
   const roleName = useSay()({ key: `role.${role}` });
   const { name, phone } = member;
   const call = (number: string): void =>
-    void openDialler(number).catch(() => toast(t('planning.trip.noDialler'), 'red'));
+    void openDialler(number).catch(() => toast(t('trips.record.noDialler'), 'red'));
   return (
     <Row
       icon={role === 'driver' ? 'person-outline' : 'people-outline'}
@@ -25,7 +25,7 @@ function CrewMemberRow({ role, member }: { role: CrewRole; member: Trip['driver'
           <IconButton
             icon="call-outline"
             tone="violet"
-            label={t('planning.trip.call', { name })}
+            label={t('trips.record.call', { name })}
             onPress={() => call(phone)}
           />
         ) : null
@@ -38,18 +38,16 @@ function TripTiming({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const { startedAt, stoppedAt, stopCount, closedStopCount } = trip;
-  const progress = t('planning.trips.progress', { closed: closedStopCount, total: stopCount });
+  const progress = t('trips.progress', { closed: closedStopCount, total: stopCount });
   const times = [
-    startedAt ? t('planning.trip.startedAt', { time: formats.dayAndTime(startedAt) }) : t('planning.trip.waiting'),
-    stoppedAt && t('planning.trip.stoppedAt', { time: formats.dayAndTime(stoppedAt) }),
+    startedAt ? t('trips.record.startedAt', { time: formats.dayAndTime(startedAt) }) : t('trips.record.waiting'),
+    stoppedAt && t('trips.record.stoppedAt', { time: formats.dayAndTime(stoppedAt) }),
   ];
   return (
     <Card kind="quiet">
       <Inline spread wrap>
-        <Words kind="strong">{startedAt ? progress : t('planning.trips.stops', { count: stopCount })}</Words>
-        <Words kind="label">
-          {t('planning.trips.planned', { duration: formats.duration(trip.plannedDurationSec) })}
-        </Words>
+        <Words kind="strong">{startedAt ? progress : t('trips.stops', { count: stopCount })}</Words>
+        <Words kind="label">{t('trips.planned', { duration: formats.duration(trip.plannedDurationSec) })}</Words>
       </Inline>
       {startedAt && <ProgressBar label={progress} share={closedStopCount / Math.max(1, stopCount)} />}
       <Words kind="note" tone="soft">
@@ -93,7 +91,7 @@ export function TripOverview({ trip }: { trip: Trip }): ReactElement {
           <Row
             icon="footsteps-outline"
             tone="blue"
-            label={t('planning.trip.history')}
+            label={t('trips.record.history')}
             onPress={() => stack.navigate('TripTrack', { id })}
           />
         </Card>

@@ -28,8 +28,8 @@ export function TripTile({ trip, onPress }: { trip: TripSummary; onPress: () => 
         </Words>
         <Words kind="label">
           {trip.status === 'planned'
-            ? t('planning.trips.stops', { count: stopCount })
-            : t('planning.trips.progress', { closed: closedStopCount, total: stopCount })}
+            ? t('trips.stops', { count: stopCount })
+            : t('trips.progress', { closed: closedStopCount, total: stopCount })}
         </Words>
       </Inline>
     </Card>

@@ -23,6 +23,7 @@ export const commonEn = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   noMatches: 'Nothing matches. Try fewer letters.',
+  checkFields: 'Some fields need correcting',
   loadFailed: 'This could not be loaded',
   notRefreshed: 'This may be out of date. {{reason}}',
   failure: {

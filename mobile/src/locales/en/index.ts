@@ -6,10 +6,15 @@ import { queueEn } from './queue';
 import { trackingEn } from './tracking';
 import { checkInEn } from './check-in';
 import { mapEn } from './map';
-import { planningEn } from './planning';
+import { filtersEn } from './filters';
+import { deliveriesEn } from './deliveries';
+import { deliveryFormEn } from './delivery-form';
+import { deliveryRecordEn } from './delivery-record';
+import { proofEn } from './proof';
+import { tripsEn } from './trips';
+import { tripPlannerEn } from './trip-planner';
 import { fleetEn } from './fleet';
 import { homeEn } from './home';
-import { evidenceEn } from './evidence';
 import { reportsEn } from './reports';
 import { noticesEn } from './notices';
 import { customerEn } from './customer';
@@ -23,10 +28,15 @@ export const englishAreas = {
   tracking: trackingEn,
   checkIn: checkInEn,
   map: mapEn,
-  planning: planningEn,
+  filters: filtersEn,
+  deliveries: deliveriesEn,
+  deliveryForm: deliveryFormEn,
+  deliveryRecord: deliveryRecordEn,
+  proof: proofEn,
+  trips: tripsEn,
+  tripPlanner: tripPlannerEn,
   fleet: fleetEn,
   home: homeEn,
-  evidence: evidenceEn,
   reports: reportsEn,
   notices: noticesEn,
   customer: customerEn,

@@ -25,6 +25,7 @@ export const commonEs: typeof commonEn = {
   showPassword: 'Mostrar la contraseña',
   hidePassword: 'Ocultar la contraseña',
   noMatches: 'No hay coincidencias. Prueba con menos letras.',
+  checkFields: 'Hay campos por corregir',
   loadFailed: 'No se pudo cargar',
   notRefreshed: 'Puede que esto no esté al día. {{reason}}',
   failure: {

@@ -6,10 +6,15 @@ import { queueEs } from './queue';
 import { trackingEs } from './tracking';
 import { checkInEs } from './check-in';
 import { mapEs } from './map';
-import { planningEs } from './planning';
+import { filtersEs } from './filters';
+import { deliveriesEs } from './deliveries';
+import { deliveryFormEs } from './delivery-form';
+import { deliveryRecordEs } from './delivery-record';
+import { proofEs } from './proof';
+import { tripsEs } from './trips';
+import { tripPlannerEs } from './trip-planner';
 import { fleetEs } from './fleet';
 import { homeEs } from './home';
-import { evidenceEs } from './evidence';
 import { reportsEs } from './reports';
 import { noticesEs } from './notices';
 import { customerEs } from './customer';
@@ -23,10 +28,15 @@ export const spanishAreas = {
   tracking: trackingEs,
   checkIn: checkInEs,
   map: mapEs,
-  planning: planningEs,
+  filters: filtersEs,
+  deliveries: deliveriesEs,
+  deliveryForm: deliveryFormEs,
+  deliveryRecord: deliveryRecordEs,
+  proof: proofEs,
+  trips: tripsEs,
+  tripPlanner: tripPlannerEs,
   fleet: fleetEs,
   home: homeEs,
-  evidence: evidenceEs,
   reports: reportsEs,
   notices: noticesEs,
   customer: customerEs,

@@ -10,7 +10,7 @@ export function OwnDeliveryScreen({ route }: CustomerProps<'Delivery'>): ReactEl
   const { t } = useTranslation();
   const query = useDeliveryDetail(route.params.id);
   return (
-    <Page title={t('evidence.title')} onRefresh={query.refetch}>
+    <Page title={t('deliveryRecord.title')} onRefresh={query.refetch}>
       <Loaded query={query}>{(delivery) => <OwnDeliveryView delivery={delivery} />}</Loaded>
     </Page>
   );

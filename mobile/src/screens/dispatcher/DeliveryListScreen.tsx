@@ -5,8 +5,8 @@ import { Blank, Button, Chips, Page, SearchBox } from '../../components';
 import { PagedList } from '../../features/data';
 import { DeliveryTile } from '../../features/deliveries/DeliveryTile';
 import { useDeliveryList } from '../../features/deliveries/use-delivery-list';
-import { DayFilter } from '../../features/planning/DayFilter';
-import { NoMatch } from '../../features/planning/NoMatch';
+import { DayFilter } from '../../features/filters/DayFilter';
+import { NoMatch } from '../../features/filters/NoMatch';
 import type { DispatcherProps } from '../../features/routes';
 import { useSay } from '../../locales';
 import { useIsLaptop } from '../../theme';
@@ -20,9 +20,9 @@ export function DeliveryListScreen({ navigation, route }: DispatcherProps<'Deliv
   const deliveries = useDeliveryList({ status, date, typed });
   const statuses = [
     { value: undefined, label: t('common.all') },
-    { value: 'open' as const, label: t('planning.deliveries.open') },
+    { value: 'open' as const, label: t('deliveries.open') },
     ...DELIVERY_STATUSES.map((value) => ({ value, label: say({ key: `status.${value}` }) })),
-    { value: 'needs_replanning' as const, label: t('planning.marks.needsReplanning') },
+    { value: 'needs_replanning' as const, label: t('deliveries.marks.needsReplanning') },
   ];
   const showAll = (): void => {
     setTyped('');
@@ -33,9 +33,7 @@ export function DeliveryListScreen({ navigation, route }: DispatcherProps<'Deliv
     <Page
       fill
       title={t('common.places.Deliveries')}
-      footer={
-        <Button icon="add" label={t('planning.deliveries.add')} onPress={() => navigation.navigate('DeliveryForm')} />
-      }
+      footer={<Button icon="add" label={t('deliveries.add')} onPress={() => navigation.navigate('DeliveryForm')} />}
     >
       <PagedList
         query={deliveries}
@@ -43,10 +41,10 @@ export function DeliveryListScreen({ navigation, route }: DispatcherProps<'Deliv
         row={(delivery) => <DeliveryTile delivery={delivery} />}
         header={
           <>
-            <SearchBox label={t('planning.deliveries.search')} value={typed} onChange={setTyped} />
+            <SearchBox label={t('deliveries.search')} value={typed} onChange={setTyped} />
             <Chips
               wrap={laptop}
-              label={t('planning.statusFilter')}
+              label={t('filters.status')}
               choices={statuses}
               value={status}
               onChange={(chosen) => navigation.setParams({ status: chosen })}
@@ -58,11 +56,7 @@ export function DeliveryListScreen({ navigation, route }: DispatcherProps<'Deliv
           status || date || typed ? (
             <NoMatch onShowAll={showAll} />
           ) : (
-            <Blank
-              icon="cube-outline"
-              title={t('planning.deliveries.emptyTitle')}
-              message={t('planning.deliveries.emptyBody')}
-            />
+            <Blank icon="cube-outline" title={t('deliveries.emptyTitle')} message={t('deliveries.emptyBody')} />
           )
         }
       />

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, IconButton, Inline, Page } from '../../components';
 import { serverCache } from '../../features/data';
+import { TopExceptions } from '../../features/exceptions/TopExceptions';
 import { Destinations } from '../../features/home/Destinations';
 import { FirstSteps } from '../../features/home/FirstSteps';
 import { Greeting } from '../../features/home/Greeting';
 import { TodayCounts } from '../../features/home/TodayCounts';
-import { TopExceptions } from '../../features/home/TopExceptions';
 import type { DispatcherProps } from '../../features/routes';
 import { useIsLaptop } from '../../theme';
 

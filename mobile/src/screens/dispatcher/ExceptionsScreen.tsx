@@ -2,16 +2,15 @@ import type { FleetException } from '@fleet/domain/wire/overview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank, Card, Page } from '../../components';
-import { PagedList, usePagedQuery } from '../../features/data';
-import { exceptionKey, ExceptionRow } from '../../features/home/ExceptionRow';
-import { KEPT_FRESH } from '../../features/home/freshness';
+import { PagedList, POLL_MS, usePagedQuery } from '../../features/data';
+import { exceptionKey, ExceptionRow } from '../../features/exceptions/ExceptionRow';
 
 export function ExceptionsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Page fill title={t('common.places.Exceptions')}>
       <PagedList
-        query={usePagedQuery<FleetException>('/exceptions', KEPT_FRESH)}
+        query={usePagedQuery<FleetException>('/exceptions', { pollMs: POLL_MS })}
         keyOf={exceptionKey}
         empty={
           <Blank

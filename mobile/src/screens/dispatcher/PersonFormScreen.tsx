@@ -4,10 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceField, EmailField, Notice, Page, TextField } from '../../components';
+import { personPath } from '../../features/data/record-paths';
 import { InviteCodeDialog } from '../../features/fleet/InviteCodeDialog';
 import { PersonAccess } from '../../features/fleet/PersonAccess';
-import { personPath, usePersonForm, type PersonStart } from '../../features/fleet/records';
-import { RecordToEdit } from '../../features/fleet/RecordToEdit';
+import { usePersonForm, type PersonStart } from '../../features/fleet/records';
+import { RecordToEdit } from '../../features/forms/RecordToEdit';
 import type { DispatcherProps } from '../../features/routes';
 import { useSay } from '../../locales';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank, Button, Chips, Page } from '../../components';
 import { PagedList } from '../../features/data';
-import { DayFilter } from '../../features/planning/DayFilter';
-import { NoMatch } from '../../features/planning/NoMatch';
+import { DayFilter } from '../../features/filters/DayFilter';
+import { NoMatch } from '../../features/filters/NoMatch';
 import type { DispatcherProps } from '../../features/routes';
 import { TripTile } from '../../features/trips/TripTile';
 import { useTripList } from '../../features/trips/use-trips';
@@ -24,7 +24,7 @@ export function TripListScreen({ navigation, route }: DispatcherProps<'Trips'>):
     <Page
       fill
       title={t('common.places.Trips')}
-      footer={<Button icon="add" label={t('planning.trips.add')} onPress={() => navigation.navigate('TripPlanner')} />}
+      footer={<Button icon="add" label={t('trips.add')} onPress={() => navigation.navigate('TripPlanner')} />}
     >
       <PagedList
         query={trips}
@@ -33,7 +33,7 @@ export function TripListScreen({ navigation, route }: DispatcherProps<'Trips'>):
         header={
           <>
             <Chips
-              label={t('planning.statusFilter')}
+              label={t('filters.status')}
               choices={statuses}
               value={status}
               onChange={(chosen) => navigation.setParams({ status: chosen })}
@@ -45,11 +45,7 @@ export function TripListScreen({ navigation, route }: DispatcherProps<'Trips'>):
           status || date ? (
             <NoMatch onShowAll={() => navigation.setParams({ status: undefined, date: undefined })} />
           ) : (
-            <Blank
-              icon="git-branch-outline"
-              title={t('planning.trips.emptyTitle')}
-              message={t('planning.trips.emptyBody')}
-            />
+            <Blank icon="git-branch-outline" title={t('trips.emptyTitle')} message={t('trips.emptyBody')} />
           )
         }
       />

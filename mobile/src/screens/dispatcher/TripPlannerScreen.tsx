@@ -3,12 +3,11 @@ import type { Trip } from '@fleet/domain/wire/trips';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank, Page } from '../../components';
-import { deliveryPath } from '../../features/deliveries/use-delivery-list';
-import { RecordToEdit } from '../../features/fleet/RecordToEdit';
-import { PLANNING_POLL_MS } from '../../features/planning/polling';
+import { POLL_MS } from '../../features/data';
+import { deliveryPath, tripPath } from '../../features/data/record-paths';
+import { RecordToEdit } from '../../features/forms/RecordToEdit';
 import type { DispatcherProps } from '../../features/routes';
 import { PlanEditor } from '../../features/trip-planner/PlanEditor';
-import { tripPath } from '../../features/trips/use-trips';
 
 function TripToEdit({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
@@ -16,12 +15,8 @@ function TripToEdit({ trip }: { trip: Trip }): ReactElement {
   const [stopped] = useState(trip.status === 'stopped');
   if (!stopped) return <PlanEditor edited={trip} />;
   return (
-    <Page title={t('planning.trip.edit')}>
-      <Blank
-        icon="flag-outline"
-        title={t('planning.planner.stoppedTitle')}
-        message={t('planning.planner.stoppedBody')}
-      />
+    <Page title={t('trips.record.edit')}>
+      <Blank icon="flag-outline" title={t('tripPlanner.stoppedTitle')} message={t('tripPlanner.stoppedBody')} />
     </Page>
   );
 }
@@ -29,11 +24,11 @@ function TripToEdit({ trip }: { trip: Trip }): ReactElement {
 export function TripPlannerScreen({ route }: DispatcherProps<'TripPlanner'>): ReactElement {
   const { t } = useTranslation();
   const { id, leftBy, deliveryId } = route.params ?? {};
-  const title = t(id ? 'planning.trip.edit' : 'planning.trips.add');
+  const title = t(id ? 'trips.record.edit' : 'trips.add');
   const tripId = id ?? leftBy;
   if (tripId)
     return (
-      <RecordToEdit<Trip> key={tripId} title={title} path={tripPath(tripId)} pollMs={PLANNING_POLL_MS}>
+      <RecordToEdit<Trip> key={tripId} title={title} path={tripPath(tripId)} pollMs={POLL_MS}>
         {(trip) =>
           id ? (
             <TripToEdit trip={trip} />

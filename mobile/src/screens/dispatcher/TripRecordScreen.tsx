@@ -21,8 +21,8 @@ export function TripRecordScreen({ route }: DispatcherProps<'Trip'>): ReactEleme
         {(trip) => (
           <>
             <TripOverview trip={trip} />
-            <Section title={t('planning.trip.stops')}>
-              {trip.stops.length === 0 && <Words tone="soft">{t('planning.trip.noStops')}</Words>}
+            <Section title={t('trips.record.stops')}>
+              {trip.stops.length === 0 && <Words tone="soft">{t('trips.record.noStops')}</Words>}
             </Section>
           </>
         )}
@@ -32,7 +32,7 @@ export function TripRecordScreen({ route }: DispatcherProps<'Trip'>): ReactEleme
   return (
     <Page
       fill
-      title={t('planning.trip.title')}
+      title={t('trips.record.title')}
       footer={query.data && hasTripActions(query.data) && <TripActions trip={query.data} />}
     >
       <FlatList

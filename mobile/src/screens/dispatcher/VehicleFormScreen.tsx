@@ -2,9 +2,10 @@ import type { Vehicle } from '@fleet/domain/wire/fleet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Hairline, Page, TextField } from '../../components';
+import { vehiclePath } from '../../features/data/record-paths';
 import { ActiveControl } from '../../features/fleet/ActiveControl';
-import { useVehicleForm, vehiclePath } from '../../features/fleet/records';
-import { RecordToEdit } from '../../features/fleet/RecordToEdit';
+import { useVehicleForm } from '../../features/fleet/records';
+import { RecordToEdit } from '../../features/forms/RecordToEdit';
 import type { DispatcherProps } from '../../features/routes';
 
 export function VehicleFormScreen({ navigation, route }: DispatcherProps<'VehicleForm'>): ReactElement {

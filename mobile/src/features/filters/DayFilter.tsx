@@ -16,7 +16,7 @@ export function DayFilter({ date, onChange }: DayFilterProps): ReactElement {
   const today = useFormats().today();
   const [picking, setPicking] = useState(false);
   const usual = [
-    { value: undefined, label: t('planning.dates.any') },
+    { value: undefined, label: t('filters.dates.any') },
     { value: today, label: t('common.today') },
     { value: shiftDate(today, 1), label: t('common.tomorrow') },
   ];
@@ -25,12 +25,12 @@ export function DayFilter({ date, onChange }: DayFilterProps): ReactElement {
     setPicking(value === PICKED);
     if (value !== PICKED) onChange(value);
   };
-  const label = t('planning.dates.label');
+  const label = t('filters.dates.label');
   return (
     <Column gap="tight">
       <Chips
         label={label}
-        choices={[...usual, { value: PICKED, label: t('planning.dates.pick') }]}
+        choices={[...usual, { value: PICKED, label: t('filters.dates.pick') }]}
         value={chosen}
         onChange={choose}
       />

@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Column, Inline } from '../../components';
-import { useIsLaptop, type gaps } from '../../theme';
+import { useIsLaptop, type gaps } from '../theme';
+import { Column, Inline } from './Layout';
 
 /** Equal columns on a laptop, and one under the other on a phone. A resize keeps what is typed in them. */
 export function SideBySide({ gap, children }: { gap: keyof typeof gaps; children: ReactNode }): ReactElement {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Page } from '../../components';
 import { Loaded } from '../../features/data';
 import { useDeliveryDetail } from '../../features/delivery-summary/use-delivery-detail';
-import { DeliveryDossier } from '../../features/evidence/DeliveryDossier';
+import { DeliveryDossier } from '../../features/delivery-record/DeliveryDossier';
 import type { DispatcherProps } from '../../features/routes';
 
-export function DeliveryEvidenceScreen({ navigation, route }: DispatcherProps<'Delivery'>): ReactElement {
+export function DeliveryRecordScreen({ navigation, route }: DispatcherProps<'Delivery'>): ReactElement {
   const { t } = useTranslation();
   const { id } = route.params;
   const query = useDeliveryDetail(id);
@@ -19,7 +19,7 @@ export function DeliveryEvidenceScreen({ navigation, route }: DispatcherProps<'D
     />
   );
   return (
-    <Page title={t('evidence.title')} width="wide" actions={edit} onRefresh={query.refetch}>
+    <Page title={t('deliveryRecord.title')} width="wide" actions={edit} onRefresh={query.refetch}>
       <Loaded query={query}>{(delivery) => <DeliveryDossier key={id} delivery={delivery} />}</Loaded>
     </Page>
   );

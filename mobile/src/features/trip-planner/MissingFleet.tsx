@@ -10,22 +10,22 @@ function useHasNone(path: string, role?: string): boolean {
 }
 
 /** Shows a new company the way to its first vehicle and driver. The plan waits underneath. */
-export function FirstSteps(): ReactElement | null {
+export function MissingFleet(): ReactElement | null {
   const { t } = useTranslation();
   const stack = useStack<DispatcherRoutes>();
   const noVehicle = useHasNone('/vehicles');
   const noDriver = useHasNone('/users', 'driver');
   if (!noVehicle && !noDriver) return null;
   return (
-    <Notice title={t('planning.firstSteps.title')} message={t('planning.firstSteps.body')}>
+    <Notice title={t('tripPlanner.missing.title')} message={t('tripPlanner.missing.body')}>
       <Inline wrap>
         {noVehicle && (
-          <Button small label={t('planning.firstSteps.vehicle')} onPress={() => stack.navigate('VehicleForm')} />
+          <Button small label={t('tripPlanner.missing.vehicle')} onPress={() => stack.navigate('VehicleForm')} />
         )}
         {noDriver && (
           <Button
             small
-            label={t('planning.firstSteps.driver')}
+            label={t('tripPlanner.missing.driver')}
             onPress={() => stack.navigate('PersonForm', { role: 'driver' })}
           />
         )}

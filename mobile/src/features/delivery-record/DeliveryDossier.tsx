@@ -30,9 +30,9 @@ export function DeliveryDossier({ delivery }: { delivery: DeliveryDetail }): Rea
       .map((held) => <HeldProofCard key={held.id} delivery={delivery} proof={held} />);
   return (
     <>
-      <DeliveryHeadline caption={t('evidence.facts.customer')} title={delivery.customerName} status={status} />
+      <DeliveryHeadline caption={t('deliveryRecord.facts.customer')} title={delivery.customerName} status={status} />
       <DeliveryActions delivery={delivery} />
-      {delivery.needsReplanning && <Notice tone="amber" message={t('evidence.facts.needsReplanning')} />}
+      {delivery.needsReplanning && <Notice tone="amber" message={t('deliveryRecord.facts.needsReplanning')} />}
       <Column gap={laptop ? 'wide' : 'snug'} style={laptop && { flexDirection: 'row' }}>
         <Column grow={laptop}>
           {heldProofs('held')}
@@ -40,8 +40,8 @@ export function DeliveryDossier({ delivery }: { delivery: DeliveryDetail }): Rea
           <DeliveryProgress status={status} />
           {cancellation && <CancellationCard cancellation={cancellation} />}
           <DeliveryFacts delivery={delivery}>
-            <Fact icon="navigate-outline" label={t('evidence.facts.eta')} value={etaAt && dayAndTime(etaAt)} />
-            <Fact icon="mail-outline" label={t('evidence.facts.email')} value={delivery.customerEmail} />
+            <Fact icon="navigate-outline" label={t('deliveryRecord.facts.eta')} value={etaAt && dayAndTime(etaAt)} />
+            <Fact icon="mail-outline" label={t('deliveryRecord.facts.email')} value={delivery.customerEmail} />
           </DeliveryFacts>
           {proof && <ProofCard delivery={delivery} proof={proof} audience="office" />}
           {heldProofs('dismissed')}

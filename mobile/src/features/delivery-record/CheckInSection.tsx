@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { explainFailure } from '../../api/failure';
 import { callServer } from '../../api/http';
 import { Button, Fact, Notice, Section } from '../../components';
+import { deliveryPath } from '../data/record-paths';
 import { AttemptCard } from './AttemptCard';
 import { AttemptMap } from './AttemptMap';
 
@@ -16,7 +17,7 @@ export function CheckInSection({ delivery }: { delivery: DeliveryDetail }): Reac
   const { t } = useTranslation();
   const move = useMutation({
     mutationFn: ({ to: { lat, lon } }: { to: Point; undoTo?: Point }) =>
-      callServer('PATCH', `/deliveries/${delivery.id}`, { body: { lat, lon } }),
+      callServer('PATCH', deliveryPath(delivery.id), { body: { lat, lon } }),
   });
   const attempts = delivery.checkIns ?? [];
   const movable = pinCandidates(delivery, attempts);
@@ -24,16 +25,18 @@ export function CheckInSection({ delivery }: { delivery: DeliveryDetail }): Reac
   // Moving takes one tap and no question, so it can be taken back until the crew has checked in.
   const undoTo = move.isSuccess && !closed && delivery.checkInAt === null ? move.variables.undoTo : undefined;
   return (
-    <Section title={t('evidence.attempts.heading')}>
+    <Section title={t('deliveryRecord.attempts.heading')}>
       <AttemptMap delivery={delivery} />
-      {attempts.length === 0 && <Fact value={t(closed ? 'evidence.attempts.noneEver' : 'evidence.attempts.none')} />}
+      {attempts.length === 0 && (
+        <Fact value={t(closed ? 'deliveryRecord.attempts.noneEver' : 'deliveryRecord.attempts.none')} />
+      )}
       {attempts.map((attempt, index) => (
         <AttemptCard key={attempt.id} attempt={attempt} number={index + 1}>
           {movable.includes(attempt) && (
             <Button
               kind="tinted"
               icon="pin-outline"
-              label={t('evidence.attempts.movePin')}
+              label={t('deliveryRecord.attempts.movePin')}
               busy={move.isPending}
               onPress={() => move.mutate({ to: attempt, undoTo: delivery })}
             />
@@ -44,12 +47,12 @@ export function CheckInSection({ delivery }: { delivery: DeliveryDetail }): Reac
       {undoTo && (
         <Notice
           tone="green"
-          message={t('evidence.attempts.pinMoved')}
-          action={{ label: t('evidence.attempts.undo'), onPress: () => move.mutate({ to: undoTo }) }}
+          message={t('deliveryRecord.attempts.pinMoved')}
+          action={{ label: t('deliveryRecord.attempts.undo'), onPress: () => move.mutate({ to: undoTo }) }}
         />
       )}
       {attempts.some((attempt) => doubtsOf(attempt).length > 0) && (
-        <Fact icon="information-circle-outline" value={t('evidence.attempts.hints')} />
+        <Fact icon="information-circle-outline" value={t('deliveryRecord.attempts.hints')} />
       )}
     </Section>
   );

@@ -4,16 +4,15 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Hairline, LoadingBlocks, Row, Section } from '../../components';
 import { useIsLaptop } from '../../theme';
-import { Loaded, useServerQuery } from '../data';
+import { Loaded, POLL_MS, useServerQuery } from '../data';
 import { useStack, type DispatcherRoutes } from '../routes';
 import { exceptionKey, ExceptionRow } from './ExceptionRow';
-import { KEPT_FRESH } from './freshness';
 
 export function TopExceptions(): ReactElement {
   const { t } = useTranslation();
   const stack = useStack<DispatcherRoutes>();
   const query = { limit: useIsLaptop() ? 7 : 5 };
-  const exceptions = useServerQuery<Paged<FleetException>>('/exceptions', { ...KEPT_FRESH, query });
+  const exceptions = useServerQuery<Paged<FleetException>>('/exceptions', { pollMs: POLL_MS, query });
   return (
     <Section title={t('home.needsAttention')}>
       <Loaded query={exceptions} loading={<LoadingBlocks count={1} />}>

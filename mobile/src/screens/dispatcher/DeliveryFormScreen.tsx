@@ -2,14 +2,13 @@ import { isFinal } from '@fleet/domain/statuses';
 import type { Delivery } from '@fleet/domain/wire/deliveries';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, Button, Page, Section, TextField, toast } from '../../components';
-import { deliveryPath } from '../../features/deliveries/use-delivery-list';
+import { Blank, Button, Page, Section, SideBySide, TextField, toast } from '../../components';
+import { deliveryPath } from '../../features/data/record-paths';
 import { CustomerFields } from '../../features/delivery-form/CustomerFields';
 import { PlaceFields } from '../../features/delivery-form/PlaceFields';
 import { useDeliveryForm, type DeliverySource } from '../../features/delivery-form/use-delivery-form';
 import { WindowFields } from '../../features/delivery-form/WindowFields';
-import { RecordToEdit } from '../../features/fleet/RecordToEdit';
-import { SideBySide } from '../../features/planning/SideBySide';
+import { RecordToEdit } from '../../features/forms/RecordToEdit';
 import { useStack, type DispatcherProps, type DispatcherRoutes } from '../../features/routes';
 import { useIsLaptop } from '../../theme';
 
@@ -18,23 +17,19 @@ function DeliverySheet(source: DeliverySource): ReactElement {
   const stack = useStack<DispatcherRoutes>();
   const laptop = useIsLaptop();
   const form = useDeliveryForm(source, ({ id }) => {
-    toast(t('planning.form.saved'));
+    toast(t('deliveryForm.saved'));
     if (source.edited) stack.popTo('Delivery', { id });
     else if (source.copied) stack.replace('Delivery', { id });
     else stack.goBack();
   });
-  const unfinished = Object.keys(form.formState.errors).length > 0 ? t('planning.checkFields') : null;
+  const unfinished = Object.keys(form.formState.errors).length > 0 ? t('common.checkFields') : null;
   return (
     <Page
-      title={t(source.edited ? 'planning.form.editTitle' : 'planning.deliveries.add')}
+      title={t(source.edited ? 'deliveryForm.editTitle' : 'deliveries.add')}
       width={laptop ? 'wide' : 'usual'}
       problem={form.problem ?? unfinished}
       footer={
-        <Button
-          label={t(form.problem ? 'common.retry' : 'planning.form.save')}
-          busy={form.busy}
-          onPress={form.submit}
-        />
+        <Button label={t(form.problem ? 'common.retry' : 'deliveryForm.save')} busy={form.busy} onPress={form.submit} />
       }
     >
       <SideBySide gap="vast">
@@ -44,12 +39,12 @@ function DeliverySheet(source: DeliverySource): ReactElement {
         </>
         <>
           <WindowFields form={form} />
-          <Section title={t('planning.form.items')}>
+          <Section title={t('deliveryForm.items')}>
             <TextField
               form={form}
               name="itemsNote"
               multiline
-              label={t('common.optional', { label: t('planning.form.itemsNote') })}
+              label={t('common.optional', { label: t('deliveryForm.itemsNote') })}
             />
           </Section>
         </>
@@ -65,27 +60,27 @@ function DeliveryToEdit({ delivery }: { delivery: Delivery }): ReactElement {
   const [closed] = useState(isFinal(delivery.status));
   if (!closed) return <DeliverySheet edited={delivery} />;
   const copy = {
-    label: t('planning.form.copy'),
+    label: t('deliveryForm.copy'),
     onPress: () => stack.replace('DeliveryForm', { copyOf: delivery.id }),
   };
   return (
-    <Page title={t('planning.form.editTitle')}>
+    <Page title={t('deliveryForm.editTitle')}>
       <Blank
         icon="lock-closed-outline"
-        title={t('planning.form.closedTitle')}
-        message={t('planning.form.closedBody')}
+        title={t('deliveryForm.closedTitle')}
+        message={t('deliveryForm.closedBody')}
         action={copy}
       />
     </Page>
   );
 }
 
-export function DeliveryEditorScreen({ route }: DispatcherProps<'DeliveryForm'>): ReactElement {
+export function DeliveryFormScreen({ route }: DispatcherProps<'DeliveryForm'>): ReactElement {
   const { t } = useTranslation();
   const { id, copyOf } = route.params ?? {};
   const sourceId = id ?? copyOf;
   if (!sourceId) return <DeliverySheet />;
-  const title = t(id ? 'planning.form.editTitle' : 'planning.deliveries.add');
+  const title = t(id ? 'deliveryForm.editTitle' : 'deliveries.add');
   return (
     <RecordToEdit<Delivery> key={sourceId} title={title} path={deliveryPath(sourceId)}>
       {(delivery) => (id ? <DeliveryToEdit delivery={delivery} /> : <DeliverySheet copied={delivery} />)}

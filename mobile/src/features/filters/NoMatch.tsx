@@ -7,9 +7,9 @@ export function NoMatch({ onShowAll }: { onShowAll: () => void }): ReactElement 
   return (
     <Blank
       icon="search-outline"
-      title={t('planning.noMatch.title')}
-      message={t('planning.noMatch.body')}
-      action={{ label: t('planning.showAll'), onPress: onShowAll }}
+      title={t('filters.noMatch.title')}
+      message={t('filters.noMatch.body')}
+      action={{ label: t('filters.showAll'), onPress: onShowAll }}
     />
   );
 }

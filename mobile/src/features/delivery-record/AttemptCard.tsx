@@ -33,12 +33,12 @@ interface AttemptCardProps {
 export function AttemptCard({ attempt, number, children }: AttemptCardProps): ReactElement {
   const { t } = useTranslation();
   const say = useSay();
-  const who = t('evidence.attempts.by', { name: attempt.userName, role: say({ key: `role.${attempt.role}` }) });
-  const accuracy = t('evidence.attempts.accuracy', { metres: Math.ceil(attempt.accuracyM) });
+  const who = t('deliveryRecord.attempts.by', { name: attempt.userName, role: say({ key: `role.${attempt.role}` }) });
+  const accuracy = t('deliveryRecord.attempts.accuracy', { metres: Math.ceil(attempt.accuracyM) });
   return (
     <Card>
       <Inline spread wrap>
-        <Pill tone={attemptTone(attempt)} label={t('evidence.attempts.numbered', { number })} />
+        <Pill tone={attemptTone(attempt)} label={t('deliveryRecord.attempts.numbered', { number })} />
         <Words kind="note" tone="soft">
           {useFormats().stamp(attempt.at)}
         </Words>

@@ -7,6 +7,7 @@ import { explainFailure } from '../../api/failure';
 import { callServer } from '../../api/http';
 import { ask, Button, Column, Inline, Notice } from '../../components';
 import { CancelDeliverySheet } from '../cancellation/CancelDeliverySheet';
+import { deliveryPath } from '../data/record-paths';
 import { useStack, type DispatcherRoutes } from '../routes';
 
 export function DeliveryActions({ delivery }: { delivery: Delivery }): ReactElement {
@@ -15,16 +16,16 @@ export function DeliveryActions({ delivery }: { delivery: Delivery }): ReactElem
   const stack = useStack<DispatcherRoutes>();
   const [cancelling, setCancelling] = useState(false);
   const removal = useMutation({
-    mutationFn: () => callServer('DELETE', `/deliveries/${id}`),
+    mutationFn: () => callServer('DELETE', deliveryPath(id)),
     onSuccess: () => stack.goBack(),
   });
 
   async function confirmRemoval(): Promise<void> {
     const sure = await ask({
-      title: t('evidence.actions.deleteTitle'),
-      message: t('evidence.actions.deleteBody', { customer: customerName }),
+      title: t('deliveryRecord.actions.deleteTitle'),
+      message: t('deliveryRecord.actions.deleteBody', { customer: customerName }),
       yes: t('common.delete'),
-      no: t('evidence.actions.keep'),
+      no: t('deliveryRecord.actions.keep'),
       alarm: true,
     });
     if (sure) removal.mutate();
@@ -39,7 +40,7 @@ export function DeliveryActions({ delivery }: { delivery: Delivery }): ReactElem
           <Button
             {...plain}
             icon="bus-outline"
-            label={t('evidence.facts.openTrip')}
+            label={t('deliveryRecord.facts.openTrip')}
             onPress={() => stack.navigate('Trip', { id: tripId })}
           />
         )}
@@ -47,21 +48,21 @@ export function DeliveryActions({ delivery }: { delivery: Delivery }): ReactElem
           <Button
             {...plain}
             icon="git-branch-outline"
-            label={t('evidence.actions.plan')}
+            label={t('deliveryRecord.actions.plan')}
             onPress={() => stack.navigate('TripPlanner', { deliveryId: id })}
           />
         )}
         <Button
           {...plain}
           icon="copy-outline"
-          label={t('evidence.actions.copy')}
+          label={t('deliveryRecord.actions.copy')}
           onPress={() => stack.navigate('DeliveryForm', { copyOf: id })}
         />
         {!isFinal(status) && (
           <Button
             {...risky}
             icon="close-circle-outline"
-            label={t('evidence.actions.cancel')}
+            label={t('deliveryRecord.actions.cancel')}
             onPress={() => setCancelling(true)}
           />
         )}

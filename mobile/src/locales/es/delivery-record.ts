@@ -1,6 +1,6 @@
-import type { evidenceEn } from '../en/evidence';
+import type { deliveryRecordEn } from '../en/delivery-record';
 
-export const evidenceEs: typeof evidenceEn = {
+export const deliveryRecordEs: typeof deliveryRecordEn = {
   title: 'Entrega',
   facts: {
     heading: 'Datos',
@@ -44,49 +44,6 @@ export const evidenceEs: typeof evidenceEn = {
     movePin: 'Mover el punto aquí',
     pinMoved: 'Punto movido. El equipo ya puede reintentar el registro.',
     undo: 'Deshacer',
-  },
-  proof: {
-    heading: 'Comprobante de entrega',
-    signatureOf: 'Firma de {{name}}',
-    receiver: 'Recibida por',
-    collectedBy: 'Firma recogida por',
-    signed: 'Firmada',
-    received: 'Llegó al servidor',
-    clock: 'Corrección del reloj',
-    clockCorrected: 'El reloj del teléfono marcaba {{time}}. La hora de la firma se corrigió en {{amount}}.',
-    checkIn: 'Registro de llegada',
-    unverified: 'Ubicación no verificada. El coordinador aceptó la firma tras revisarla.',
-    witness: 'Segundo testigo',
-    flags: 'Señales',
-    heldBecause: 'Retenida porque',
-    reviewNote: 'Nota del coordinador',
-    digest: 'SHA-256 de la firma',
-    print: 'Imprimir comprobante',
-    printForCustomer: 'Imprimir copia del cliente',
-  },
-  held: {
-    heading: 'Firma pendiente de revisión',
-    dismissedHeading: 'Firma descartada',
-    place: 'Lugar de la firma',
-    distance: 'A {{distance}} del punto',
-    noPlace: 'El teléfono no tenía posición',
-    accept: 'Aceptar',
-    dismiss: 'Descartar',
-    note: 'Nota',
-    noteHint: 'Qué comprobaste. El cliente no lo ve.',
-    acceptTitle: '¿Aceptar esta firma?',
-    acceptBody: 'Constará como entregada con fecha {{time}}, sin ubicación verificada.',
-    dismissTitle: '¿Descartar esta firma?',
-    dismissBody: 'La firma queda en esta página como evidencia, y no cuenta como comprobante de entrega.',
-  },
-  sheet: {
-    officeCopy: 'Copia de la oficina',
-    customerCopy: 'Copia del cliente',
-    reference: 'Referencia',
-    delivery: 'Entrega',
-    record: 'Registro',
-    zone: 'Las horas están en la zona horaria {{zone}}.',
-    digestNote: 'El SHA-256 identifica el archivo de la firma tal como lo guardó el servidor.',
   },
   history: { heading: 'Historial' },
   notices: {

@@ -4,8 +4,7 @@ import type { Notice } from '@fleet/domain/wire/overview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Fact, History, LoadingBlocks, Section, type HistoryEntry } from '../../components';
-import { Loaded, useServerQuery } from '../data';
-import { DELIVERY_POLL_MS } from '../delivery-summary/use-delivery-detail';
+import { Loaded, POLL_MS, useServerQuery } from '../data';
 import { useFormats } from '../format';
 import { CustomerAccess } from './CustomerAccess';
 
@@ -14,20 +13,20 @@ export function SentNotices({ delivery }: { delivery: Delivery }): ReactElement 
   const { stamp } = useFormats();
   const notices = useServerQuery<Paged<Notice>>('/notifications', {
     query: { deliveryId: delivery.id },
-    pollMs: DELIVERY_POLL_MS,
+    pollMs: POLL_MS,
   });
   const entryOf = ({ description, sentAt, result }: Notice): HistoryEntry => ({
     title: description,
-    detail: `${stamp(sentAt)} · ${t(`evidence.notices.${result}`)}`,
+    detail: `${stamp(sentAt)} · ${t(`deliveryRecord.notices.${result}`)}`,
     tone: result === 'sent' ? 'green' : 'red',
   });
   return (
-    <Section title={t('evidence.notices.heading')}>
+    <Section title={t('deliveryRecord.notices.heading')}>
       <CustomerAccess key={delivery.customerId} delivery={delivery} />
       <Loaded query={notices} loading={<LoadingBlocks count={1} />}>
         {({ items }) =>
           items.length === 0 ? (
-            <Fact value={t('evidence.notices.none')} />
+            <Fact value={t('deliveryRecord.notices.none')} />
           ) : (
             <Card>
               <History entries={items.map(entryOf).reverse()} />

@@ -15,16 +15,16 @@ export function HeldProofCard({ delivery, proof }: { delivery: DeliveryDetail; p
   return (
     <Card>
       {waiting ? (
-        <Pill large tone="amber" icon="hourglass-outline" label={t('evidence.held.heading')} />
+        <Pill large tone="amber" icon="hourglass-outline" label={t('proof.held.heading')} />
       ) : (
-        <Pill large icon="archive-outline" label={t('evidence.held.dismissedHeading')} />
+        <Pill large icon="archive-outline" label={t('proof.held.dismissedHeading')} />
       )}
       <ProofRecord delivery={delivery} proof={proof} audience="office" />
       {waiting && (
         <Inline gap="snug" align="stretch">
-          <Button grow kind="outline" label={t('evidence.held.dismiss')} onPress={() => setVerdict('dismiss')} />
+          <Button grow kind="outline" label={t('proof.held.dismiss')} onPress={() => setVerdict('dismiss')} />
           {!isFinal(delivery.status) && (
-            <Button grow label={t('evidence.held.accept')} onPress={() => setVerdict('accept')} />
+            <Button grow label={t('proof.held.accept')} onPress={() => setVerdict('accept')} />
           )}
         </Inline>
       )}

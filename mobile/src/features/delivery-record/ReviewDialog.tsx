@@ -30,14 +30,14 @@ export function ReviewDialog({ proof, verdict, onClose }: ReviewDialogProps): Re
   const buttons = (
     <>
       <Button grow kind="outline" label={t('common.back')} onPress={onClose} />
-      <Button grow label={t(`evidence.held.${verdict}`)} busy={form.busy} onPress={form.submit} />
+      <Button grow label={t(`proof.held.${verdict}`)} busy={form.busy} onPress={form.submit} />
     </>
   );
   return (
-    <Dialog open title={t(`evidence.held.${verdict}Title`)} onClose={onClose} footer={buttons}>
-      <Words tone="soft">{t(`evidence.held.${verdict}Body`, { time })}</Words>
+    <Dialog open title={t(`proof.held.${verdict}Title`)} onClose={onClose} footer={buttons}>
+      <Words tone="soft">{t(`proof.held.${verdict}Body`, { time })}</Words>
       <Notice tone="red" message={form.problem} />
-      <TextField form={form} name="note" label={t('evidence.held.note')} hint={t('evidence.held.noteHint')} multiline />
+      <TextField form={form} name="note" label={t('proof.held.note')} hint={t('proof.held.noteHint')} multiline />
     </Dialog>
   );
 }

@@ -22,7 +22,7 @@ export function TimelineSection({ events }: { events: readonly HistoryEvent[] })
     tone: EVENT_TONES[kind],
   }));
   return (
-    <Section title={useTranslation().t('evidence.history.heading')}>
+    <Section title={useTranslation().t('deliveryRecord.history.heading')}>
       <Card>
         <History entries={entries} />
       </Card>

@@ -21,14 +21,14 @@ export function AttemptMap({ delivery }: { delivery: DeliveryDetail }): ReactEle
       glyph: String(index + 1),
       // The pin would hide a check-in made at the door.
       selected: index === all.length - 1,
-      label: `${t('evidence.attempts.numbered', { number: index + 1 })}. ${say(attemptVerdict(attempt))}`,
+      label: `${t('deliveryRecord.attempts.numbered', { number: index + 1 })}. ${say(attemptVerdict(attempt))}`,
     }));
     const marks: MapMark[] = [
-      { id: 'pin', at: pin, shape: 'pin', tone: 'violet', label: t('evidence.facts.pin') },
+      { id: 'pin', at: pin, shape: 'pin', tone: 'violet', label: t('deliveryRecord.facts.pin') },
       ...attempts,
     ];
     const rings: MapRing[] = [{ id: 'ring', centre: pin, radiusM: CHECK_IN_RADIUS_M, tone: 'violet' }];
     return { marks, rings, fitKey: [lat, lon, attempts.length].join() };
   }, [lat, lon, checkIns, t, say]);
-  return <FleetMap label={t('evidence.attempts.map')} height={300} {...drawing} />;
+  return <FleetMap label={t('deliveryRecord.attempts.map')} height={300} {...drawing} />;
 }

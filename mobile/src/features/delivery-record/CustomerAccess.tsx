@@ -29,13 +29,16 @@ export function CustomerAccess({ delivery }: { delivery: Delivery }): ReactEleme
       {id === null && (
         <Notice
           icon="person-add-outline"
-          message={t('evidence.notices.noAccount', { name })}
-          action={{ ...invite, label: t('evidence.notices.invite') }}
+          message={t('deliveryRecord.notices.noAccount', { name })}
+          action={{ ...invite, label: t('deliveryRecord.notices.invite') }}
         />
       )}
-      {account?.active === false && <Notice tone="amber" message={t('evidence.notices.inactive', { name })} />}
+      {account?.active === false && <Notice tone="amber" message={t('deliveryRecord.notices.inactive', { name })} />}
       {account?.active && !account.joined && (
-        <Notice message={t('evidence.notices.notJoined', { name })} action={{ ...invite, label: t('fleet.newCode') }} />
+        <Notice
+          message={t('deliveryRecord.notices.notJoined', { name })}
+          action={{ ...invite, label: t('fleet.newCode') }}
+        />
       )}
       <Notice tone="red" message={invitation.error && explainFailure(invitation.error)} />
       {invitation.data && <InviteCodeDialog name={name} code={invitation.data.inviteCode} onClose={invitation.reset} />}

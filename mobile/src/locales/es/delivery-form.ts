@@ -1,0 +1,25 @@
+import type { deliveryFormEn } from '../en/delivery-form';
+
+export const deliveryFormEs: typeof deliveryFormEn = {
+  editTitle: 'Editar entrega',
+  customer: 'Cliente',
+  customerName: 'Nombre del cliente',
+  customerEmail: 'Correo del cliente',
+  place: 'Punto de entrega',
+  address: 'Dirección',
+  pinMissing: 'Coloca el punto: toca el mapa o escribe sus coordenadas',
+  window: 'Franja horaria',
+  zone: 'En la hora de la empresa ({{zone}})',
+  startDate: 'Fecha de inicio',
+  startTime: 'Hora de inicio',
+  endDate: 'Fecha de fin',
+  endTime: 'Hora de fin',
+  skippedTime: 'Esa hora no existe ese día por el cambio de horario. Elige otra',
+  items: 'Artículos',
+  itemsNote: 'Nota de artículos',
+  save: 'Guardar entrega',
+  saved: 'Entrega guardada',
+  closedTitle: 'Esta entrega está cerrada',
+  closedBody: 'Una entrega realizada o cancelada no se puede editar. Cópiala para un segundo intento.',
+  copy: 'Copiar como nueva entrega',
+};
