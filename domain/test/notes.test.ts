@@ -24,6 +24,13 @@ test('a cancellation note has 10 to 300 code points once trimmed, and 20 for "ot
   );
 });
 
+test('a cancellation with no reason is told of that and of its note at once', () => {
+  const unchosen = 'reasonCode: Choose one of the options';
+  expect(problemsOf(cancelBody, { note: 'no' })).toEqual([unchosen, 'note: Use at least 10 characters']);
+  expect(problemsOf(cancelBody, { note: 7 })).toEqual([unchosen, 'note: This value is not valid']);
+  expect(cancelBody.safeParse(null).success).toBe(false);
+});
+
 test('a closed delivery cannot be cancelled, nor an open one by someone off its trip', () => {
   expect([refuseCancel('delivered', true), refuseCancel('cancelled', false)]).toEqual([
     'already_final',

@@ -45,11 +45,15 @@ export const reviewBody = z.object({ note: dispatcherNote });
 
 export const cancelFields = z
   .object({ reasonCode: z.enum(CANCEL_REASONS), note: text(0, MAX_NOTE_LENGTH) })
-  .superRefine(({ reasonCode, note }, context) => {
-    const min = shortestNote(reasonCode);
-    if (lengthOf(note) >= min) return;
-    context.addIssue({ code: 'custom', ...problem({ key: 'field.too_short', values: { min } }, 'note') });
-  });
+  .superRefine(
+    ({ reasonCode, note }, context) => {
+      const min = shortestNote(reasonCode);
+      if (lengthOf(note) >= min) return;
+      context.addIssue({ code: 'custom', ...problem({ key: 'field.too_short', values: { min } }, 'note') });
+    },
+    // Also while the reason is missing, so that a form shows both problems at once.
+    { when: ({ value }) => typeof (value as { note?: unknown } | null)?.note === 'string' },
+  );
 export const cancelBody = cancelFields.safeExtend(queuedAction.shape);
 
 export const checkInAnswer = z.object({ delivery, checkIn });

@@ -4,6 +4,7 @@ export const english = {
   hours: '{hours} h',
 
   'field.required': 'Fill this in',
+  'field.unchosen': 'Choose one of the options',
   'field.invalid': 'This value is not valid',
   'field.too_short': 'Use at least {min} characters',
   'field.too_long': 'Use at most {max} characters',

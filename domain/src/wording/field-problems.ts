@@ -18,7 +18,8 @@ const FORMATS: Record<string, Phrase> = {
 
 function phraseFor(issue: Issue): Phrase {
   if (issue.code === 'custom') return (issue.params?.phrase as Phrase | undefined) ?? { key: 'field.invalid' };
-  if (issue.input === undefined || issue.input === null || issue.input === '') return { key: 'field.required' };
+  if (issue.input === undefined || issue.input === null || issue.input === '')
+    return { key: issue.code === 'invalid_value' ? 'field.unchosen' : 'field.required' };
   switch (issue.code) {
     case 'invalid_type':
       return { key: issue.expected === 'number' ? 'field.number' : 'field.invalid' };

@@ -6,6 +6,7 @@ export const spanish: Record<keyof typeof english, string> = {
   hours: '{hours} h',
 
   'field.required': 'Completa este campo',
+  'field.unchosen': 'Elige una de las opciones',
   'field.invalid': 'Este valor no es válido',
   'field.too_short': 'Usa al menos {min} caracteres',
   'field.too_long': 'Usa como máximo {max} caracteres',
