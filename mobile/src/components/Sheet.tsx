@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, extents, gaps, sheetByLook, useIsLaptop } from '../theme';
 import { IconButton } from './Button';
@@ -12,18 +12,15 @@ interface OverlayProps {
   title: string;
   onClose: () => void;
   children?: ReactNode;
+  /** Its buttons. With them, a stray tap outside closes only the keyboard, so that nothing typed or chosen is lost. */
   footer?: ReactNode;
 }
 
-function Overlay({
-  open,
-  title,
-  onClose,
-  children,
-  centred,
-}: OverlayProps & { centred: boolean }): ReactElement | null {
+function Overlay(props: OverlayProps & { centred: boolean }): ReactElement | null {
+  const { open, title, onClose, children, footer, centred } = props;
   const sheet = useSheet();
   if (!open) return null;
+  const onTapOutside = footer ? Keyboard.dismiss : onClose;
   return (
     <Modal
       supportedOrientations={['portrait', 'landscape']}
@@ -34,7 +31,11 @@ function Overlay({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={sheet.scrim}>
-        <View onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onTapOutside()}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[sheet.stage, centred && sheet.centred]}>{children}</View>
       </KeyboardAvoidingView>
     </Modal>
@@ -53,7 +54,7 @@ export function Sheet({ children, footer, fill, ...overlay }: SheetProps): React
   const laptop = useIsLaptop();
   const paddingBottom = useSafeAreaInsets().bottom;
   return (
-    <Overlay {...overlay} centred={laptop}>
+    <Overlay {...overlay} footer={footer} centred={laptop}>
       <View style={[sheet.surface, sheet.sheet, fill && sheet.tall, !laptop && sheet.docked, { paddingBottom }]}>
         <Inline style={sheet.head}>
           <Words kind="headline" role="heading" aria-level={2} style={sheet.rest}>
@@ -78,7 +79,7 @@ export function Sheet({ children, footer, fill, ...overlay }: SheetProps): React
 export function Dialog({ children, footer, ...overlay }: OverlayProps): ReactElement {
   const sheet = useSheet();
   return (
-    <Overlay {...overlay} centred>
+    <Overlay {...overlay} footer={footer} centred>
       <Column gap="gutter" style={[sheet.surface, sheet.dialog]}>
         <Words kind="headline" role="heading" aria-level={2}>
           {overlay.title}

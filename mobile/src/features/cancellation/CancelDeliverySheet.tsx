@@ -13,7 +13,7 @@ interface CancelDeliverySheetProps {
   onClose: () => void;
 }
 
-/** A dispatcher's cancellation. It stays mounted while closed, so that a stray tap beside it loses no text. */
+/** A dispatcher's cancellation. It stays mounted while closed, so that closing it by mistake loses no text. */
 export function CancelDeliverySheet({ deliveryId, open, onClose }: CancelDeliverySheetProps): ReactElement {
   const { t } = useTranslation();
   const [clientId] = useState(newClientId);

@@ -7,15 +7,20 @@ import { useCrewWork } from '../crew-trips/use-crew-work';
 import { useCheckedForm } from '../forms';
 
 const pauseFields = z.object({ description: pauseDescription });
+const NOTHING_TYPED = { description: '' };
 
-export function PauseDialog({ onClose }: { onClose: () => void }): ReactElement {
+/** Stays mounted while closed, so that Escape or Android's Back loses no text. */
+export function PauseDialog({ open, onClose }: { open: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const work = useCrewWork();
   const form = useCheckedForm({
     schema: pauseFields,
-    defaults: { description: '' },
+    defaults: NOTHING_TYPED,
     send: ({ description }) => work.send((engine) => engine.pauseSharing(description)),
-    onSaved: onClose,
+    onSaved: () => {
+      form.reset(NOTHING_TYPED);
+      onClose();
+    },
     askBeforeLeaving: false,
   });
   const footer = (
@@ -25,7 +30,7 @@ export function PauseDialog({ onClose }: { onClose: () => void }): ReactElement 
     </>
   );
   return (
-    <Dialog open title={t('tracking.pause.title')} onClose={onClose} footer={footer}>
+    <Dialog open={open} title={t('tracking.pause.title')} onClose={onClose} footer={footer}>
       <Words tone="soft">{t('tracking.pause.body')}</Words>
       <Notice tone="red" message={work.problem} />
       <TextField form={form} name="description" label={t('tracking.pause.field')} autoFocus />

@@ -40,7 +40,7 @@ export function SharingLine({ work }: { work: CrewWork }): ReactElement | null {
         on={sharing.state !== 'paused'}
         onChange={(on) => (on ? work.run((engine) => engine.pauseSharing(null)) : setPausing(true))}
       />
-      {pausing && <PauseDialog onClose={() => setPausing(false)} />}
+      <PauseDialog open={pausing} onClose={() => setPausing(false)} />
     </>
   );
 }
