@@ -1,3 +1,4 @@
+import type { Language } from '@fleet/domain/statuses';
 import type { Profile, Session } from '@fleet/domain/wire/accounts';
 import { create } from 'zustand';
 import { speak } from '../locales';
@@ -50,13 +51,24 @@ export async function beginSession(server: string, { token, user, company }: Ses
   show(account);
 }
 
-/** Takes the server's latest word on the person who is signed in. */
+function keep(account: Account): Promise<void> {
+  show(account);
+  return writeAccount(account);
+}
+
+/** Takes the server's latest word on the person who is signed in, but for a language that it has not heard of yet. */
 export async function keepProfile({ user, company }: Profile): Promise<void> {
   const current = useSession.getState().account;
   if (current?.user.id !== user.id) return;
-  const account = { server: current.server, user, company };
-  show(account);
-  await writeAccount(account);
+  const language = current.languageUnsent ? current.user.language : user.language;
+  const languageUnsent = language !== user.language;
+  await keep({ server: current.server, user: { ...user, language }, company, languageUnsent });
+}
+
+/** Uses only the device. Null follows the device's own language. */
+export async function keepLanguage(language: Language | null): Promise<void> {
+  const current = useSession.getState().account;
+  if (current) await keep({ ...current, user: { ...current.user, language }, languageUnsent: true });
 }
 
 /** Forgets the token and the profile. The queue stays. */

@@ -4,6 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 /** Who is signed in, and where. It holds no secret, so a locked phone can read it. */
 export interface Account extends Profile {
   server: string;
+  /** The language was chosen on this device, and the server has yet to hear of it. */
+  languageUnsent?: boolean;
 }
 
 const ACCOUNT_KEY = 'fleet.account';

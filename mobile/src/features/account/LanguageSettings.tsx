@@ -1,35 +1,31 @@
 import { LANGUAGES, type Language } from '@fleet/domain/statuses';
-import type { Profile } from '@fleet/domain/wire/accounts';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { explainFailure } from '../../api/failure';
-import { callServer } from '../../api/http';
-import { Card, Notice, OptionRow, Section } from '../../components';
-import { keepProfile } from '../../store/session';
+import { Card, OptionRow, Section, toast } from '../../components';
+import { keepLanguage } from '../../store/session';
+import { refreshProfile } from './refresh-profile';
 import { useAccount } from './use-account';
+
+const chooseLanguage = (language: Language | null): Promise<void> =>
+  keepLanguage(language)
+    .then(refreshProfile)
+    .catch((failure: unknown) => toast(explainFailure(failure), 'red'));
 
 export function LanguageSettings(): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const change = useMutation({
-    scope: { id: 'profile' },
-    mutationFn: async (language: Language | null) =>
-      keepProfile(await callServer<Profile>('PATCH', '/me', { body: { language } })),
-  });
-  const chosen = change.isPending ? change.variables : user.language;
   return (
     <Section title={t('settings.language.title')}>
-      <Notice tone="red" message={change.error && explainFailure(change.error)} />
       <Card kind="rows">
         <View role="radiogroup" aria-label={t('settings.language.title')}>
           {[null, ...LANGUAGES].map((language) => (
             <OptionRow
               key={language ?? 'device'}
               label={t(`settings.language.${language ?? 'device'}`)}
-              chosen={language === chosen}
-              onPress={() => change.mutate(language)}
+              chosen={language === user.language}
+              onPress={() => void chooseLanguage(language)}
             />
           ))}
         </View>

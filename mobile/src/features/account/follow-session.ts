@@ -1,21 +1,14 @@
-import type { Profile } from '@fleet/domain/wire/accounts';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { onTokenExpired } from '../../api/expiry';
-import { callServer } from '../../api/http';
 import { dropQuestion } from '../../components/Question';
 import { forgetAddress } from '../../services/browser-tab';
+import { onConnectionChange } from '../../services/network';
 import { onSecretChangedElsewhere } from '../../services/secret-slot';
-import { expireSession, keepProfile, restoreSession, useSession, type SessionStanding } from '../../store/session';
+import { expireSession, restoreSession, useSession, type SessionStanding } from '../../store/session';
 import { ownerKeyOf } from '../../store/stored-account';
 import { serverCache } from '../data';
-
-async function refreshProfile(): Promise<void> {
-  if (!useSession.getState().account) return;
-  // Without a signal the stored profile serves.
-  const profile = await callServer<Profile>('GET', '/me').catch(() => null);
-  if (profile) await keepProfile(profile);
-}
+import { refreshProfile } from './refresh-profile';
 
 async function resume(): Promise<void> {
   // Storage that cannot be read yet leaves the person at Sign-in, with nothing erased, until the next return.
@@ -42,6 +35,7 @@ export function followSession(): () => void {
     () => appState.remove(),
     useSession.subscribe(clearBetweenAccounts),
     onTokenExpired((token) => void expireSession(token)),
+    onConnectionChange((connected) => connected && void refreshProfile()),
     onSecretChangedElsewhere(() => void resume()),
   ];
   void resume();
