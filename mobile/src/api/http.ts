@@ -1,4 +1,4 @@
-import { SECOND } from '@fleet/domain/time';
+import { SECOND, toIso } from '@fleet/domain/time';
 import type { ErrorAnswer } from '@fleet/domain/wire/fields';
 import { say } from '@fleet/domain/wording/say';
 import { create, type AxiosResponse } from 'axios';
@@ -7,6 +7,7 @@ import { readCredentials } from '../services/credentials';
 import { readServerAddress } from '../services/server-address';
 import { announceExpiry } from './expiry';
 import { CallFailure } from './failure';
+import { measureSkew } from './server-time';
 
 type Verb = 'GET' | 'POST' | 'PATCH' | 'DELETE';
 
@@ -26,6 +27,8 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** For a file. The default is JSON. */
   responseType?: 'arraybuffer' | 'blob';
+  /** How far the clock has been moved since the body's times were taken. The server corrects them by the old one. */
+  clockMovedMs?: number;
 }
 
 export interface Answer<Body> {
@@ -33,6 +36,8 @@ export interface Answer<Body> {
   body: Body;
   /** With lower-case names. */
   headers: Record<string, string>;
+  /** How far this device's clock runs ahead of the server's, if the answer tells. */
+  skewMs: number | null;
 }
 
 // Pinned, because XMLHttpRequest and Expo's fetch want a form's file in opposite shapes.
@@ -51,6 +56,7 @@ function refusalIn({ data, status }: AxiosResponse): ErrorAnswer {
 /** The whole answer. Rejects with a CallFailure unless our server accepted the request. */
 export async function exchange<Body>(verb: Verb, path: string, options: CallOptions = {}): Promise<Answer<Body>> {
   const { server, token } = options.as ?? (await usualCaller());
+  const askedAt = Date.now();
   const response = await transport
     .request({
       method: verb,
@@ -63,7 +69,7 @@ export async function exchange<Body>(verb: Verb, path: string, options: CallOpti
       headers: {
         'Accept-Language': spokenLanguage(),
         ...(token !== null && { Authorization: `Bearer ${token}` }),
-        ...(verb !== 'GET' && { 'X-Device-Time': new Date().toISOString() }),
+        ...(verb !== 'GET' && { 'X-Device-Time': toIso(askedAt - (options.clockMovedMs ?? 0)) }),
         ...(options.body === undefined && { 'Content-Type': false }),
       },
     })
@@ -74,7 +80,8 @@ export async function exchange<Body>(verb: Verb, path: string, options: CallOpti
   const { status } = response;
   const headers = { ...response.headers } as Record<string, string>;
   if (headers['x-fleet-api'] === undefined) throw new CallFailure('not_ours', { status, headers });
-  if (status < 400) return { status, headers, body: response.data as Body };
+  const skewMs = measureSkew(askedAt, headers.date);
+  if (status < 400) return { status, headers, skewMs, body: response.data as Body };
   if (status === 401 && token !== null) announceExpiry(token);
   throw new CallFailure('refused', { status, headers, body: refusalIn(response) });
 }

@@ -16,8 +16,11 @@ export async function learnGpsClock(fresh: LocationObject): Promise<void> {
   await writeValue(OFFSET_KEY, offsetMs).catch(() => undefined);
 }
 
-export async function toDeviceReading({ coords, timestamp, mocked }: LocationObject): Promise<DeviceReading> {
+export async function toDeviceReading(position: LocationObject): Promise<DeviceReading> {
+  const { coords, timestamp, mocked } = position;
   offsetMs ??= (await readValue<number>(OFFSET_KEY)) ?? 0;
+  // The clock has been mended, perhaps by itself in a pocket.
+  if (offsetMs !== 0 && arrivalOf(Date.now(), timestamp).skewMs === 0) await learnGpsClock(position);
   return {
     lat: coords.latitude,
     lon: coords.longitude,

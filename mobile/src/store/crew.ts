@@ -27,7 +27,7 @@ export interface CrewState {
   /** How far the phone's clock runs ahead of the server's. */
   skewMs: number;
 
-  /** What the person did that is waiting, blocked, held or rejected, oldest first. */
+  /** What the person did that is waiting, blocked, held or rejected, oldest first, timed by the present clock. */
   items: QueueItem[];
   /** The banner's figure. */
   waitingCount: number;

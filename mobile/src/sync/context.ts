@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand';
-import { callServer, type CallOptions } from '../api/http';
+import { exchange, type Answer, type CallOptions } from '../api/http';
 import type { CrewState } from '../store/crew';
 import { credentialsOf } from '../store/session';
 import type { Account } from '../store/stored-account';
@@ -19,9 +19,9 @@ export async function callAsOwner<Body>(
   owner: Account,
   verb: 'GET' | 'POST',
   path: string,
-  options: CallOptions,
-): Promise<Body> {
+  options?: CallOptions,
+): Promise<Answer<Body>> {
   const credentials = await credentialsOf(owner);
   if (credentials === null) throw new OwnerSignedOut();
-  return callServer<Body>(verb, path, { ...options, as: credentials });
+  return exchange<Body>(verb, path, { ...options, as: credentials });
 }

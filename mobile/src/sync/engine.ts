@@ -6,6 +6,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { DeviceReading } from '../services/location-types';
 import { BLANK_CREW_STATE, type CrewState } from '../store/crew';
 import type { Account } from '../store/stored-account';
+import { lookAtClock } from './clock/clock-log';
 import { coalesced } from './coalesce';
 import type { CrewContext } from './context';
 import * as actions from './crew-actions';
@@ -124,6 +125,7 @@ export class CrewEngine implements CrewContext {
 
   private async act<Result>(change: () => Promise<Result>): Promise<Result> {
     const result = await withStorageLock(async () => {
+      await lookAtClock(this.owner);
       await showStored(this);
       return change();
     }).catch((failure: unknown) => {

@@ -61,6 +61,7 @@ export class Shift {
     const { phone, dice } = this;
     phone.pickUp();
     if (dice.chance(0.15)) phone.online = !phone.online;
+    if (dice.chance(0.03)) this.changeClock();
     if (dice.chance(0.015)) await this.loseSession();
     phone.run.stepsLeft = dice.chance(0.3) ? dice.below(70) : Infinity;
     await Promise.race([this.work(), phone.run.death]);
@@ -115,6 +116,11 @@ export class Shift {
     this.phone.restartProcess();
     await this.phone.app.restoreSession();
     await this.phone.engine.reload();
+  }
+
+  private changeClock() {
+    this.count('clock');
+    this.phone.clockAheadMs = this.dice.pick(CLOCK_ERRORS);
   }
 
   private async loseSession() {

@@ -22,6 +22,8 @@ export class Hardware {
   documents = 'file:///containers/first/Documents';
 
   clockAheadMs = 0;
+  /** Time that `performance.now` has not counted. */
+  sleptMs = 0;
   onScreen = true;
   batteryLevel = 0.8;
 

@@ -20,6 +20,7 @@ globalThis.Date = new Proxy(RealDate, {
   construct: (_, given) => Reflect.construct(RealDate, given.length > 0 ? given : [phoneTime()]),
   get: (_, name) => (name === 'now' ? phoneTime : Reflect.get(RealDate, name)),
 });
+performance.now = () => (inHand ? inHand.server.now() - inHand.sleptMs - inHand.launchedAt : RealDate.now());
 installTransport(() => ({ phone: inHand!, run: inHand!.run }));
 
 export const refOf = (stop: Delivery) => ({ tripId: stop.tripId!, deliveryId: stop.id });
@@ -33,6 +34,7 @@ export const scribble = (points = 40) => ({
 /** A crew member's phone, running the app's real engine. The clock and the network are those of the one in hand. */
 export class Phone extends Hardware {
   run = new Run();
+  launchedAt = 0;
   app!: LaunchedApp;
   private closeScreens = () => undefined as void;
 
@@ -66,6 +68,7 @@ export class Phone extends Hardware {
     this.switchOff();
     this.pickUp();
     this.run = new Run();
+    this.launchedAt = this.server.now() - this.sleptMs;
     this.app = launch(this, this.run);
   }
 
@@ -125,6 +128,11 @@ export class Phone extends Hardware {
   async tick() {
     const event = trailEventOf(this);
     if (event) await this.run.tasks.get(this.trail!.task)!(event);
+  }
+
+  async sleep(ms: number) {
+    this.sleptMs += ms;
+    await this.server.advanceClock(ms);
   }
 
   async stand(ms: number) {

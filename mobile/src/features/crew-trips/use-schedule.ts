@@ -48,8 +48,7 @@ const RANK = { active: 0, planned: 1, stopped: 2 };
 /** Today's trips, led by the active one whatever its date, and those of the days ahead. */
 export function useCrewDay(): { today: Trip[]; later: Trip[] } {
   const trips = useCrew((state) => state.trips) ?? [];
-  const { wall } = useFormats();
-  const date = useCrew(({ skewMs }) => wall(Date.now() - skewMs).date);
+  const date = useCrew(useFormats().today);
   return {
     today: trips
       .filter((trip) => trip.status === 'active' || trip.date === date)

@@ -25,7 +25,7 @@ export function useDeliveryForm(
   const create = useCreateOnce<Delivery>('/deliveries');
   const [defaults] = useState(() => {
     if (edited) return draftOf(edited, clock);
-    return copied ? copiedDraft(copied, clock, Date.now()) : blankDraft(clock, Date.now());
+    return copied ? copiedDraft(copied, clock, clock.now()) : blankDraft(clock, clock.now());
   });
 
   function send(fields: DeliveryBody): Promise<Delivery> {

@@ -8,6 +8,8 @@ type Moment = Instant | string;
 
 /** Every date and time on screen is on the company's clock, wherever the device is. */
 export interface CompanyTime {
+  /** By the server's clock, however wrong the device's is. */
+  now: () => Instant;
   /** `YYYY-MM-DD` */
   today: () => string;
   wall: (at: Moment) => WallClock;
@@ -27,20 +29,22 @@ export interface CompanyTime {
   window: (start: Moment, end: Moment) => string;
 }
 
-export function companyTime(offsets: readonly ZoneOffset[], language: Language): CompanyTime {
+export function companyTime(offsets: readonly ZoneOffset[], language: Language, skewMs: number): CompanyTime {
   const t = translator.getFixedT(language);
   const wall = (at: Moment): WallClock => toWallClock(offsets, typeof at === 'string' ? Date.parse(at) : at);
-  const today = (): string => wall(Date.now()).date;
+  const now = (): Instant => Date.now() - skewMs;
+  const today = (): string => wall(now()).date;
   const time = (at: Moment): string => wall(at).time;
   const date = (calendarDate: string): string => formatCalendarDate(calendarDate, 'PP', language);
   const day = (calendarDate: string): string => {
-    const now = today();
-    if (calendarDate === now) return t('common.today');
-    if (calendarDate === shiftDate(now, 1)) return t('common.tomorrow');
-    return calendarDate === shiftDate(now, -1) ? t('common.yesterday') : date(calendarDate);
+    const present = today();
+    if (calendarDate === present) return t('common.today');
+    if (calendarDate === shiftDate(present, 1)) return t('common.tomorrow');
+    return calendarDate === shiftDate(present, -1) ? t('common.yesterday') : date(calendarDate);
   };
   const dayAndTime = (at: Moment): string => `${day(wall(at).date)}, ${time(at)}`;
   return {
+    now,
     today,
     wall,
     time,

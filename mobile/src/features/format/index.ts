@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
+import { useMeasuredSkew } from '../../api/server-time';
 import { useSpokenLanguage } from '../../locales';
+import { useCrew } from '../../store/crew';
 import { useSession } from '../../store/session';
 import { formatDistance, formatDuration } from './amounts';
 import { companyTime, type CompanyTime } from './company-time';
@@ -12,12 +14,15 @@ export interface Formats extends CompanyTime {
 export function useFormats(): Formats {
   const language = useSpokenLanguage();
   const offsets = useSession((session) => session.account?.company?.zoneOffsets);
+  const measuredSkewMs = useMeasuredSkew();
+  // A crew's phone also knows its clock with no signal.
+  const skewMs = useCrew((crew) => (crew.trips ? crew.skewMs : measuredSkewMs));
   return useMemo(
     () => ({
-      ...companyTime(offsets ?? [], language),
+      ...companyTime(offsets ?? [], language, skewMs),
       distance: (metres) => formatDistance(metres, language),
       duration: formatDuration,
     }),
-    [offsets, language],
+    [offsets, language, skewMs],
   );
 }

@@ -1,5 +1,5 @@
 import { MINUTE } from '@fleet/domain/time';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Words } from '../../components';
 import { useSpokenLanguage } from '../../locales';
@@ -13,13 +13,14 @@ const partOfDay = (time: string): 'morning' | 'afternoon' | 'evening' =>
 export function Greeting(): ReactElement {
   const { t } = useTranslation();
   const { user, company } = useAccount();
-  const [now, setNow] = useState(Date.now);
+  const { now, wall } = useFormats();
+  const [, drawAgain] = useReducer((minutes: number) => minutes + 1, 0);
   // Home stays open on a desk all day.
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), MINUTE);
+    const timer = setInterval(drawAgain, MINUTE);
     return () => clearInterval(timer);
   }, []);
-  const { date, time } = useFormats().wall(now);
+  const { date, time } = wall(now());
   const longDate = formatCalendarDate(date, 'PPP', useSpokenLanguage());
   return (
     <Column gap="hair">

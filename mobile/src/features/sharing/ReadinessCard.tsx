@@ -12,9 +12,7 @@ export function ClockWarning(): ReactElement | null {
   const { t } = useTranslation();
   const { duration } = useFormats();
   const skewMs = useCrew((state) => state.skewMs);
-  // What waits is stamped by the wrong clock and corrected on upload, so mending the clock now would misdate it.
-  const waiting = useCrew((state) => state.waitingCount > 0 || state.upload === 'failing');
-  if (!isClockWrong(skewMs) || waiting) return null;
+  if (!isClockWrong(skewMs)) return null;
   const by = duration(Math.abs(skewMs) / SECOND);
   return (
     <Notice tone="amber" message={t(skewMs > 0 ? 'tracking.ready.clockAhead' : 'tracking.ready.clockBehind', { by })} />

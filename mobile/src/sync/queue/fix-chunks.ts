@@ -1,8 +1,7 @@
 import { MAX_FIXES_A_BATCH } from '@fleet/domain/fixes';
-import type { FixBody } from '@fleet/domain/wire/tracking';
 import { eraseValue, isOutOfSpace, keysUnder, readValue, writeValue } from '../../services/key-value';
 import type { Account } from '../../store/stored-account';
-import { toFixBody, type FixRow } from './fix-rows';
+import type { FixRow } from './fix-rows';
 import { countFixes, CREW_ROOT, placeAfter, slotKey, slotsIn, type Slot } from './keys';
 import { listSlots } from './items';
 import { thinOldFixes, withStorageLock } from './room';
@@ -37,7 +36,7 @@ export function queueFixes(owner: Account, tripId: string, rows: readonly FixRow
 
 export interface FixBatch {
   keys: string[];
-  fixes: FixBody[];
+  fixes: { tripId: string; row: FixRow }[];
 }
 
 /** As many of the leading chunks as one request takes. */
@@ -46,7 +45,7 @@ export async function readFixBatch(slots: readonly Slot[]): Promise<FixBatch> {
   for (const { key, kind, tripId, fixCount } of slots) {
     if (kind !== 'fixes' || batch.fixes.length + fixCount > MAX_FIXES_A_BATCH) break;
     batch.keys.push(key);
-    batch.fixes.push(...((await readValue<FixRow[]>(key)) ?? []).map((row) => toFixBody(tripId, row)));
+    batch.fixes.push(...((await readValue<FixRow[]>(key)) ?? []).map((row) => ({ tripId, row })));
   }
   return batch;
 }

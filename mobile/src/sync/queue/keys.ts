@@ -7,6 +7,7 @@ import { ownerKeyOf, type Account } from '../../store/stored-account';
  *   crew/v1/<owner>/queue/<place>/<trip>/fixes/<client id>/<count>
  *   crew/v1/<owner>/schedule
  *   crew/v1/<owner>/tracker
+ *   crew/v1/<owner>/clock
  *
  * A new form takes a new version and moves the old entries over. An older app never touches a newer one's.
  */

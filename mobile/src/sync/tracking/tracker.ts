@@ -8,6 +8,7 @@ import { withLock } from '../../services/lock';
 import { stopTrail } from '../../services/trail';
 import type { CrewState, Sharing } from '../../store/crew';
 import type { StatusReport } from '../../store/queue-items';
+import { lookAtClock } from '../clock/clock-log';
 import type { CrewContext } from '../context';
 import { enqueue } from '../queue/enqueue';
 import { queueFixes } from '../queue/fix-chunks';
@@ -99,7 +100,8 @@ export class Tracker {
     const { fixes, ...progress } = pickFixes(memory, readings, startedAt);
     if (fixes.length > 0) {
       const batteryPct = await readBatteryPct();
-      const rows = fixes.map((fix) => toFixRow(fix, batteryPct));
+      const { spell } = await withStorageLock(() => lookAtClock(owner));
+      const rows = fixes.map((fix) => toFixRow(fix, batteryPct, spell));
       await queueFixes(owner, trip.id, rows);
       this.show({ storageFailing: false });
       await recountPositions(this.context);

@@ -1,7 +1,11 @@
-import type { FixesAnswer } from '@fleet/domain/wire/tracking';
+import type { FixBody, FixesAnswer } from '@fleet/domain/wire/tracking';
+import { CallFailure } from '../../api/failure';
 import { isUnsent } from '../../store/queue-items';
+import { lookAtClock } from '../clock/clock-log';
+import { isInDoubt, movedSince, type ClockSpell } from '../clock/spells';
 import { callAsOwner, type CrewContext } from '../context';
 import { eraseFixBatch, readFixBatch, type FixBatch } from '../queue/fix-chunks';
+import { toFixBody } from '../queue/fix-rows';
 import { listSlots, readItems, type StoredItem } from '../queue/items';
 import { withStorageLock } from '../queue/room';
 import { activeTripIn, recountPositions } from '../view/crew-view';
@@ -15,9 +19,9 @@ export interface DrainHooks {
 }
 
 /** Sends fixes, or none. Either way the answer says which trip is active, so a phone in a pocket learns of changes. */
-export async function postFixes(context: CrewContext, fixes: FixBatch['fixes']): Promise<{ hasNews: boolean }> {
-  const { activeTripId } = await callAsOwner<FixesAnswer>(context.owner, 'POST', '/fixes', { body: { fixes } });
-  return { hasNews: activeTripId !== (activeTripIn(context.state.getState().trips)?.id ?? null) };
+export async function postFixes(context: CrewContext, fixes: FixBody[]): Promise<{ hasNews: boolean }> {
+  const { body } = await callAsOwner<FixesAnswer>(context.owner, 'POST', '/fixes', { body: { fixes } });
+  return { hasNews: body.activeTripId !== (activeTripIn(context.state.getState().trips)?.id ?? null) };
 }
 
 /** The first thing to send, passing over trips that are held back. A later Start joins them, to keep its turn. */
@@ -34,6 +38,15 @@ async function nextUp({ owner }: CrewContext, heldBack: Set<string>): Promise<St
   return null;
 }
 
+/** After a leap, only the server's time can tell a sleep from a clock that was put forward. */
+async function settledSpells({ owner }: CrewContext): Promise<ClockSpell[]> {
+  const { spells } = await withStorageLock(() => lookAtClock(owner));
+  if (!isInDoubt(spells)) return spells;
+  const { skewMs } = await callAsOwner(owner, 'GET', '/health');
+  if (skewMs === null) throw new CallFailure('offline');
+  return (await withStorageLock(() => lookAtClock(owner, skewMs))).spells;
+}
+
 /** Sends the queue in order, one request at a time. Rejects at the first that gets no verdict. */
 export async function drainQueue(context: CrewContext, hooks: DrainHooks): Promise<{ blocked: boolean }> {
   const heldBack = new Set<string>();
@@ -41,11 +54,14 @@ export async function drainQueue(context: CrewContext, hooks: DrainHooks): Promi
     const next = await withStorageLock(() => nextUp(context, heldBack));
     if (next === null) return { blocked: heldBack.size > 0 };
     hooks.onSending();
+    const spells = await settledSpells(context);
     if ('item' in next) {
-      if ((await sendItem(context, next)) === 'blocked') heldBack.add(next.item.tripId);
+      const progress = await sendItem(context, next, movedSince(spells, next.item.spell));
+      if (progress === 'blocked') heldBack.add(next.item.tripId);
       else hooks.onNews();
     } else {
-      const { hasNews } = await postFixes(context, next.fixes).catch((failure: unknown) =>
+      const fixes = next.fixes.map(({ tripId, row }) => toFixBody(tripId, row, spells));
+      const { hasNews } = await postFixes(context, fixes).catch((failure: unknown) =>
         isVerdict(failure) ? { hasNews: true } : Promise.reject(failure),
       );
       await eraseFixBatch(next);

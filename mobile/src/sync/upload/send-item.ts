@@ -12,10 +12,11 @@ import { isVerdict } from './retry';
 
 const PROOF_TIMEOUT_MS = MINUTE;
 
-async function post(owner: Account, item: QueueItem): Promise<void> {
-  const send = (signature: Blob | null): Promise<void> => {
+async function post(owner: Account, item: QueueItem, clockMovedMs: number): Promise<void> {
+  const timeoutMs = item.kind === 'proof' ? PROOF_TIMEOUT_MS : undefined;
+  const send = (signature: Blob | null): Promise<unknown> => {
     const { path, body } = requestFor(item, signature);
-    return callAsOwner(owner, 'POST', path, { body, ...(item.kind === 'proof' && { timeoutMs: PROOF_TIMEOUT_MS }) });
+    return callAsOwner(owner, 'POST', path, { body, timeoutMs, clockMovedMs });
   };
   // The server draws the signature from its strokes when the file is missing, damaged or too large.
   const signature = item.kind === 'proof' ? await signatureFormPart(signatureFileOf(item)).catch(() => null) : null;
@@ -37,8 +38,12 @@ function progressAfter(refusal: CallFailure | null, { key, item }: StoredItem, q
 }
 
 /** Sends one item and stores the verdict. Rejects when there is none yet, and the item then stays as it was. */
-export async function sendItem(context: CrewContext, { key, item }: StoredItem): Promise<ItemProgress> {
-  const refused = await post(context.owner, item).then(
+export async function sendItem(
+  context: CrewContext,
+  { key, item }: StoredItem,
+  clockMovedMs: number,
+): Promise<ItemProgress> {
+  const refused = await post(context.owner, item, clockMovedMs).then(
     () => null,
     (failure: unknown) => (isVerdict(failure) ? failure : Promise.reject(failure)),
   );

@@ -4,6 +4,8 @@ import { readValue } from '../../services/key-value';
 import type { CrewState } from '../../store/crew';
 import { isUnsent, type QueueItem } from '../../store/queue-items';
 import type { Account } from '../../store/stored-account';
+import { readSpells } from '../clock/clock-log';
+import { movedSince, presentSkew } from '../clock/spells';
 import type { CrewContext } from '../context';
 import { listSlots, readItems } from '../queue/items';
 import { countFixes, rootOf } from '../queue/keys';
@@ -13,12 +15,11 @@ import { applyItem } from './apply-item';
 export interface StoredSchedule {
   trips: Trip[];
   refreshedAt: Instant;
-  skewMs: number;
 }
 
 export const scheduleKeyOf = (owner: Account): string => `${rootOf(owner)}schedule`;
 
-function withQueueApplied({ trips, skewMs }: StoredSchedule, items: readonly QueueItem[], userId: string): Trip[] {
+function withQueueApplied(trips: readonly Trip[], items: readonly QueueItem[], skewMs: number, userId: string): Trip[] {
   const standing = items.filter((item) => item.progress !== 'rejected' && !item.shownByServer);
   return trips.map((trip) =>
     standing
@@ -31,12 +32,17 @@ function withQueueApplied({ trips, skewMs }: StoredSchedule, items: readonly Que
 export async function showStored({ owner, state }: CrewContext): Promise<CrewState> {
   const schedule = await readValue<StoredSchedule>(scheduleKeyOf(owner));
   const slots = await listSlots(owner);
-  const queued = (await readItems(slots)).map(({ item }) => item);
+  const spells = await readSpells(owner);
+  const skewMs = presentSkew(spells);
+  const queued = (await readItems(slots)).map(({ item }) => ({
+    ...item,
+    at: item.at + movedSince(spells, item.spell),
+  }));
   const items = queued.filter((item) => !item.quiet && item.progress !== 'sent');
   state.setState({
-    trips: schedule && withQueueApplied(schedule, queued, owner.user.id),
+    trips: schedule && withQueueApplied(schedule.trips, queued, skewMs, owner.user.id),
     refreshedAt: schedule?.refreshedAt ?? null,
-    skewMs: schedule?.skewMs ?? 0,
+    skewMs,
     items,
     waitingCount: items.filter(isUnsent).length,
     waitingPositions: countFixes(slots),

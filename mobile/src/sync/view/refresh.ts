@@ -1,9 +1,9 @@
-import { arrivalOf, CLOCK_TOLERANCE_MS } from '@fleet/domain/clock';
-import { DAY, fromIso, SECOND } from '@fleet/domain/time';
+import { DAY, SECOND } from '@fleet/domain/time';
 import type { CrewSchedule, Trip } from '@fleet/domain/wire/trips';
 import { readValue } from '../../services/key-value';
 import { withLock } from '../../services/lock';
 import type { Account } from '../../store/stored-account';
+import { lookAtClock } from '../clock/clock-log';
 import { callAsOwner, type CrewContext } from '../context';
 import { amendItem, eraseItem, listSlots, readItems, type StoredItem } from '../queue/items';
 import { withStorageLock, writeMakingRoom } from '../queue/room';
@@ -29,26 +29,22 @@ async function startedUnheard(owner: Account, listed: readonly Trip[], received:
 }
 
 async function fetchSchedule(context: CrewContext): Promise<void> {
-  const { owner, state } = context;
+  const { owner } = context;
   // Only what the server had before we asked is sure to be in its answer. The rest stays applied on top.
   const received = (await readItems(await listSlots(owner)))
     .filter(({ item }) => item.progress === 'sent' || item.progress === 'held')
     .map(({ key }) => key);
 
-  const askedAt = Date.now();
-  const schedule = await callAsOwner<CrewSchedule>(owner, 'GET', '/me/trips', {
+  const { body: schedule, skewMs } = await callAsOwner<CrewSchedule>(owner, 'GET', '/me/trips', {
     timeoutMs: REFRESH_TIMEOUT_MS,
   });
-  const refreshedAt = Date.now();
-  // An app that was suspended in between has measured nothing.
-  const measured = Math.abs(refreshedAt - askedAt) < CLOCK_TOLERANCE_MS;
-  const skewMs = measured ? arrivalOf(refreshedAt, fromIso(schedule.serverTime)).skewMs : state.getState().skewMs;
   // A helper who was swapped out is no longer tracked, though the trip goes on.
   const listed = schedule.trips.filter(({ driverId, helperId }) => [driverId, helperId].includes(owner.user.id));
 
   await withStorageLock(async () => {
+    const { seenAt: refreshedAt } = await lookAtClock(owner, skewMs);
     const trips = [...listed, ...(await startedUnheard(owner, listed, received))];
-    await writeMakingRoom(scheduleKeyOf(owner), { trips, refreshedAt, skewMs } satisfies StoredSchedule);
+    await writeMakingRoom(scheduleKeyOf(owner), { trips, refreshedAt } satisfies StoredSchedule);
     const slots = (await listSlots(owner)).filter(({ key }) => received.includes(key));
     for (const stored of await readItems(slots)) await retire(stored);
     await showStored(context);

@@ -1,0 +1,44 @@
+import { CLOCK_TOLERANCE_MS } from '@fleet/domain/clock';
+import type { Instant } from '@fleet/domain/time';
+import { readValue, writeValue } from '../../services/key-value';
+import type { Account } from '../../store/stored-account';
+import { rootOf } from '../queue/keys';
+import { afterLeap, afterMeasuring, type ClockSpell } from './spells';
+
+/** What the phone knows of its own clock, so that changing it misdates nothing that waits. */
+interface ClockLog {
+  /** The clock at the last look. */
+  seenAt: Instant;
+  /** The number of the present spell, which each queue entry carries. */
+  spell: number;
+  spells: ClockSpell[];
+}
+
+const clockKeyOf = (owner: Account): string => `${rootOf(owner)}clock`;
+
+let ownLook: { seenAt: Instant; timerMs: number } | null = null;
+
+export const readSpells = async (owner: Account): Promise<ClockSpell[]> =>
+  (await readValue<ClockLog>(clockKeyOf(owner)))?.spells ?? [];
+
+function lookedAgain({ seenAt, spell, spells }: ClockLog): ClockLog {
+  const look = { seenAt: Date.now(), timerMs: performance.now() };
+  // The timer says nothing of a look taken by another tab, or before a restart.
+  const awakeMs = ownLook?.seenAt === seenAt ? look.timerMs - ownLook.timerMs : 0;
+  const leapMs = Math.round(look.seenAt - seenAt - awakeMs);
+  ownLook = look;
+  if (Math.abs(leapMs) < CLOCK_TOLERANCE_MS) return { seenAt: look.seenAt, spell, spells };
+  return { seenAt: look.seenAt, spell: spell + 1, spells: afterLeap(spells, spell + 1, leapMs) };
+}
+
+/** Notes any leap since the last look, and what an answer has just measured. Call it inside the storage lock. */
+export async function lookAtClock(owner: Account, measuredSkewMs: number | null = null): Promise<ClockLog> {
+  const stored = await readValue<ClockLog>(clockKeyOf(owner));
+  const log = lookedAgain(stored ?? { seenAt: Date.now(), spell: 0, spells: [] });
+  if (measuredSkewMs !== null) {
+    log.spells = afterMeasuring(stored ? log.spells : [{ from: 0, skewMs: 0, leapMs: null }], measuredSkewMs);
+  }
+  // It begins with a measurement. On a full phone it gives way to the queue, and the next look finds the leap again.
+  if (stored || measuredSkewMs !== null) await writeValue(clockKeyOf(owner), log).catch(() => undefined);
+  return log;
+}

@@ -1,0 +1,131 @@
+import { DAY, fromIso, HOUR, MINUTE, SECOND } from '@fleet/domain/time';
+import { openDepot } from './support/depot';
+import type { Phone } from './support/phone';
+
+const depot = openDepot();
+
+type Happening = (phone: Phone) => unknown;
+const setClock =
+  (aheadMs: number): Happening =>
+  (phone) =>
+    (phone.clockAheadMs = aheadMs);
+const sleep =
+  (ms: number): Happening =>
+  (phone) =>
+    phone.sleep(ms);
+const drive: Happening = () => depot.server.advanceClock(10 * MINUTE);
+const restart: Happening = (phone) => phone.coldStart();
+const SIGN = 'sign';
+
+const expectNear = (time: string, at: number) => expect(Math.abs(fromIso(time) - at)).toBeLessThan(MINUTE);
+
+// The clock's error at the last contact with the server, then what happens with no signal.
+const DAYS: [story: string, aheadMs: number, happenings: (Happening | typeof SIGN)[], checks: string[]][] = [
+  ['slow, and mended between two signatures', -HOUR, [SIGN, drive, setClock(0), SIGN], ['skewed', 'ok']],
+  ['fast, and mended between two signatures', HOUR, [SIGN, drive, setClock(0), SIGN], ['skewed', 'ok']],
+  ['slow, and mended with the app closed', -HOUR, [SIGN, setClock(0), restart, SIGN], ['skewed', 'ok']],
+  [
+    'slow, and mended between long sleeps',
+    -HOUR,
+    [sleep(3 * HOUR), SIGN, setClock(0), SIGN, sleep(2 * HOUR)],
+    ['skewed', 'ok'],
+  ],
+  ['set back for one signature', 0, [drive, setClock(-HOUR), SIGN, setClock(0), SIGN], ['skewed', 'ok']],
+  ['set back with the app closed', 0, [setClock(-HOUR), restart, SIGN, setClock(0), restart], ['skewed']],
+  ['set forward just before the upload', 0, [drive, SIGN, drive, setClock(HOUR)], ['ok']],
+  ['reset by a flat battery', 0, [SIGN, setClock(-900 * DAY), sleep(HOUR), restart, SIGN], ['ok', 'skewed']],
+  ['right, through sleeps and restarts', 0, [sleep(HOUR), SIGN, sleep(DAY), restart, SIGN, sleep(HOUR)], ['ok', 'ok']],
+  ['wrong, through sleeps', -HOUR, [sleep(HOUR), SIGN, sleep(HOUR), SIGN, sleep(HOUR)], ['skewed', 'skewed']],
+];
+
+test.each(DAYS)('signatures keep their true time under a clock that is %s', async (_, aheadMs, happenings, checks) => {
+  const { stops, driver } = await depot.company.activeTrip({ helper: null });
+  const phone = await depot.phoneOf(driver, { clockAheadMs: aheadMs });
+  phone.online = false;
+  const signedAt: number[] = [];
+  for (const happening of happenings) {
+    if (happening !== SIGN) await happening(phone);
+    else await phone.deliver(stops[signedAt.push(depot.server.now()) - 1]);
+  }
+  await drive(phone);
+  await phone.reconnect();
+
+  for (const [index, clockCheck] of checks.entries()) {
+    const { checkInAt, deliveredAt, proof } = await depot.delivery(stops[index]);
+    expectNear(checkInAt, signedAt[index]);
+    expectNear(deliveredAt, signedAt[index]);
+    expect(proof.clockCheck).toBe(clockCheck);
+  }
+});
+
+test('positions keep their true times when the clock mends itself in a pocket', async () => {
+  const { trip, helper } = await depot.company.activeTrip();
+  const phone = await depot.phoneOf(helper, { clockAheadMs: -HOUR });
+  const from = depot.server.now();
+  phone.pocket();
+  phone.online = false;
+  await phone.stand(MINUTE);
+  phone.clockAheadMs = 0;
+  await phone.stand(MINUTE);
+  await phone.reconnect();
+
+  const times = (await depot.trailOf(trip, helper)).map(({ recordedAt }) => fromIso(recordedAt));
+  expect(times.length).toBeGreaterThanOrEqual(8);
+  expect(Math.min(...times)).toBeGreaterThan(from - 30 * SECOND);
+  expect(Math.max(...times)).toBeLessThan(depot.server.now() + 30 * SECOND);
+});
+
+test("nothing is sent after a leap until the server's time has been read", async () => {
+  const { stops, driver } = await depot.company.activeTrip();
+  const phone = await depot.phoneOf(driver, { clockAheadMs: -HOUR });
+  phone.online = false;
+  await phone.deliver(stops[0]);
+  await phone.settle();
+  const signedAt = depot.server.now();
+  phone.clockAheadMs = 0;
+  phone.mishap = ({ method }) => (method === 'GET' ? 'lost_answer' : null);
+  await phone.reconnect();
+  expect(phone.shown).toMatchObject({ waitingCount: 2, upload: 'failing' });
+
+  phone.mishap = () => null;
+  await phone.engine.uploader.now();
+  expectNear((await depot.delivery(stops[0])).deliveredAt, signedAt);
+});
+
+test('a phone too full to note its clock still uploads after a sleep', async () => {
+  const { stops, driver } = await depot.company.activeTrip();
+  const phone = await depot.phoneOf(driver);
+  phone.online = false;
+  await phone.checkIn(stops[0]);
+  await phone.settle();
+  const write = phone.storage.set.bind(phone.storage);
+  phone.storage.set = (key, value) => {
+    if (key.endsWith('/clock')) throw new Error('No space left on device');
+    return write(key, value);
+  };
+  await phone.sleep(HOUR);
+  await phone.reconnect();
+  expect((await depot.delivery(stops[0])).status).toBe('arrived');
+});
+
+test('entries stored with no word of the clock still show and upload', async () => {
+  const { trip, stops, driver } = await depot.company.activeTrip();
+  const phone = await depot.phoneOf(driver, { clockAheadMs: 3 * HOUR });
+  phone.online = false;
+  await phone.stand(15 * SECOND);
+  await phone.deliver(stops[0]);
+  const signedAt = depot.server.now();
+  phone.switchOff();
+  for (const [key, text] of phone.storage) {
+    if (key.endsWith('/clock')) phone.storage.delete(key);
+    if (key.includes('/action/')) phone.storage.set(key, JSON.stringify({ ...JSON.parse(text), spell: undefined }));
+    if (key.includes('/fixes/')) phone.storage.set(key, JSON.stringify(JSON.parse(text).map((row) => row.slice(0, 8))));
+  }
+  await phone.sleep(5 * HOUR);
+  await phone.coldStart();
+  expect(phone.statuses[0]).toBe('delivered');
+
+  await phone.reconnect();
+  expectNear((await depot.delivery(stops[0])).deliveredAt, signedAt);
+  expectNear((await depot.trailOf(trip, driver))[1].recordedAt, signedAt);
+});
