@@ -58,6 +58,15 @@ test('unlisted, a closed stop and one the editor never saw stay, and an open one
   });
 });
 
+test('a stale list does not put back stops that a colleague removed, wherever they have gone', async () => {
+  const { trip, stops, driver } = await fleet.company.planTrip({ stops: 5 });
+  await edit(trip, { deliveryIds: ids(stops.slice(0, 2)) });
+  await fleet.company.dispatcher.delete(`/deliveries/${stops[3].id}`);
+  await fleet.company.planTrip({ stops: [stops[4]], driver, helper: null });
+  const after = await edit(trip, { deliveryIds: ids(stops).reverse(), knownDeliveryIds: ids(stops) });
+  expect(ids(after.stops)).toEqual([stops[1].id, stops[0].id]);
+});
+
 test('an active trip keeps its driver, and a stopped one cannot change or restart', async () => {
   const { trip, driver } = await fleet.company.activeTrip();
   const change = (body) => fleet.company.dispatcher.call('PATCH', `/trips/${trip.id}`, body);

@@ -13,7 +13,7 @@ const deliveryIds = z
 const tripFields = z.object({ vehicleId: id, driverId: id, helperId: id.nullish(), date, deliveryIds });
 export const tripBody = tripFields.extend({ clientId: clientId.optional() });
 export const tripChanges = tripFields.partial().extend({
-  /** The stops that the editor saw. With it, one that somebody else added meanwhile stays, at the end. */
+  /** The stops that the editor saw. With it, what a colleague added or removed meanwhile stays so. */
   knownDeliveryIds: deliveryIds.optional(),
 });
 export const tripQuery = pageQuery.extend({ date: date.optional(), status: z.enum(TRIP_STATUSES).optional() });

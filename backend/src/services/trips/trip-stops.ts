@@ -1,4 +1,5 @@
 import { isFinal } from '@fleet/domain/statuses';
+import { mergeStopList } from '@fleet/domain/stop-list';
 import { MAX_STOPS } from '@fleet/domain/trip';
 import type { DeliveryRow, TripRow } from '../../database/tables.ts';
 import { addPlacement, findDeliveries, stopsOf, type DeliveryRecord } from '../../repositories/deliveries.ts';
@@ -41,7 +42,6 @@ async function putOn(call: Call, trip: TripRow, vehicle: string, stop: DeliveryR
   });
 }
 
-/** Makes a trip's stops the listed ones. Unlisted, a closed stop stays in its place, and one that the editor never saw stays at the end. */
 export async function arrangeStops(
   call: Call,
   trip: TripRow,
@@ -49,15 +49,11 @@ export async function arrangeStops(
   knownIds?: readonly string[],
 ): Promise<void> {
   const present = await stopsOf(call, trip.id);
-  const stops = await deliveriesInOrder(call, ids);
-  for (const [index, stop] of present.entries()) {
-    if (ids.includes(stop.id)) continue;
-    if (isFinal(stop.status)) stops.splice(index, 0, stop);
-    else if (knownIds?.includes(stop.id) === false) stops.push(stop);
-    else await takeOff(call, stop);
-  }
-  if (stops.length > MAX_STOPS)
+  const merged = mergeStopList(present, ids, knownIds);
+  if (merged.length > MAX_STOPS)
     throw invalidField('deliveryIds', { key: 'field.too_many', values: { max: MAX_STOPS } });
+  const stops = await deliveriesInOrder(call, merged);
+  for (const stop of present) if (!merged.includes(stop.id)) await takeOff(call, stop);
   const { label } = found(await findRecord(call, 'vehicles', trip.vehicleId));
   for (const [index, stop] of stops.entries()) {
     if (stop.tripId !== trip.id) await putOn(call, trip, label, stop, index + 1);
