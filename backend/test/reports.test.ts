@@ -45,6 +45,7 @@ test('rates, dwell, bottlenecks, cancellations and trips against plan', async ()
   expect(figures).toMatchObject({
     delivered: 5,
     onTimeRate: 0.8,
+    dwellCount: 4,
     avgDwellSec: 480,
     medianDwellSec: 270,
     bottleneckCount: 1,

@@ -24,11 +24,14 @@ export interface PeriodFigures extends Omit<Day, 'date'> {
 /** The finest unit that keeps a chart to about a dozen bars. */
 export const periodUnitFor = (days: number): PeriodUnit => (days <= 14 ? 'day' : days <= 92 ? 'week' : 'month');
 
-/** A day weighs as much as it has deliveries. */
-function weightedMean(days: readonly Day[], figure: 'onTimeRate' | 'avgDwellSec'): number | null {
-  const known = days.filter((day) => day[figure] !== null);
-  const weight = known.reduce((sum, day) => sum + day.delivered, 0);
-  return weight === 0 ? null : known.reduce((sum, day) => sum + (day[figure] ?? 0) * day.delivered, 0) / weight;
+type Count = 'delivered' | 'dwellCount';
+
+const totalOf = (days: readonly Day[], count: Count): number => days.reduce((sum, day) => sum + day[count], 0);
+
+/** A day weighs as much as the deliveries that its figure is of. */
+function weightedMean(days: readonly Day[], figure: 'onTimeRate' | 'avgDwellSec', count: Count): number | null {
+  const weight = totalOf(days, count);
+  return weight === 0 ? null : days.reduce((sum, day) => sum + (day[figure] ?? 0) * day[count], 0) / weight;
 }
 
 /** Weeks are counted back from the range's last day, so that the newest one is whole. */
@@ -41,8 +44,9 @@ export function groupIntoPeriods(days: readonly Day[], unit: PeriodUnit): Period
   return [...groups.values()].map((group) => ({
     from: group[0]?.date ?? '',
     to: group[group.length - 1]?.date ?? '',
-    delivered: group.reduce((sum, day) => sum + day.delivered, 0),
-    onTimeRate: weightedMean(group, 'onTimeRate'),
-    avgDwellSec: weightedMean(group, 'avgDwellSec'),
+    delivered: totalOf(group, 'delivered'),
+    dwellCount: totalOf(group, 'dwellCount'),
+    onTimeRate: weightedMean(group, 'onTimeRate', 'delivered'),
+    avgDwellSec: weightedMean(group, 'avgDwellSec', 'dwellCount'),
   }));
 }

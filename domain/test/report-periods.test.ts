@@ -6,6 +6,7 @@ const quietDays = (from: string, count: number) =>
   Array.from({ length: count }, (_, index) => ({
     date: shiftDate(from, index),
     delivered: 0,
+    dwellCount: 0,
     onTimeRate: null,
     avgDwellSec: null,
   }));
@@ -16,14 +17,14 @@ test('a preset ends today, and last month is the whole month before', () => {
   expect(presetRange('lastMonth', '2027-01-01')).toEqual({ from: '2026-12-01', to: '2026-12-31' });
 });
 
-test('a busy day weighs more than a quiet one, and a day without deliveries not at all', () => {
+test('a day weighs as much as it has deliveries, or for dwell, as it has dwells', () => {
   const days = [
-    { date: '2027-03-01', delivered: 9, onTimeRate: 1, avgDwellSec: 100 },
-    { date: '2027-03-02', delivered: 1, onTimeRate: 0, avgDwellSec: 1100 },
+    { date: '2027-03-01', delivered: 9, dwellCount: 3, onTimeRate: 1, avgDwellSec: 100 },
+    { date: '2027-03-02', delivered: 1, dwellCount: 1, onTimeRate: 0, avgDwellSec: 1100 },
     ...quietDays('2027-03-03', 1),
   ];
   expect(groupIntoPeriods(days, 'month')).toEqual([
-    { from: '2027-03-01', to: '2027-03-03', delivered: 10, onTimeRate: 0.9, avgDwellSec: 200 },
+    { from: '2027-03-01', to: '2027-03-03', delivered: 10, dwellCount: 4, onTimeRate: 0.9, avgDwellSec: 350 },
   ]);
 });
 

@@ -13,7 +13,13 @@ export const reportQuery = z
     problem({ key: 'field.range_too_long', values: { max: MAX_REPORT_DAYS } }, 'to'),
   );
 
-const figures = { delivered: z.number(), onTimeRate: z.number().nullable(), avgDwellSec: z.number().nullable() };
+const figures = {
+  delivered: z.number(),
+  onTimeRate: z.number().nullable(),
+  /** The deliveries that have a dwell: one accepted without a check-in has none. */
+  dwellCount: z.number(),
+  avgDwellSec: z.number().nullable(),
+};
 
 export const report = z.object({
   ...figures,

@@ -10,12 +10,13 @@ const MOST_STOPS = 20;
 
 export type Reporter = (companyId: string, range: ReportQuery) => Promise<Report>;
 
-function ratesOf(days: readonly figures.DayTotals[]): Pick<Report, 'delivered' | 'onTimeRate' | 'avgDwellSec'> {
+function ratesOf(days: readonly figures.DayTotals[]): Omit<Report['byDay'][number], 'date'> {
   const total = (part: Exclude<keyof figures.DayTotals, 'day'>): number =>
     days.reduce((sum, day) => sum + day[part], 0);
   const [delivered, dwellCount] = [total('count'), total('dwellCount')];
   return {
     delivered,
+    dwellCount,
     onTimeRate: delivered === 0 ? null : total('onTime') / delivered,
     avgDwellSec: dwellCount === 0 ? null : Math.round(total('dwellSec') / dwellCount),
   };
