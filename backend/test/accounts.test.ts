@@ -116,9 +116,18 @@ test("a code does not outlive a change of its person's role", async () => {
   ).toBe('422 bad_code');
 });
 
-test('someone who began to sign up by mistake can still be invited', async () => {
-  const server = await ownServer({ env: { SIGN_UP: 'first' } });
-  const person = { name: 'Early Bird', email: 'early@example.com' };
-  await new Caller(server).post('/auth/sign-up', { ...person, password: 'long enough' });
-  expect(await (await foundCompany(server)).invite('driver', person)).toMatchObject({ role: 'driver', joined: false });
-});
+test.each(['first', 'open'])(
+  'with SIGN_UP=%s, a sign-up that founded nothing does not block its e-mail',
+  async (SIGN_UP) => {
+    const server = await ownServer({ env: { SIGN_UP } });
+    const people = ['early', 'earlier'].map((name) => ({ name, email: `${name}@example.com` }));
+    const [{ token }] = await Promise.all(
+      people.map((person) => new Caller(server).post('/auth/sign-up', { ...person, password: 'long enough' })),
+    );
+    const company = await foundCompany(server);
+    const invited = await company.invite('driver', people[0]);
+    expect(invited).toMatchObject({ role: 'driver', joined: false });
+    expect(await company.dispatcher.patch(`/users/${invited.id}`, people[1])).toMatchObject(people[1]);
+    expect(verdictOf(await new Caller(server, token).call('GET', '/me'))).toBe('401 no_session');
+  },
+);

@@ -78,6 +78,18 @@ test('overlapping batches of fixes from both phones, amid check-ins, store each 
   expect((await driver.get(`/trips/${trip.id}/track`)).crew.map(({ fixes }) => fixes.length)).toEqual([29, 29]);
 });
 
+test('an e-mail goes to its founder or to an invitation, and never leaves a company without a dispatcher', async () => {
+  for (const round of [1, 2, 3]) {
+    const person = { name: 'Undecided', email: `undecided-${round}@example.com` };
+    const { token } = await new Caller(servers[0]).post('/auth/sign-up', { ...person, password: 'long enough' });
+    const answers = await Promise.all([
+      new Caller(servers[0], token).call('POST', '/companies', { name: 'Own Firm', timeZone: 'UTC' }),
+      via(1, company.dispatcher).call('POST', '/users', { ...person, role: 'driver' }),
+    ]);
+    expect(['201, 409 email_taken', '401 no_session, 201']).toContain(answers.map(verdictOf).join(', '));
+  }
+});
+
 test('sign-in limits and sign-outs hold on every server', async () => {
   const driver = await company.addPerson('driver');
   const guesses = await atOnce(12, (turn) =>

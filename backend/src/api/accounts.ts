@@ -1,13 +1,7 @@
 import * as wire from '@fleet/domain/wire/accounts';
-import {
-  acceptInvite,
-  endSession,
-  foundCompany,
-  replacePassword,
-  signInWithPassword,
-  signUpDispatcher,
-} from '../services/accounts/accounts.ts';
+import { foundCompany, signUpDispatcher } from '../services/accounts/founding.ts';
 import { changeProfile, readProfile } from '../services/accounts/profiles.ts';
+import { acceptInvite, endSession, replacePassword, signInWithPassword } from '../services/accounts/signing-in.ts';
 import { ANYONE, SIGNED_IN } from './guards.ts';
 import { NO_CONTENT, type Api, type Parts } from './parts.ts';
 

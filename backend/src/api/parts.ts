@@ -1,3 +1,4 @@
+import { id } from '@fleet/domain/wire/fields';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -7,10 +8,9 @@ import type {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
-import type { FrontDesk } from '../services/accounts/accounts.ts';
+import type { FrontDesk } from '../services/accounts/front-desk.ts';
 import type { Reporter } from '../services/overview/reports.ts';
 import type { Router } from '../services/trips/router.ts';
-import { id } from '@fleet/domain/wire/fields';
 
 /** What the API is built from. */
 export interface Parts extends FrontDesk {

@@ -10,9 +10,9 @@ import {
   readPerson,
 } from '../services/fleet/people.ts';
 import { DISPATCHERS as config } from './guards.ts';
-import { params, type Api, type Parts } from './parts.ts';
+import { params, type Api } from './parts.ts';
 
-export function peopleRoutes(api: Api, { signUp }: Parts): void {
+export function peopleRoutes(api: Api): void {
   api.get(
     '/users',
     { config, schema: { querystring: wire.userQuery, response: { 200: paged(user) } } },
@@ -21,7 +21,7 @@ export function peopleRoutes(api: Api, { signUp }: Parts): void {
   api.post(
     '/users',
     { config, schema: { body: wire.userBody, response: { 201: wire.invitedUser } } },
-    async ({ call, body }, reply) => reply.status(201).send(await invitePerson(call, body, signUp)),
+    async ({ call, body }, reply) => reply.status(201).send(await invitePerson(call, body)),
   );
   api.get('/users/:id', { config, schema: { params, response: { 200: user } } }, ({ call, params }) =>
     readPerson(call, params.id),

@@ -1,7 +1,8 @@
 import { serverInfo } from '@fleet/domain/wire/accounts';
 import { paged } from '@fleet/domain/wire/fields';
 import * as z from 'zod';
-import { checkHealth, isSignUpOpen } from '../services/accounts/accounts.ts';
+import { isSignUpOpen } from '../services/accounts/founding.ts';
+import { checkHealth } from '../services/accounts/front-desk.ts';
 import { ANYONE } from './guards.ts';
 import type { Api, Parts } from './parts.ts';
 

@@ -4,7 +4,7 @@ import type { DatabaseAddress } from '../database/connect.ts';
 import type { Db } from '../database/engine.ts';
 import { moveToPostgres } from '../database/move.ts';
 import { openDatabase } from '../database/open.ts';
-import { resetAccess } from '../services/accounts/accounts.ts';
+import { resetAccess } from '../services/accounts/signing-in.ts';
 import { POSTGRES_URL } from './settings.ts';
 
 interface Command {

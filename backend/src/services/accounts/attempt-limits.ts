@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, SECOND, type Instant } from '@fleet/domain/time';
-import { countAttempt, findExhausted, forgiveAttempt } from '../../repositories/server-state.ts';
+import { countAttempt, findExhausted, forgiveAttempt } from '../../repositories/attempt-counts.ts';
 import type { Db } from '../common/call.ts';
 import { Refusal } from '../common/refusal.ts';
 import { sha256 } from './secrets.ts';

@@ -9,11 +9,12 @@ import type {
   UserChanges,
   UserQuery,
 } from '@fleet/domain/wire/fleet';
-import { deleteLoneAccount, deleteSessionsOf, findAccount, insertAccount } from '../../repositories/accounts.ts';
+import { insertAccount } from '../../repositories/accounts.ts';
 import { hasOtherDispatcher, linkCustomer, listCustomers, listUsers } from '../../repositories/fleet.ts';
 import { searchTextOf } from '../../repositories/lists.ts';
 import { findRecord, updateRecord } from '../../repositories/records.ts';
-import { emailTaken, type FrontDesk } from '../accounts/accounts.ts';
+import { deleteSessionsOf } from '../../repositories/sessions.ts';
+import { claimEmail, emailTaken } from '../accounts/founding.ts';
 import { newAccount, presentUser } from '../accounts/profiles.ts';
 import { newInvite } from '../accounts/secrets.ts';
 import { inTransaction, once, type Call } from '../common/call.ts';
@@ -58,12 +59,10 @@ export async function issueInvite(call: Call, id: string): Promise<Invitation> {
 export async function invitePerson(
   call: Call,
   { clientId, phone, active = true, ...person }: UserBody,
-  signUp: FrontDesk['signUp'],
 ): Promise<InvitedUser> {
   const id = await once(call, clientId, 'user', async (tx) => {
     const user = newAccount({ ...person, companyId: tx.companyId, phone: phone || null, active: active ? 1 : 0 });
-    // Someone who began to sign up by mistake can never found a company here, and must not block their own invitation.
-    if (signUp === 'first') await deleteLoneAccount(tx.db, user.email);
+    await claimEmail(tx.db, user.email);
     if (!(await insertAccount(tx.db, user))) throw emailTaken();
     await linkCustomer(tx, user);
     return user.id;
@@ -78,7 +77,7 @@ export function editPerson(call: Call, id: string, changes: UserChanges): Promis
     const losesAccess = !active || role !== before.role;
     if (before.role === 'dispatcher' && losesAccess && !(await hasOtherDispatcher(tx, id)))
       throw new Refusal('last_dispatcher');
-    if (email !== before.email && (await findAccount(tx.db, 'email', email))) throw emailTaken();
+    if (email !== before.email) await claimEmail(tx.db, email);
     await updateRecord(tx, 'users', id, {
       name,
       email,

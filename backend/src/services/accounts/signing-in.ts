@@ -1,76 +1,13 @@
-import type {
-  AcceptInviteBody,
-  CompanyBody,
-  PasswordBody,
-  Session,
-  SignInBody,
-  SignUpBody,
-} from '@fleet/domain/wire/accounts';
+import type { AcceptInviteBody, PasswordBody, Session, SignInBody } from '@fleet/domain/wire/accounts';
 import type { UserRow } from '../../database/tables.ts';
-import {
-  anyCompanyExists,
-  deleteSessionsOf,
-  findAccount,
-  insertAccount,
-  insertCompany,
-  redeemInvite,
-  updateAccount,
-} from '../../repositories/accounts.ts';
-import { newId } from '../../repositories/scope.ts';
-import { ping, settleSetting } from '../../repositories/server-state.ts';
-import { isTimeZone } from '../common/calendar.ts';
+import { findAccount, redeemInvite, updateAccount } from '../../repositories/accounts.ts';
+import { deleteSessionsOf } from '../../repositories/sessions.ts';
 import type { Db } from '../common/call.ts';
 import { found, invalidField, Refusal } from '../common/refusal.ts';
-import { limitFailures, limitSignUps } from './attempt-limits.ts';
-import { newAccount, presentProfile } from './profiles.ts';
+import { limitFailures } from './attempt-limits.ts';
+import { sessionFor, type FrontDesk } from './front-desk.ts';
 import { inviteHashOf, newInvite, passwordMatches, protectPassword } from './secrets.ts';
-import type { Identity, Sessions } from './sessions.ts';
-
-/** What the use cases that come before a company need. */
-export interface FrontDesk {
-  db: Db;
-  sessions: Sessions;
-  signUp: 'first' | 'open';
-}
-
-export const checkHealth = ({ db }: FrontDesk): Promise<void> => ping(db);
-
-export async function isSignUpOpen({ db, signUp }: FrontDesk): Promise<boolean> {
-  return signUp === 'open' || !(await anyCompanyExists(db));
-}
-
-async function sessionFor({ db, sessions }: FrontDesk, user: UserRow): Promise<Session> {
-  return { token: await sessions.open(user), ...(await presentProfile(db, user)) };
-}
-
-export const emailTaken = (): Refusal =>
-  new Refusal('email_taken', { fields: { email: { key: 'refusal.email_taken' } } });
-
-export async function signUpDispatcher(
-  desk: FrontDesk,
-  address: string,
-  { password, ...person }: SignUpBody,
-): Promise<Session> {
-  if (!(await isSignUpOpen(desk))) throw new Refusal('sign_up_closed');
-  await limitSignUps(desk.db, address);
-  const user = newAccount({ ...person, role: 'dispatcher', passwordHash: await protectPassword(password) });
-  if (!(await insertAccount(desk.db, user))) throw emailTaken();
-  return sessionFor(desk, user);
-}
-
-export async function foundCompany(desk: FrontDesk, { userId }: Identity, body: CompanyBody): Promise<Session> {
-  if (!isTimeZone(body.timeZone)) throw invalidField('timeZone', { key: 'field.time_zone' });
-  const founder = await desk.db.transaction().execute(async (db) => {
-    // The lock on this row lets only one of two founders be the first.
-    await settleSetting(db, 'founding lock', '');
-    if (!(await isSignUpOpen({ ...desk, db }))) throw new Refusal('sign_up_closed');
-    if (found(await findAccount(db, 'id', userId)).companyId !== null) throw new Refusal('has_company');
-    const company = { id: newId(), ...body, createdAt: Date.now() };
-    await insertCompany(db, company);
-    return updateAccount(db, userId, { companyId: company.id });
-  });
-  return sessionFor(desk, founder);
-}
+import type { Identity } from './sessions.ts';
 
 function checkPassword(db: Db, address: string, { email, password }: SignInBody): Promise<UserRow | undefined> {
   return limitFailures(db, address, email, async () => {
