@@ -73,6 +73,14 @@ describe.skipIf(onPostgres)('the command, on the embedded database', () => {
     expect((await dispatcher.call('GET', '/me')).status).toBe(401);
   });
 
+  test('the tiles and their credit are told to the app', async () => {
+    const env = { MAP_TILE_URL: '/tiles/{z}/{x}/{y}.png', MAP_TILE_CREDIT: ' © Town surveyors ' };
+    expect(await new Caller(await ownServer({ env })).get('/server')).toMatchObject({
+      mapTileUrl: env.MAP_TILE_URL,
+      mapTileCredit: '© Town surveyors',
+    });
+  });
+
   test('a full disk answers 503 and stores nothing, and the same upload works once there is room', async () => {
     const server = await serveInProcess(await emptyDatabase());
     const { trip, driver } = await (await foundCompany(server)).activeTrip();

@@ -20,6 +20,7 @@ export interface Parts extends FrontDesk {
   rateLimitPerMinute: number;
   trustProxy: string;
   mapTileUrl: string | null;
+  mapTileCredit: string | null;
   appOrigin: string | null;
   /** The exported web app, where there is one. */
   webRoot: string | null;

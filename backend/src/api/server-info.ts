@@ -18,6 +18,7 @@ export function serverInfoRoutes(api: Api, parts: Parts): void {
   api.get('/server', { config: ANYONE, schema: { response: { 200: serverInfo } } }, async () => ({
     version: parts.version,
     mapTileUrl: parts.mapTileUrl,
+    mapTileCredit: parts.mapTileCredit,
     signUpOpen: await isSignUpOpen(parts),
   }));
   api.get('/time-zones', { config: ANYONE, schema: { response: { 200: paged(z.string()) } } }, () => ({

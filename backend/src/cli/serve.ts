@@ -30,6 +30,7 @@ export async function serve(settings: Settings, version: string): Promise<void> 
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
     trustProxy: settings.TRUST_PROXY,
     mapTileUrl: settings.MAP_TILE_URL ?? null,
+    mapTileCredit: settings.MAP_TILE_CREDIT ?? null,
     appOrigin: settings.APP_ORIGIN ?? null,
     webRoot: existsSync(webRoot) ? webRoot : null,
   });

@@ -38,6 +38,11 @@ const SETTINGS = z.object({
     .regex(/^(https?:\/\/[\w.:{}[\]-]+)?\/(?=.*\{z\})(?=.*\{x\})(?=.*\{-?y\})\S+$/)
     .optional()
     .describe('a tile address with {z}, {x} and {y} (default: a plain grid)'),
+  MAP_TILE_CREDIT: z
+    .string()
+    .max(200)
+    .optional()
+    .describe("the tiles' credit line, of at most 200 characters (default: none)"),
   TRUST_PROXY: z
     .string()
     .refine((list) => list.split(',').every((entry) => isProxy(entry.trim())))

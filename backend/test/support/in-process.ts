@@ -33,15 +33,18 @@ export async function emptyDatabase(): Promise<DatabaseAddress> {
 export async function serveInProcess(address: DatabaseAddress) {
   const db = await openDatabase(address);
   const server = await buildServer({
-    ...{
-      db,
-      sessions: await createSessions(db),
-      router: fixedRouter(60),
-      reporter: reporterOn(db),
-      signUp: 'open',
-      version: 'test',
-    },
-    ...{ rateLimitPerMinute: 1e6, trustProxy: 'loopback', mapTileUrl: null, appOrigin: null, webRoot: null },
+    db,
+    sessions: await createSessions(db),
+    router: fixedRouter(60),
+    reporter: reporterOn(db),
+    signUp: 'open',
+    version: 'test',
+    rateLimitPerMinute: 1e6,
+    trustProxy: 'loopback',
+    mapTileUrl: null,
+    mapTileCredit: null,
+    appOrigin: null,
+    webRoot: null,
   });
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => server.close().then(() => db.destroy()));

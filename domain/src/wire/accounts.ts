@@ -44,7 +44,12 @@ export const company = z.object({
 export const profile = z.object({ user, company: company.nullable() });
 export const session = profile.extend({ token: z.string() });
 
-export const serverInfo = z.object({ version: z.string(), signUpOpen: z.boolean(), mapTileUrl: z.string().nullable() });
+export const serverInfo = z.object({
+  version: z.string(),
+  signUpOpen: z.boolean(),
+  mapTileUrl: z.string().nullable(),
+  mapTileCredit: z.string().nullable(),
+});
 
 export type SignUpBody = z.output<typeof signUpBody>;
 export type SignInBody = z.output<typeof signInBody>;
