@@ -2,25 +2,26 @@ import { DAY, HOUR, toIso } from '../domain/src/time.ts';
 import { button, words } from './support/crew-steps.ts';
 import { LAPTOP_SIZE } from './support/device.ts';
 import { expect, test } from './support/fixtures.ts';
-import { chip, field, heading, tile } from './support/planning-steps.ts';
+import { chip, field, heading, scrollTo, tile } from './support/planning-steps.ts';
 
-test('deliveries are filtered and searched, and the filters survive a reload', async ({
-  server,
-  company,
-  openDevice,
-}) => {
+test('deliveries are filtered and searched, and both survive a reload', async ({ server, company, openDevice }) => {
   await company.planTrip({ stops: 1 });
   await company.addDelivery({ customerName: '100% Juice' });
   const tomorrow = server.now() + DAY;
   await company.addDelivery({ windowStart: toIso(tomorrow), windowEnd: toIso(tomorrow + HOUR) });
   const desk = await openDevice(company.dispatcher);
   const rows = tile(desk, 'Dock Road');
+  const search = field(desk, 'Search by customer or address');
   await desk.open('deliveries');
   await expect(rows).toHaveCount(3);
-  await field(desk, 'Search by customer or address').fill('0% j');
+  await search.fill('0% j');
+  await expect(rows).toHaveText([/100% Juice/]);
+  await desk.page.reload();
+  await expect(search).toHaveValue('0% j');
   await expect(rows).toHaveText([/100% Juice/]);
   await chip(desk, 'Assigned').click();
   await button(desk, 'Show all').click();
+  await expect(search).toHaveValue('');
   await chip(desk, 'Pending').click();
   await expect(rows).toHaveCount(2);
   await chip(desk, 'Tomorrow').click();
@@ -35,10 +36,7 @@ test('a long list loads by pages and draws only what is near', async ({ company,
   const desk = await openDevice(company.dispatcher);
   await desk.open('deliveries');
   await tile(desk, 'Shop 120').hover();
-  await expect(async () => {
-    await desk.page.mouse.wheel(0, 3000);
-    await expect(words(desk, /^Shop 1$/)).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [100] });
+  await scrollTo(desk, words(desk, /^Shop 1$/));
   await expect.poll(() => tile(desk, 'Dock Road').count()).toBeLessThan(70);
 });
 

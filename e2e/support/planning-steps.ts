@@ -8,7 +8,8 @@ export const field = ({ page }: Device, label: string): Locator =>
 
 export const heading = ({ page }: Device, name: string): Locator => page.getByRole('heading', { name, exact: true });
 
-export const chip = ({ page }: Device, name: string): Locator => page.getByRole('radio', { name, exact: true });
+export const chip = ({ page }: Device, name: string | RegExp): Locator =>
+  page.getByRole('radio', { name, exact: true });
 
 /** A card that opens a record, by some of its words. */
 export const tile = ({ page }: Device, text: string | RegExp): Locator =>
@@ -18,6 +19,14 @@ export const plannedStops = ({ page }: Device): Locator => page.getByTestId('pla
 
 export async function fillIn(desk: Device, values: Record<string, string>): Promise<void> {
   for (const [label, value] of Object.entries(values)) await field(desk, label).fill(value);
+}
+
+/** Turns the wheel where the pointer is, until a long list has drawn the target. */
+export async function scrollTo({ page }: Device, target: Locator): Promise<void> {
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(target).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [100] });
 }
 
 export const BAKERY = {

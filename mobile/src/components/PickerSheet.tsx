@@ -18,9 +18,8 @@ export interface PickerSheetProps<Value> {
   onClose: () => void;
   /** For a list that the server searches. Otherwise the choices are searched here. */
   search?: { value: string; onChange: (typed: string) => void };
-  onEndReached?: () => void;
-  /** Shown while there are no choices: loading, failed, or how to add one. */
-  empty?: ReactNode;
+  /** Drawn with the last choice, or alone if there is none: more on its way, a failure, or how to add one. */
+  ending?: ReactNode;
 }
 
 /** Without case, accents or separators, so that "sao paulo" finds "America/São_Paulo". */
@@ -32,7 +31,7 @@ const folded = (text: string): string =>
 
 /** Open for as long as it is mounted. */
 export function PickerSheet<Value>(props: PickerSheetProps<Value>): ReactElement {
-  const { title, choices, value, onChoose, onClose, search, onEndReached, empty } = props;
+  const { title, choices, value, onChoose, onClose, search, ending } = props;
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const searchable = search !== undefined || choices.length > MOST_WITHOUT_SEARCH;
@@ -50,9 +49,9 @@ export function PickerSheet<Value>(props: PickerSheetProps<Value>): ReactElement
       }}
     />
   );
-  const nothing = (
+  const end = (
     <View style={{ padding: gaps.gutter }}>
-      {(choices.length === 0 && empty) || <Words tone="soft">{t('common.noMatches')}</Words>}
+      {ending ?? (matches.length === 0 && <Words tone="soft">{t('common.noMatches')}</Words>)}
     </View>
   );
 
@@ -66,15 +65,19 @@ export function PickerSheet<Value>(props: PickerSheetProps<Value>): ReactElement
           <FlatList
             data={matches}
             keyExtractor={(choice) => String(choice.value)}
-            renderItem={({ item }) => option(item)}
+            renderItem={({ item, index }) => (
+              <>
+                {option(item)}
+                {index + 1 === matches.length && end}
+              </>
+            )}
             initialNumToRender={15}
             keyboardShouldPersistTaps="handled"
-            onEndReached={onEndReached}
-            ListEmptyComponent={nothing}
+            ListEmptyComponent={end}
           />
         </>
       ) : (
-        <View style={{ marginHorizontal: -gaps.gutter }}>{matches.length > 0 ? matches.map(option) : nothing}</View>
+        <View style={{ marginHorizontal: -gaps.gutter }}>{matches.length > 0 ? matches.map(option) : end}</View>
       )}
     </Sheet>
   );

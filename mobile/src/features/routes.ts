@@ -14,16 +14,16 @@ export type DispatcherRoutes = SettingsRoutes & {
   Home: undefined;
   Exceptions: undefined;
   LiveMap: { tripId?: string } | undefined;
-  Deliveries: { status?: DeliveryStatus | 'open' | 'needs_replanning'; date?: string } | undefined;
+  Deliveries: { status?: DeliveryStatus | 'open' | 'needs_replanning'; date?: string; q?: string } | undefined;
   DeliveryForm: { id?: string; copyOf?: string } | undefined;
   Delivery: { id: string };
   Trips: { status?: TripStatus; date?: string } | undefined;
   TripPlanner: { id?: string; deliveryId?: string; leftBy?: string } | undefined;
   Trip: { id: string };
   TripTrack: { id: string };
-  Fleet: { tab?: 'vehicles' | 'people' } | undefined;
+  Fleet: { tab?: 'vehicles' | 'people'; role?: Role; q?: string } | undefined;
   VehicleForm: { id?: string } | undefined;
-  PersonForm: { id?: string; role?: Role; name?: string; email?: string } | undefined;
+  PersonForm: { id?: string; role?: Role } | undefined;
   Reports: { from?: string; to?: string } | undefined;
 };
 

@@ -22,7 +22,7 @@ export function ChoiceField<Values extends FieldValues, Output>(props: ChoiceFie
 }
 
 interface PickerFieldProps<Values extends FieldValues, Output>
-  extends ChoiceFieldProps<Values, Output>, Pick<PickerSheetProps<string | null>, 'search' | 'onEndReached' | 'empty'> {
+  extends ChoiceFieldProps<Values, Output>, Pick<PickerSheetProps<string | null>, 'search' | 'ending'> {
   icon?: Glyph;
   disabled?: boolean;
   /** Words the first value, where it may be missing from the choices. */

@@ -15,7 +15,7 @@ const ROWS_PER_PAGE = 50;
 /** For what crews and colleagues change while it is on screen. As often as the Live Map, so that the two agree. */
 export const POLL_MS = 15 * SECOND;
 
-interface ReadOptions {
+export interface ReadOptions {
   query?: CallOptions['query'];
   enabled?: boolean;
   pollMs?: number;
@@ -48,8 +48,4 @@ export function usePagedQuery<Item>(path: string, { query, enabled, pollMs }: Re
     enabled: useIsFocused() && enabled !== false,
     refetchInterval: pollMs,
   });
-}
-
-export function loadNextPage(query: PagedQuery<unknown>): void {
-  if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
 }

@@ -1,13 +1,13 @@
 import type { Delivery, DeliveryFilter } from '@fleet/domain/wire/deliveries';
-import { POLL_MS, usePagedQuery, useSettled, type PagedQuery } from '../data';
+import { POLL_MS, usePagedQuery, type PagedQuery } from '../data';
 
 interface DeliverySearch {
   status: DeliveryFilter | undefined;
   date: string | undefined;
-  typed: string;
+  q: string | undefined;
   limit?: number;
 }
 
-export function useDeliveryList({ typed, ...filters }: DeliverySearch): PagedQuery<Delivery> {
-  return usePagedQuery('/deliveries', { query: { ...filters, q: useSettled(typed) }, pollMs: POLL_MS });
+export function useDeliveryList(search: DeliverySearch): PagedQuery<Delivery> {
+  return usePagedQuery('/deliveries', { query: { ...search }, pollMs: POLL_MS });
 }

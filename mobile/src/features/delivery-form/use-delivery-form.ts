@@ -5,7 +5,7 @@ import { callServer } from '../../api/http';
 import { deliveryPath } from '../data/record-paths';
 import { useFormats } from '../format';
 import { useCheckedForm, type CheckedForm } from '../forms';
-import { changesBetween } from '../forms/changes-between';
+import { changesFrom } from '../forms/changes-from';
 import { useCreateOnce } from '../forms/use-create-once';
 import { blankDraft, copiedDraft, draftOf, draftRules, type DeliveryDraft } from './delivery-draft';
 
@@ -30,8 +30,7 @@ export function useDeliveryForm(
 
   function send(fields: DeliveryBody): Promise<Delivery> {
     if (!edited) return create(fields);
-    const before = schema.safeParse(defaults).data;
-    return callServer('PATCH', deliveryPath(edited.id), { body: before ? changesBetween(before, fields) : fields });
+    return callServer('PATCH', deliveryPath(edited.id), { body: changesFrom(schema, defaults, fields) });
   }
 
   return useCheckedForm({ schema, defaults, send, onSaved, fieldFor: { lat: 'pin', lon: 'pin' } });

@@ -10,6 +10,7 @@ import { Notice } from '../../components';
 import { newClientId } from '../../services/ids';
 import { useServerQuery } from '../data';
 import { InviteCodeDialog } from '../fleet/InviteCodeDialog';
+import { requestCode } from '../fleet/request-code';
 
 /** Says so when the customer cannot sign in, and invites them. */
 export function CustomerAccess({ delivery }: { delivery: Delivery }): ReactElement {
@@ -21,7 +22,7 @@ export function CustomerAccess({ delivery }: { delivery: Delivery }): ReactEleme
     mutationFn: () =>
       id === null
         ? callServer<Invitation>('POST', '/users', { body: { name, email, role: 'customer', clientId } })
-        : callServer<Invitation>('POST', `/users/${id}/invite`),
+        : requestCode(id),
   });
   const invite = { onPress: () => invitation.mutate(), busy: invitation.isPending };
   return (

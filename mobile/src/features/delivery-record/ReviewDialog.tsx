@@ -1,11 +1,11 @@
-import { reviewBody } from '@fleet/domain/wire/crew-actions';
 import type { Proof } from '@fleet/domain/wire/evidence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callServer } from '../../api/http';
-import { Button, Dialog, Notice, TextField, Words } from '../../components';
+import { Words } from '../../components';
+import { deliveryPath } from '../data/record-paths';
 import { useFormats } from '../format';
-import { useCheckedForm } from '../forms';
+import { NoteDialog } from '../forms/NoteDialog';
 
 export type ReviewVerdict = 'accept' | 'dismiss';
 
@@ -16,28 +16,21 @@ interface ReviewDialogProps {
   onClose: () => void;
 }
 
-export function ReviewDialog({ proof, verdict, onClose }: ReviewDialogProps): ReactElement | null {
+export function ReviewDialog({ proof, verdict, onClose }: ReviewDialogProps): ReactElement {
   const { t } = useTranslation();
   const time = useFormats().stamp(proof.signedAt);
-  const form = useCheckedForm({
-    schema: reviewBody,
-    defaults: { note: '' },
-    send: (body) => callServer('POST', `/deliveries/${proof.deliveryId}/held-proofs/${proof.id}/${verdict}`, { body }),
-    onSaved: onClose,
-    askBeforeLeaving: verdict !== null,
-  });
-  if (verdict === null) return null;
-  const buttons = (
-    <>
-      <Button grow kind="outline" label={t('common.back')} onPress={onClose} />
-      <Button grow label={t(`proof.held.${verdict}`)} busy={form.busy} onPress={form.submit} />
-    </>
-  );
+  const action = verdict ?? 'accept';
+  const path = `${deliveryPath(proof.deliveryId)}/held-proofs/${proof.id}/${action}`;
   return (
-    <Dialog open title={t(`proof.held.${verdict}Title`)} onClose={onClose} footer={buttons}>
-      <Words tone="soft">{t(`proof.held.${verdict}Body`, { time })}</Words>
-      <Notice tone="red" message={form.problem} />
-      <TextField form={form} name="note" label={t('proof.held.note')} hint={t('proof.held.noteHint')} multiline />
-    </Dialog>
+    <NoteDialog
+      open={verdict !== null}
+      title={t(`proof.held.${action}Title`)}
+      field={{ label: t('proof.held.note'), hint: t('proof.held.noteHint') }}
+      confirm={{ label: t(`proof.held.${action}`) }}
+      send={(note) => callServer('POST', path, { body: { note } })}
+      onClose={onClose}
+    >
+      <Words tone="soft">{t(`proof.held.${action}Body`, { time })}</Words>
+    </NoteDialog>
   );
 }

@@ -1,8 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { explainFailure } from '../../api/failure';
+import { callServer } from '../../api/http';
 import { ask, Button, Notice } from '../../components';
-import { useActiveChange } from './records';
 
 interface ActiveControlProps {
   kind: 'Vehicle' | 'Person';
@@ -13,7 +14,7 @@ interface ActiveControlProps {
 
 export function ActiveControl({ kind, path, name, active }: ActiveControlProps): ReactElement {
   const { t } = useTranslation();
-  const change = useActiveChange(path);
+  const change = useMutation({ mutationFn: (to: boolean) => callServer('PATCH', path, { body: { active: to } }) });
 
   async function deactivate(): Promise<void> {
     const question = { title: t('fleet.deactivateTitle', { name }), message: t(`fleet.deactivate${kind}`) };

@@ -1,12 +1,13 @@
 import { ROLES, type Role } from '@fleet/domain/statuses';
 import type { User } from '@fleet/domain/wire/accounts';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, Chips, Pill, SearchBox, type Glyph } from '../../components';
+import { Blank, Chips, Pill, type Glyph } from '../../components';
 import { useSay } from '../../locales';
 import type { Tone } from '../../theme';
 import { useAccount } from '../account/use-account';
-import { PagedList, usePagedQuery, useSettled } from '../data';
+import { PagedList, usePagedQuery } from '../data';
+import { SearchFilter } from '../filters/SearchFilter';
 import { FleetCard } from './FleetCard';
 
 const ROLE_FACES: Record<Role, { icon: Glyph; tone: Tone }> = {
@@ -18,16 +19,16 @@ const ROLE_FACES: Record<Role, { icon: Glyph; tone: Tone }> = {
 
 interface PeopleRosterProps {
   role: Role | undefined;
-  onRole: (role: Role | undefined) => void;
+  q: string | undefined;
+  onFilter: (filter: { role?: Role; q?: string }) => void;
   onOpen: (id: string) => void;
 }
 
-export function PeopleRoster({ role, onRole, onOpen }: PeopleRosterProps): ReactElement {
+export function PeopleRoster({ role, q, onFilter, onOpen }: PeopleRosterProps): ReactElement {
   const { t } = useTranslation();
   const say = useSay();
   const selfId = useAccount().user.id;
-  const [typed, setTyped] = useState('');
-  const people = usePagedQuery<User>('/users', { query: { q: useSettled(typed), role } });
+  const people = usePagedQuery<User>('/users', { query: { q, role } });
   const choices = [undefined, ...ROLES].map((value) => ({
     value,
     label: value ? t(`fleet.roles.${value}`) : t('fleet.everyone'),
@@ -47,8 +48,13 @@ export function PeopleRoster({ role, onRole, onOpen }: PeopleRosterProps): React
       keyOf={({ id }) => id}
       header={
         <>
-          <SearchBox label={t('fleet.searchPeople')} value={typed} onChange={setTyped} />
-          <Chips label={t('fleet.role')} choices={choices} value={role} onChange={onRole} />
+          <SearchFilter label={t('fleet.searchPeople')} value={q} onChange={(text) => onFilter({ q: text })} />
+          <Chips
+            label={t('fleet.role')}
+            choices={choices}
+            value={role}
+            onChange={(chosen) => onFilter({ role: chosen })}
+          />
         </>
       }
       empty={<Blank icon="people-outline" title={t('fleet.noMatch')} message={t('fleet.noMatchHint')} />}

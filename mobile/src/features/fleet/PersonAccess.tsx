@@ -1,4 +1,5 @@
 import type { User } from '@fleet/domain/wire/accounts';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { explainFailure } from '../../api/failure';
@@ -6,11 +7,11 @@ import { Button, Notice, Section, Words } from '../../components';
 import { personPath } from '../data/record-paths';
 import { ActiveControl } from './ActiveControl';
 import { InviteCodeDialog } from './InviteCodeDialog';
-import { useNewCode } from './records';
+import { requestCode } from './request-code';
 
 export function PersonAccess({ person }: { person: User }): ReactElement {
   const { t } = useTranslation();
-  const newCode = useNewCode(person.id);
+  const newCode = useMutation({ mutationFn: () => requestCode(person.id) });
   return (
     <Section title={t('fleet.access')}>
       {person.active && (

@@ -1,20 +1,25 @@
 import type { Vehicle } from '@fleet/domain/wire/fleet';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, SearchBox } from '../../components';
-import { PagedList, usePagedQuery, useSettled } from '../data';
+import { Blank } from '../../components';
+import { PagedList, usePagedQuery } from '../data';
+import { SearchFilter } from '../filters/SearchFilter';
 import { FleetCard } from './FleetCard';
 
-export function VehicleRoster({ onOpen }: { onOpen: (id: string) => void }): ReactElement {
+interface VehicleRosterProps {
+  q: string | undefined;
+  onFilter: (filter: { q?: string }) => void;
+  onOpen: (id: string) => void;
+}
+
+export function VehicleRoster({ q, onFilter, onOpen }: VehicleRosterProps): ReactElement {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
-  const q = useSettled(typed);
-  const empty = q === '' ? 'noVehicles' : 'noMatch';
+  const empty = q ? 'noMatch' : 'noVehicles';
   return (
     <PagedList
       query={usePagedQuery<Vehicle>('/vehicles', { query: { q } })}
       keyOf={({ id }) => id}
-      header={<SearchBox label={t('fleet.searchVehicles')} value={typed} onChange={setTyped} />}
+      header={<SearchFilter label={t('fleet.searchVehicles')} value={q} onChange={(text) => onFilter({ q: text })} />}
       empty={<Blank icon="bus-outline" title={t(`fleet.${empty}`)} message={t(`fleet.${empty}Hint`)} />}
       row={({ id, label, plate, active }) => (
         <FleetCard

@@ -1,8 +1,7 @@
-import type { Paged } from '@fleet/domain/wire/fields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Pill, ProgressBar, Row, Section, Words, type Glyph } from '../../components';
-import { useServerQuery } from '../data';
+import { useHasAny } from '../data';
 import { useStack, type DispatcherRoutes } from '../routes';
 
 interface FirstStep {
@@ -12,34 +11,28 @@ interface FirstStep {
   open: () => void;
 }
 
-/** Undefined until the server has answered. */
-function useHasAny(path: string, enabled: boolean, filter?: Record<string, string>): boolean | undefined {
-  const { data } = useServerQuery<Paged<unknown>>(path, { enabled, query: { ...filter, limit: 1 } });
-  return data && data.items.length > 0;
-}
-
 /** Shown until the company has planned its first trip. */
 export function FirstSteps(): ReactElement | null {
   const { t } = useTranslation();
   const stack = useStack<DispatcherRoutes>();
-  const isNew = useHasAny('/trips', true) === false;
+  const isNew = useHasAny('/trips') === false;
   const steps: FirstStep[] = [
     {
       name: 'vehicle',
       icon: 'bus-outline',
-      done: useHasAny('/vehicles', isNew),
+      done: useHasAny('/vehicles', { enabled: isNew }),
       open: () => stack.navigate('VehicleForm'),
     },
     {
       name: 'driver',
       icon: 'person-add-outline',
-      done: useHasAny('/users', isNew, { role: 'driver' }),
+      done: useHasAny('/users', { enabled: isNew, query: { role: 'driver' } }),
       open: () => stack.navigate('PersonForm', { role: 'driver' }),
     },
     {
       name: 'delivery',
       icon: 'cube-outline',
-      done: useHasAny('/deliveries', isNew),
+      done: useHasAny('/deliveries', { enabled: isNew }),
       open: () => stack.navigate('DeliveryForm'),
     },
     { name: 'trip', icon: 'git-branch-outline', done: false, open: () => stack.navigate('TripPlanner') },

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Column, Icon, Inline, Pill, Tap, Words } from '../../components';
 import { LevelBar } from '../../components/chart/LevelBar';
 import { useStack, type DispatcherRoutes } from '../routes';
-import { FirstFew, ReportCard } from './ReportCard';
+import { FirstFew } from './FirstFew';
+import { ReportCard } from './ReportCard';
 import { useFigures } from './use-figures';
 
 export function SlowestStops({ report: { slowestStops, medianDwellSec } }: { report: Report }): ReactElement {

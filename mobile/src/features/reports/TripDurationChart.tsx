@@ -6,7 +6,8 @@ import { LevelBar } from '../../components/chart/LevelBar';
 import { gaps, type Tone } from '../../theme';
 import { useFormats } from '../format';
 import { useStack, type DispatcherRoutes } from '../routes';
-import { FirstFew, ReportCard } from './ReportCard';
+import { FirstFew } from './FirstFew';
+import { ReportCard } from './ReportCard';
 
 function TripAgainstPlan({ trip, max }: { trip: Report['trips'][number]; max: number }): ReactElement {
   const { t } = useTranslation();

@@ -5,10 +5,10 @@ import type { Trip } from '@fleet/domain/wire/trips';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField, Words } from '../../components';
-import { Loaded, loadNextPage, usePagedQuery, useSettled } from '../data';
+import { Loaded, NextPage, usePagedQuery, useSettled } from '../data';
 import type { TripForm } from './use-trip-form';
 
-type Searching = Pick<ComponentProps<typeof PickerField>, 'search' | 'onEndReached' | 'empty'>;
+type Searching = Pick<ComponentProps<typeof PickerField>, 'search' | 'ending'>;
 
 /** The server searches and pages, so that a fleet of any size opens at once. */
 function useActiveOnes<Item>(path: string, role?: CrewRole): { items: Item[]; searching: Searching } {
@@ -20,8 +20,7 @@ function useActiveOnes<Item>(path: string, role?: CrewRole): { items: Item[]; se
     items: query.data ?? [],
     searching: {
       search: { value: typed, onChange: setTyped },
-      onEndReached: () => loadNextPage(query),
-      empty: <Loaded query={query}>{() => nothing}</Loaded>,
+      ending: query.data?.length ? <NextPage query={query} /> : <Loaded query={query}>{() => nothing}</Loaded>,
     },
   };
 }

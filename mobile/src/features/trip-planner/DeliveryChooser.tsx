@@ -2,11 +2,12 @@ import { MAX_STOPS } from '@fleet/domain/trip';
 import type { Delivery } from '@fleet/domain/wire/deliveries';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, Button, Card, Inline, Notice, OptionRow, SearchBox, Sheet, Words } from '../../components';
+import { Blank, Button, Card, Inline, Notice, OptionRow, Sheet, Words } from '../../components';
 import { PagedList, type PagedQuery } from '../data';
 import { useDeliveryList } from '../deliveries/use-delivery-list';
 import { DayFilter } from '../filters/DayFilter';
 import { useFormats } from '../format';
+import { SearchFilter } from '../filters/SearchFilter';
 import { useStack, type DispatcherRoutes } from '../routes';
 import type { PlannedStops } from './use-planned-stops';
 
@@ -17,11 +18,11 @@ export function DeliveryChooser({ plan, onClose }: { plan: PlannedStops; onClose
   const { t } = useTranslation();
   const formats = useFormats();
   const stack = useStack<DispatcherRoutes>();
-  const [typed, setTyped] = useState('');
+  const [q, setQ] = useState<string>();
   const [date, setDate] = useState<string>();
   const [chosen, setChosen] = useState<Delivery[]>([]);
-  const query = useDeliveryList({ status: 'plannable', date, typed, limit: PAGE_OF_CANDIDATES });
-  const filtered = typed !== '' || date !== undefined;
+  const query = useDeliveryList({ status: 'plannable', date, q, limit: PAGE_OF_CANDIDATES });
+  const filtered = q !== undefined || date !== undefined;
   const planned = new Set(plan.stops.map(({ id }) => id));
   const candidates = query.data && [
     ...(filtered ? [] : plan.leftOut),
@@ -52,7 +53,7 @@ export function DeliveryChooser({ plan, onClose }: { plan: PlannedStops; onClose
   };
   const header = (
     <>
-      <SearchBox label={t('deliveries.search')} value={typed} onChange={setTyped} />
+      <SearchFilter label={t('deliveries.search')} value={q} onChange={setQ} />
       <DayFilter date={date} onChange={setDate} />
       <Inline>
         {unchosen.length > 0 && !full && (

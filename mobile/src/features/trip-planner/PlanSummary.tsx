@@ -1,21 +1,18 @@
-import type { Delivery } from '@fleet/domain/wire/deliveries';
 import type { PlanPreview } from '@fleet/domain/wire/trips';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { explainFailure } from '../../api/failure';
 import { Button, Inline, Notice, Words } from '../../components';
-import { arrivesLate } from '../deliveries/DeliveryMarks';
 import { useFormats } from '../format';
 import type { PlannedStops } from './use-planned-stops';
 
-export function PlanSummary({
-  plan,
-  preview,
-}: {
+interface PlanSummaryProps {
   plan: PlannedStops;
   preview: UseQueryResult<PlanPreview>;
-}): ReactElement {
+}
+
+export function PlanSummary({ plan, preview }: PlanSummaryProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const { stops, closedCount } = plan;
@@ -49,18 +46,4 @@ export function PlanSummary({
       />
     </>
   );
-}
-
-/** Stands by the Save button, where its coming and going moves no stop from under the pointer. */
-export function LateStops({
-  stops,
-  legs = [],
-}: {
-  stops: Delivery[];
-  legs?: PlanPreview['legs'];
-}): ReactElement | null {
-  const { t } = useTranslation();
-  const etas = new Map(legs.map(({ deliveryId, etaAt }) => [deliveryId, etaAt]));
-  const count = stops.filter((stop) => arrivesLate(stop, etas.get(stop.id) ?? stop.windowEnd)).length;
-  return count > 0 ? <Notice tone="amber" message={t('tripPlanner.late', { count })} /> : null;
 }

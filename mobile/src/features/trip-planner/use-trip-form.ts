@@ -1,14 +1,14 @@
 import { isFinal } from '@fleet/domain/statuses';
 import type { Delivery } from '@fleet/domain/wire/deliveries';
 import { tripBody, type Trip } from '@fleet/domain/wire/trips';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { callServer } from '../../api/http';
 import { tripPath } from '../data/record-paths';
 import { useFormats } from '../format';
 import { useCheckedForm, type CheckedForm } from '../forms';
-import { changesBetween } from '../forms/changes-between';
+import { changesFrom } from '../forms/changes-from';
 import { useCreateOnce } from '../forms/use-create-once';
 
 export interface TripDraft {
@@ -16,7 +16,7 @@ export interface TripDraft {
   driverId: string;
   helperId?: string | null;
   date: string;
-  /** The stops that were open when the form opened. Closed ones keep their places on the server. */
+  /** Stops that were closed when the form opened are not listed, and keep their places on the server. */
   deliveryIds: string[];
 }
 
@@ -52,11 +52,28 @@ export function useTripForm({ edited, firstStops = [] }: PlanSource, onSaved: (s
     driverId: z.string().min(1, t('tripPlanner.choose.driverId')),
   });
 
+  /** The saved trip's stops, as this plan knows them. */
+  const known = useRef(defaults.deliveryIds);
+
   function send(draft: TripDraft): Promise<Trip> {
     if (!edited) return create(draft);
-    const body = { ...changesBetween(defaults, draft), knownDeliveryIds: defaults.deliveryIds };
-    return callServer('PATCH', tripPath(edited.id), { body });
+    const changes = changesFrom(schema, { ...defaults, deliveryIds: known.current }, draft);
+    return callServer('PATCH', tripPath(edited.id), { body: { ...changes, knownDeliveryIds: known.current } });
   }
 
-  return useCheckedForm({ schema, defaults, send, onSaved });
+  const form = useCheckedForm({ schema, defaults, send, onSaved });
+  const { getValues, setValue } = form;
+
+  // What a colleague adds or removes shows in the plan at the next poll. The server covers the time between two.
+  useEffect(() => {
+    if (!edited) return;
+    const gone = known.current.filter((id) => !edited.stops.some((stop) => stop.id === id));
+    const added = openIds(edited.stops).filter((id) => !known.current.includes(id));
+    if (gone.length + added.length === 0) return;
+    const caughtUp = (ids: string[]): string[] => [...new Set([...ids.filter((id) => !gone.includes(id)), ...added])];
+    known.current = caughtUp(known.current);
+    setValue('deliveryIds', caughtUp(getValues('deliveryIds')));
+  }, [edited, getValues, setValue]);
+
+  return form;
 }

@@ -34,7 +34,7 @@ export function CompanySetupScreen(): ReactElement {
         icon="globe-outline"
         choices={zones.data?.items.map(zoneChoice) ?? []}
         firstLabel={zoneChoice(deviceZone()).label}
-        empty={<Loaded query={zones}>{() => null}</Loaded>}
+        ending={zones.data ? undefined : <Loaded query={zones}>{() => null}</Loaded>}
       />
       <SignOutButton kind="link" />
     </Page>

@@ -1,12 +1,13 @@
 import { DELIVERY_STATUSES } from '@fleet/domain/statuses';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, Button, Chips, Page, SearchBox } from '../../components';
+import { Blank, Button, Chips, Page } from '../../components';
 import { PagedList } from '../../features/data';
 import { DeliveryTile } from '../../features/deliveries/DeliveryTile';
 import { useDeliveryList } from '../../features/deliveries/use-delivery-list';
 import { DayFilter } from '../../features/filters/DayFilter';
 import { NoMatch } from '../../features/filters/NoMatch';
+import { SearchFilter } from '../../features/filters/SearchFilter';
 import type { DispatcherProps } from '../../features/routes';
 import { useSay } from '../../locales';
 import { useIsLaptop } from '../../theme';
@@ -15,19 +16,15 @@ export function DeliveryListScreen({ navigation, route }: DispatcherProps<'Deliv
   const { t } = useTranslation();
   const laptop = useIsLaptop();
   const say = useSay();
-  const { status, date } = route.params ?? {};
-  const [typed, setTyped] = useState('');
-  const deliveries = useDeliveryList({ status, date, typed });
+  const { status, date, q } = route.params ?? {};
+  const deliveries = useDeliveryList({ status, date, q });
   const statuses = [
     { value: undefined, label: t('common.all') },
     { value: 'open' as const, label: t('deliveries.open') },
     ...DELIVERY_STATUSES.map((value) => ({ value, label: say({ key: `status.${value}` }) })),
     { value: 'needs_replanning' as const, label: t('deliveries.marks.needsReplanning') },
   ];
-  const showAll = (): void => {
-    setTyped('');
-    navigation.setParams({ status: undefined, date: undefined });
-  };
+  const showAll = (): void => navigation.setParams({ status: undefined, date: undefined, q: undefined });
 
   return (
     <Page
@@ -41,7 +38,11 @@ export function DeliveryListScreen({ navigation, route }: DispatcherProps<'Deliv
         row={(delivery) => <DeliveryTile delivery={delivery} />}
         header={
           <>
-            <SearchBox label={t('deliveries.search')} value={typed} onChange={setTyped} />
+            <SearchFilter
+              label={t('deliveries.search')}
+              value={q}
+              onChange={(text) => navigation.setParams({ q: text })}
+            />
             <Chips
               wrap={laptop}
               label={t('filters.status')}
@@ -53,7 +54,7 @@ export function DeliveryListScreen({ navigation, route }: DispatcherProps<'Deliv
           </>
         }
         empty={
-          status || date || typed ? (
+          status || date || q ? (
             <NoMatch onShowAll={showAll} />
           ) : (
             <Blank icon="cube-outline" title={t('deliveries.emptyTitle')} message={t('deliveries.emptyBody')} />

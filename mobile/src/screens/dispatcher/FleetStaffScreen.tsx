@@ -1,5 +1,4 @@
-import type { Role } from '@fleet/domain/statuses';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Page } from '../../components';
@@ -13,8 +12,8 @@ const FLEET_TABS = ['vehicles', 'people'] as const;
 
 export function FleetStaffScreen({ navigation, route }: DispatcherProps<'Fleet'>): ReactElement {
   const { t } = useTranslation();
-  const [role, setRole] = useState<Role>();
-  const people = route.params?.tab === 'people';
+  const { tab, role, q } = route.params ?? {};
+  const people = tab === 'people';
   const footer = people ? (
     <Button
       icon="person-add-outline"
@@ -31,13 +30,22 @@ export function FleetStaffScreen({ navigation, route }: DispatcherProps<'Fleet'>
           label={t('fleet.show')}
           choices={FLEET_TABS.map((value) => ({ value, label: t(`fleet.${value}`) }))}
           value={people ? 'people' : 'vehicles'}
-          onChange={(tab) => navigation.setParams({ tab })}
+          onChange={(chosen) => navigation.setParams({ tab: chosen, role: undefined, q: undefined })}
         />
       </View>
       {people ? (
-        <PeopleRoster role={role} onRole={setRole} onOpen={(id) => navigation.navigate('PersonForm', { id })} />
+        <PeopleRoster
+          role={role}
+          q={q}
+          onFilter={navigation.setParams}
+          onOpen={(id) => navigation.navigate('PersonForm', { id })}
+        />
       ) : (
-        <VehicleRoster onOpen={(id) => navigation.navigate('VehicleForm', { id })} />
+        <VehicleRoster
+          q={q}
+          onFilter={navigation.setParams}
+          onOpen={(id) => navigation.navigate('VehicleForm', { id })}
+        />
       )}
     </Page>
   );

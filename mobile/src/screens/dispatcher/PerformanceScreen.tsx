@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, CountTile, Inline, Page } from '../../components';
+import { CountTile, Inline, Page, SideBySide } from '../../components';
 import { Loaded } from '../../features/data';
 import { CancellationChart } from '../../features/reports/CancellationChart';
 import { RangePicker } from '../../features/reports/RangePicker';
@@ -9,7 +9,6 @@ import { DwellChart, OnTimeChart } from '../../features/reports/TrendCharts';
 import { TripDurationChart } from '../../features/reports/TripDurationChart';
 import { useRangedReport } from '../../features/reports/use-report';
 import type { DispatcherProps } from '../../features/routes';
-import { useIsLaptop } from '../../theme';
 
 export function PerformanceScreen({ navigation, route }: DispatcherProps<'Reports'>): ReactElement {
   const { t } = useTranslation();
@@ -35,24 +34,22 @@ export function PerformanceScreen({ navigation, route }: DispatcherProps<'Report
                   tone="amber"
                 />
               </Inline>
-              <SideBySide left={<OnTimeChart report={report} />} right={<DwellChart report={report} />} />
-              <SideBySide left={<CancellationChart report={report} />} right={<SlowestDrivers report={report} />} />
-              <SideBySide left={<TripDurationChart report={report} />} right={<SlowestStops report={report} />} />
+              <SideBySide gap="snug">
+                <OnTimeChart report={report} />
+                <DwellChart report={report} />
+              </SideBySide>
+              <SideBySide gap="snug">
+                <CancellationChart report={report} />
+                <SlowestDrivers report={report} />
+              </SideBySide>
+              <SideBySide gap="snug">
+                <TripDurationChart report={report} />
+                <SlowestStops report={report} />
+              </SideBySide>
             </>
           )}
         </Loaded>
       )}
     </Page>
-  );
-}
-
-/** On a phone, one above the other. */
-function SideBySide({ left, right }: { left: ReactElement; right: ReactElement }): ReactElement {
-  const laptop = useIsLaptop();
-  return (
-    <Column style={laptop && { flexDirection: 'row' }}>
-      <Column grow={laptop}>{left}</Column>
-      <Column grow={laptop}>{right}</Column>
-    </Column>
   );
 }

@@ -1,4 +1,4 @@
-import { ROLES } from '@fleet/domain/statuses';
+import { ROLES, type Role } from '@fleet/domain/statuses';
 import type { User } from '@fleet/domain/wire/accounts';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -7,15 +7,15 @@ import { Button, ChoiceField, EmailField, Notice, Page, TextField } from '../../
 import { personPath } from '../../features/data/record-paths';
 import { InviteCodeDialog } from '../../features/fleet/InviteCodeDialog';
 import { PersonAccess } from '../../features/fleet/PersonAccess';
-import { usePersonForm, type PersonStart } from '../../features/fleet/records';
+import { usePersonForm } from '../../features/fleet/use-person-form';
 import { RecordToEdit } from '../../features/forms/RecordToEdit';
 import type { DispatcherProps } from '../../features/routes';
 import { useSay } from '../../locales';
 
 export function PersonFormScreen({ navigation, route }: DispatcherProps<'PersonForm'>): ReactElement {
   const { t } = useTranslation();
-  const { id, ...start } = route.params ?? {};
-  if (id === undefined) return <PersonPage start={start} onDone={navigation.goBack} />;
+  const { id, role } = route.params ?? {};
+  if (id === undefined) return <PersonPage firstRole={role} onDone={navigation.goBack} />;
   return (
     <RecordToEdit<User> title={t('fleet.editPerson')} path={personPath(id)}>
       {(person) => <PersonPage person={person} onDone={navigation.goBack} />}
@@ -25,15 +25,15 @@ export function PersonFormScreen({ navigation, route }: DispatcherProps<'PersonF
 
 interface PersonPageProps {
   person?: User;
-  start?: PersonStart;
+  firstRole?: Role;
   onDone: () => void;
 }
 
-function PersonPage({ person, start = {}, onDone }: PersonPageProps): ReactElement {
+function PersonPage({ person, firstRole, onDone }: PersonPageProps): ReactElement {
   const { t } = useTranslation();
   const say = useSay();
   const [invited, setInvited] = useState<{ name: string; code: string } | null>(null);
-  const form = usePersonForm(person, start, ({ name, inviteCode }) =>
+  const form = usePersonForm(person, firstRole, ({ name, inviteCode }) =>
     inviteCode ? setInvited({ name, code: inviteCode }) : onDone(),
   );
   const role = useWatch({ control: form.control, name: 'role' });

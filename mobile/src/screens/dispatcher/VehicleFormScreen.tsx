@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Hairline, Page, TextField } from '../../components';
 import { vehiclePath } from '../../features/data/record-paths';
 import { ActiveControl } from '../../features/fleet/ActiveControl';
-import { useVehicleForm } from '../../features/fleet/records';
+import { useVehicleForm } from '../../features/fleet/use-vehicle-form';
 import { RecordToEdit } from '../../features/forms/RecordToEdit';
 import type { DispatcherProps } from '../../features/routes';
 
