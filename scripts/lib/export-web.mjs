@@ -19,6 +19,7 @@ async function writeServiceWorker(folder) {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     swDest: join(folder, 'service-worker.js'),
     navigateFallback: 'index.html',
+    importScripts: ['pop-up-taps.js'],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

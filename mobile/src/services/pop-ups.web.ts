@@ -3,6 +3,10 @@ import type { PopUpDevice, PopUpPermission } from './pop-up-types';
 const openListeners = new Set<(deliveryId: string) => void>();
 const onScreen = new Set<Notification>();
 
+/** Browsers on phones let only a service worker show a pop-up. A page on plain HTTP has none. */
+const popUpWorker = async (): Promise<ServiceWorkerRegistration | undefined> =>
+  navigator.serviceWorker?.getRegistration();
+
 async function browserPermission(): Promise<PopUpPermission> {
   if (!isSecureContext || !('Notification' in window)) return 'unsupported';
   return Notification.permission === 'default' ? 'unasked' : Notification.permission;
@@ -16,7 +20,7 @@ export const popUpDevice: PopUpDevice = {
 
   async show({ id, title, body, deliveryId }) {
     // The tag keeps two open tabs from showing one notice twice.
-    const options = { body, tag: id };
+    const options = { body, tag: id, data: { deliveryId } };
     try {
       const shown = new Notification(title, options);
       onScreen.add(shown);
@@ -27,16 +31,24 @@ export const popUpDevice: PopUpDevice = {
         if (deliveryId !== null) openListeners.forEach((listener) => listener(deliveryId));
       };
     } catch {
-      // Browsers on phones let only a service worker show one.
-      await (await navigator.serviceWorker.getRegistration())?.showNotification(title, options);
+      await (await popUpWorker())?.showNotification(title, options);
     }
   },
 
-  clear: async () => onScreen.forEach((shown) => shown.close()),
+  async clear() {
+    onScreen.forEach((shown) => shown.close());
+    (await (await popUpWorker())?.getNotifications?.())?.forEach((shown) => shown.close());
+  },
 
   onOpened(listener) {
+    // Sent by public/pop-up-taps.js.
+    const onMessage = ({ data }: MessageEvent): void => void (data?.deliveryId && listener(data.deliveryId));
     openListeners.add(listener);
-    return () => void openListeners.delete(listener);
+    navigator.serviceWorker?.addEventListener('message', onMessage);
+    return () => {
+      openListeners.delete(listener);
+      navigator.serviceWorker?.removeEventListener('message', onMessage);
+    };
   },
 
   // A browser gives one only through a push vendor.
