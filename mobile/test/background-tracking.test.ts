@@ -82,14 +82,14 @@ test('GPS turned off is reported, and the trail resumes from a pocket when it is
   phone.pocket();
   phone.gpsOn = false;
   await phone.stand(15 * SECOND);
-  // Android tells a task nothing, so there it waits for the screen.
-  if (Platform.OS === 'android') await phone.takeOut();
+  // Android tells a task nothing, so there it waits for the system's next wake-up.
+  if (Platform.OS === 'android') await phone.wakeUp();
   expect(await live()).toMatchObject({ state: 'gps_off', description: 'GPS off on helper phone' });
 
-  phone.pocket();
   phone.gpsOn = true;
   await phone.stand(15 * SECOND);
   expect((await live()).state).toBe('online');
+  expect(phone.laterTasks.size).toBe(1);
 });
 
 test.each([
@@ -149,6 +149,8 @@ test('a trip stopped elsewhere ends tracking in a pocket', async () => {
   await phone.stand(15 * SECOND);
   expect(phone.trail).toBeNull();
   expect(phone.shown).toMatchObject({ sharing: { state: 'off' }, waitingPositions: 0, lastFix: null });
+  await phone.wakeUp();
+  expect(phone.laterTasks.size).toBe(0);
 });
 
 test.each([

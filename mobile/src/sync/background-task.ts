@@ -1,12 +1,11 @@
 import { isCrewRole } from '@fleet/domain/statuses';
 import { SECOND } from '@fleet/domain/time';
-import { BackgroundTaskResult } from 'expo-background-task';
 import type { LocationObject } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { toDeviceReading } from '../services/gps-clock';
-import { LATER_UPLOAD_TASK, wantLaterUpload } from '../services/later-upload';
 import { within } from '../services/time-limit';
-import { stopTrail, TRAIL_TASK } from '../services/trail';
+import { isTrailRunning, stopTrail, TRAIL_TASK } from '../services/trail';
+import { onWakeUp, wantWakeUps } from '../services/wake-ups';
 import { readAccount } from '../store/stored-account';
 import { engineFor } from './current-engine';
 import type { CrewEngine } from './engine';
@@ -32,10 +31,10 @@ defineTask<{ locations?: LocationObject[] } | null>(TRAIL_TASK, async ({ data })
   if (engine.state.getState().upload === 'expired') await stopTrail();
 });
 
-defineTask(LATER_UPLOAD_TASK, async () => {
+// For what still waits after the trail has ended, and for Android, which tells the trail nothing of GPS going off.
+onWakeUp('crew', async () => {
   const engine = await signedInCrew();
   if (engine) await within(TASK_BUDGET_MS, engine.reload().then(engine.uploader.now));
   const { waitingCount = 0, waitingPositions = 0 } = engine?.state.getState() ?? {};
-  if (waitingCount + waitingPositions === 0) await wantLaterUpload(false);
-  return BackgroundTaskResult.Success;
+  if (waitingCount + waitingPositions === 0 && !(await isTrailRunning())) await wantWakeUps('crew', false);
 });

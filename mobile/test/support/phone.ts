@@ -130,6 +130,12 @@ export class Phone extends Hardware {
     if (event) await this.run.tasks.get(this.trail!.task)!(event);
   }
 
+  /** The system starts the app with no screens, for its periodic tasks. */
+  async wakeUp() {
+    this.restartProcess();
+    for (const task of this.laterTasks) await this.run.tasks.get(task)!({});
+  }
+
   async sleep(ms: number) {
     this.sleptMs += ms;
     await this.server.advanceClock(ms);

@@ -8,9 +8,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import { callServer } from '../../api/http';
 import { speak, spokenLanguage, translator } from '../../locales';
-import { stopPeriodicCheck } from '../../services/periodic-check';
 import type { PopUp } from '../../services/pop-up-types';
 import { popUpDevice } from '../../services/pop-ups';
+import { wantWakeUps } from '../../services/wake-ups';
 import { credentialsOf } from '../../store/session';
 import { ownerKeyOf, readAccount, type Account } from '../../store/stored-account';
 
@@ -53,7 +53,7 @@ export const announceNewNotices = (): Promise<boolean> =>
   announcing.runExclusive(async () => {
     const account = await readAccount();
     if (account === null || !hearsNotices(account.user.role)) {
-      await stopPeriodicCheck();
+      await wantWakeUps('notices', false);
       return false;
     }
     speak(account.user.language);

@@ -1,4 +1,4 @@
-import { definePeriodicCheck } from '../../services/periodic-check';
+import { onWakeUp } from '../../services/wake-ups';
 import { announceNewNotices } from './announce';
 
-definePeriodicCheck(announceNewNotices);
+onWakeUp('notices', announceNewNotices);

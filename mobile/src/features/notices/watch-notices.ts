@@ -2,8 +2,8 @@ import { SECOND } from '@fleet/domain/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { callServer } from '../../api/http';
-import { startPeriodicCheck } from '../../services/periodic-check';
 import { popUpDevice } from '../../services/pop-ups';
+import { wantWakeUps } from '../../services/wake-ups';
 import { credentialsOf } from '../../store/session';
 import { readAccount } from '../../store/stored-account';
 import { announceNewNotices } from './announce';
@@ -38,7 +38,7 @@ export function watchNotices(onNews: () => void): () => void {
   const timer = setInterval(look, NOTICE_POLL_MS);
   const returns = AppState.addEventListener('change', (state) => state === 'active' && look());
   look();
-  void Promise.allSettled([startPeriodicCheck(), registerPushToken()]);
+  void Promise.allSettled([wantWakeUps('notices', true), registerPushToken()]);
   return () => {
     clearInterval(timer);
     returns.remove();

@@ -2,6 +2,7 @@ import type { LocationAccess, TrailListener, TrailNotice } from '../../services/
 import { takeFreshReading } from '../../services/readings';
 import { isOnScreen } from '../../services/screen-presence';
 import { isTrailRunning, startTrail, stopTrail } from '../../services/trail';
+import { wantWakeUps } from '../../services/wake-ups';
 
 export interface TrailSwitch {
   /** Whether the trail runs afterwards. */
@@ -29,9 +30,11 @@ export function createTrailSwitch(listener: TrailListener): TrailSwitch {
       () => true,
       () => false,
     );
+    if (!trusted) return false;
+    void wantWakeUps('crew', true);
     // The first fix should not wait for the trail's first reading.
-    if (trusted) void takeFreshReading().then((reading) => reading && listener([reading]));
-    return trusted;
+    void takeFreshReading().then((reading) => reading && listener([reading]));
+    return true;
   }
 
   function allowStart(shown: TrailNotice | null): void {

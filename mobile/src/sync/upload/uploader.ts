@@ -1,6 +1,6 @@
 import type { Instant } from '@fleet/domain/time';
-import { wantLaterUpload } from '../../services/later-upload';
 import { withLock } from '../../services/lock';
+import { wantWakeUps } from '../../services/wake-ups';
 import { coalesced } from '../coalesce';
 import type { CrewContext } from '../context';
 import { queueRootOf } from '../queue/keys';
@@ -40,7 +40,7 @@ export function createUploader(context: CrewContext, refresh: () => Promise<void
       state.setState({ upload: 'idle' });
     } catch (failure) {
       backOffAfter(failure);
-      if (failuresInARow === 1) await wantLaterUpload(true);
+      if (failuresInARow === 1) await wantWakeUps('crew', true);
       return state.setState({ upload: needsSignIn(failure) ? 'expired' : 'failing' });
     }
     if (hasNews) await refresh();
