@@ -16,7 +16,7 @@ test('after a 401 the items stay, unseen by the next person, and upload once as 
   expect(phone.shown).toMatchObject({ upload: 'expired', waitingCount: 3 });
 
   const driversEngine = phone.engine;
-  await phone.app.expireSession(driver.token!);
+  await phone.app.endSession({ expired: true });
   phone.close();
   expect(phone.shown.trips).toBeNull();
   await phone.signIn(helper);

@@ -77,8 +77,3 @@ export async function endSession({ expired = false } = {}): Promise<void> {
   await eraseSecret();
   show(null, expired);
 }
-
-/** A late refusal of an older token must not end a newer session. */
-export async function expireSession(token: string): Promise<void> {
-  if ((await readCredentials())?.token === token) await endSession({ expired: true });
-}

@@ -3,17 +3,25 @@ import { AppState } from 'react-native';
 import { onTokenExpired } from '../../api/expiry';
 import { dropQuestion } from '../../components/Question';
 import { forgetAddress } from '../../services/browser-tab';
+import { readCredentials } from '../../services/credentials';
 import { onConnectionChange } from '../../services/network';
 import { onSecretChangedElsewhere } from '../../services/secret-slot';
-import { expireSession, restoreSession, useSession, type SessionStanding } from '../../store/session';
+import { restoreSession, useSession, type SessionStanding } from '../../store/session';
 import { ownerKeyOf } from '../../store/stored-account';
 import { serverCache } from '../data';
+import { expireSession, waitForWorkInHand } from './expire-session';
 import { refreshProfile } from './refresh-profile';
 
 async function resume(): Promise<void> {
   // Storage that cannot be read yet leaves the person at Sign-in, with nothing erased, until the next return.
   await restoreSession().catch(() => useSession.setState({ restored: true }));
   await refreshProfile();
+}
+
+async function followOtherTab(): Promise<void> {
+  // If somebody else has signed in there, this tab's forms must close at once, or they would be saved as theirs.
+  if ((await readCredentials()) === null) await waitForWorkInHand();
+  await resume();
 }
 
 const ownerIn = ({ account }: SessionStanding): string | null => account && ownerKeyOf(account);
@@ -36,7 +44,7 @@ export function followSession(): () => void {
     useSession.subscribe(clearBetweenAccounts),
     onTokenExpired((token) => void expireSession(token)),
     onConnectionChange((connected) => connected && void refreshProfile()),
-    onSecretChangedElsewhere(() => void resume()),
+    onSecretChangedElsewhere(() => void followOtherTab()),
   ];
   void resume();
   return () => stops.forEach((stop) => stop());

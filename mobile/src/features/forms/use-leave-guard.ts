@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ask } from '../../components';
 import { warnBeforeClosing } from '../../services/browser-tab';
+import { holdWork } from '../../store/work-in-hand';
 
 /** Asks before unsaved work is left. Call the returned function once it is saved, before navigating. */
 export function useLeaveGuard(unsaved: boolean): () => void {
@@ -15,6 +16,8 @@ export function useLeaveGuard(unsaved: boolean): () => void {
     saved.current = false;
     return warnBeforeClosing();
   }, [unsaved]);
+
+  useEffect(() => (unsaved ? holdWork() : undefined), [unsaved]);
 
   usePreventRemove(unsaved, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);

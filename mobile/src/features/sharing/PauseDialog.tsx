@@ -21,7 +21,7 @@ export function PauseDialog({ open, onClose }: { open: boolean; onClose: () => v
       form.reset(NOTHING_TYPED);
       onClose();
     },
-    askBeforeLeaving: false,
+    askBeforeLeaving: open,
   });
   const footer = (
     <>

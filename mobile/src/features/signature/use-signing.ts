@@ -3,10 +3,11 @@ import { hasEnoughPoints, holdReason, type HoldReason } from '@fleet/domain/proo
 import { fromIso } from '@fleet/domain/time';
 import { receiverName } from '@fleet/domain/wire/crew-actions';
 import { problem } from '@fleet/domain/wording/field-problems';
-import { useCallback, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 import * as z from 'zod';
 import { useCrew } from '../../store/crew';
+import { holdWork } from '../../store/work-in-hand';
 import type { StopRef } from '../../sync/crew-actions';
 import { visitOf } from '../../sync/view/apply-item';
 import { knownReadings, usePositionWatch } from '../check-in/own-position';
@@ -37,6 +38,8 @@ export function useSigning(ref: StopRef, paper: RefObject<View | null>, onSigned
   const [lines, setLines] = useState<InkLine[]>([]);
   const [picture, setPicture] = useState<Promise<string | null> | null>(null);
   usePositionWatch(useCrewTrip(ref.tripId)?.status === 'active');
+  // From before the first stroke, which the form hears of only when the finger lifts.
+  useEffect(() => holdWork(), []);
 
   const form = useCheckedForm({
     schema: signingFields,

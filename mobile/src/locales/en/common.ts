@@ -37,6 +37,12 @@ export const commonEn = {
     discard: 'Discard',
     stay: 'Keep editing',
   },
+  sessionEnded: {
+    title: 'Your session has ended',
+    body: 'What you entered here has not been saved, and signing in will clear it. Stay to copy what you need first.',
+    leave: 'Sign in again',
+    stay: 'Stay',
+  },
   crash: {
     title: 'This screen stopped working',
     body: 'Your saved and queued work is safe. Try again, or go back.',

@@ -39,6 +39,12 @@ export const commonEs: typeof commonEn = {
     discard: 'Descartar',
     stay: 'Seguir editando',
   },
+  sessionEnded: {
+    title: 'Tu sesión terminó',
+    body: 'Lo que escribiste aquí no se ha guardado y se borrará al iniciar sesión. Quédate para copiar antes lo que necesites.',
+    leave: 'Iniciar sesión',
+    stay: 'Quedarme',
+  },
   crash: {
     title: 'Esta pantalla dejó de funcionar',
     body: 'Lo guardado y lo que está en cola sigue a salvo. Reintenta o vuelve atrás.',

@@ -1,0 +1,29 @@
+import { DAY, HOUR, MINUTE } from '../domain/src/time.ts';
+import { deliver, openStop, openTrip, words } from './support/crew-steps.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test("a wrong clock does not change a dispatcher's today", async ({ server, company, openDevice }) => {
+  const desk = await openDevice(null, { clock: true });
+  await desk.context.clock.setSystemTime(server.now() + 400 * DAY);
+  await desk.signIn(company.dispatcher);
+  await expect(words(desk, new RegExp(`, ${new Date(server.now()).getUTCFullYear()}$`))).toBeVisible();
+});
+
+test('a slow clock that is mended with no signal misdates no delivery', async ({ server, company, openDevice }) => {
+  const { driver, stops } = await company.activeTrip();
+  await driver.checkIn(stops[0]);
+  const phone = await openDevice(null, { at: stops[0], clock: true });
+  await server.advanceClock(HOUR);
+  await phone.signIn(driver);
+  await openTrip(phone);
+  await openStop(phone, stops[0]);
+  await phone.goOffline();
+  await deliver(phone);
+  const signedAt = server.now();
+
+  await phone.context.clock.setSystemTime(server.now());
+  await phone.goOnline();
+  const read = () => company.dispatcher.get(`/deliveries/${stops[0].id}`);
+  await expect.poll(read).toMatchObject({ status: 'delivered', proof: { clockCheck: 'skewed' } });
+  expect(Math.abs(Date.parse((await read()).deliveredAt) - signedAt)).toBeLessThan(5 * MINUTE);
+});
