@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { KeyboardEvent, ReactElement, ReactNode, Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { extents } from '../theme';
 
@@ -10,11 +10,21 @@ interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
 
 const TARGET = { minHeight: extents.target, minWidth: extents.target };
 
+/** A browser presses only a button on Space, though people expect it of switches, check boxes and tabs too. */
+const PRESS_ON_SPACE = {
+  onKeyDown: (event: KeyboardEvent<HTMLElement>): void => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) event.currentTarget.click();
+  },
+};
+
 /** Whatever can be tapped: large enough for a thumb, and it shows the press. */
 export function Tap({ style, role = 'button', ...pressable }: TapProps): ReactElement {
   return (
     <Pressable
       {...pressable}
+      {...(role !== 'button' && PRESS_ON_SPACE)}
       role={role}
       style={({ pressed, hovered }) => [
         TARGET,

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, Dimensions, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { extents } from './measures';
 import { dayPaints, dayTones, nightPaints, nightTones, type Paints, type Tone, type TonePaint } from './paints';
 
@@ -11,9 +12,19 @@ export interface Look {
 const dayLook: Look = { night: false, paints: dayPaints, tones: dayTones };
 const nightLook: Look = { night: true, paints: nightPaints, tones: nightTones };
 
-export const useLook = (): Look => (useColorScheme() === 'dark' ? nightLook : dayLook);
+const readDisplay = (): { look: Look; laptop: boolean } => ({
+  look: Appearance.getColorScheme() === 'dark' ? nightLook : dayLook,
+  laptop: Dimensions.get('window').width >= extents.laptop,
+});
 
-export const useIsLaptop = (): boolean => useWindowDimensions().width >= extents.laptop;
+// One listener for all. With one in each part, a part that is still being drawn misses the change.
+const useDisplay = create(readDisplay);
+Appearance.addChangeListener(() => useDisplay.setState(readDisplay()));
+Dimensions.addEventListener('change', () => useDisplay.setState(readDisplay()));
+
+export const useLook = (): Look => useDisplay((display) => display.look);
+
+export const useIsLaptop = (): boolean => useDisplay((display) => display.laptop);
 
 /** Builds a style sheet once for each scheme, and gives the hook that picks the current one. */
 export function sheetByLook<Sheet extends StyleSheet.NamedStyles<Sheet>>(build: (look: Look) => Sheet): () => Sheet {
