@@ -11,8 +11,8 @@ import { settingsScreens } from './settings-screens';
 const customerScreens: Screens<CustomerRoutes> = {
   Home: OwnDeliveriesScreen,
   Delivery: OwnDeliveryScreen,
-  ...settingsScreens,
   Notices: NoticesScreen,
+  ...settingsScreens,
 };
 
 export default function CustomerStack(): ReactElement {

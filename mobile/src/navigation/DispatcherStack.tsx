@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NoticeWatch } from '../features/notices';
 import type { DispatcherRoutes } from '../features/routes';
+import { DeliveryFormScreen } from '../screens/dispatcher/DeliveryFormScreen';
+import { DeliveryListScreen } from '../screens/dispatcher/DeliveryListScreen';
 import { DeliveryRecordScreen } from '../screens/dispatcher/DeliveryRecordScreen';
 import { DispatcherHomeScreen } from '../screens/dispatcher/DispatcherHomeScreen';
 import { ExceptionsScreen } from '../screens/dispatcher/ExceptionsScreen';
 import { FleetStaffScreen } from '../screens/dispatcher/FleetStaffScreen';
+import { LiveMapScreen } from '../screens/dispatcher/LiveMapScreen';
 import { PerformanceScreen } from '../screens/dispatcher/PerformanceScreen';
 import { PersonFormScreen } from '../screens/dispatcher/PersonFormScreen';
-import { VehicleFormScreen } from '../screens/dispatcher/VehicleFormScreen';
-import { LiveMapScreen } from '../screens/dispatcher/LiveMapScreen';
-import { TripTrackScreen } from '../screens/dispatcher/TripTrackScreen';
-import { DeliveryFormScreen } from '../screens/dispatcher/DeliveryFormScreen';
-import { DeliveryListScreen } from '../screens/dispatcher/DeliveryListScreen';
 import { TripListScreen } from '../screens/dispatcher/TripListScreen';
 import { TripPlannerScreen } from '../screens/dispatcher/TripPlannerScreen';
 import { TripRecordScreen } from '../screens/dispatcher/TripRecordScreen';
+import { TripTrackScreen } from '../screens/dispatcher/TripTrackScreen';
+import { VehicleFormScreen } from '../screens/dispatcher/VehicleFormScreen';
 import { useIsLaptop } from '../theme';
 import { dispatcherAddresses } from './addresses';
 import { ScreenStack, type Screens } from './ScreenStack';
@@ -23,21 +23,21 @@ import { settingsScreens } from './settings-screens';
 import { Sidebar, SIDEBAR_SCREENS } from './Sidebar';
 
 const dispatcherScreens: Screens<DispatcherRoutes> = {
+  Home: DispatcherHomeScreen,
+  Exceptions: ExceptionsScreen,
+  LiveMap: LiveMapScreen,
   Deliveries: DeliveryListScreen,
   DeliveryForm: DeliveryFormScreen,
   Delivery: DeliveryRecordScreen,
   Trips: TripListScreen,
   TripPlanner: TripPlannerScreen,
   Trip: TripRecordScreen,
-  ...settingsScreens,
-  LiveMap: LiveMapScreen,
   TripTrack: TripTrackScreen,
-  Home: DispatcherHomeScreen,
-  Exceptions: ExceptionsScreen,
   Fleet: FleetStaffScreen,
   VehicleForm: VehicleFormScreen,
   PersonForm: PersonFormScreen,
   Reports: PerformanceScreen,
+  ...settingsScreens,
 };
 
 export default function DispatcherStack(): ReactElement {

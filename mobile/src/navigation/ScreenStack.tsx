@@ -19,7 +19,7 @@ import { linksFor } from './links';
 const NativeStack = createNativeStackNavigator();
 
 export type Screens<Routes extends ParamListBase> = {
-  [Name in keyof Routes]?: ComponentType<NativeStackScreenProps<Routes, Name>>;
+  [Name in keyof Routes]: ComponentType<NativeStackScreenProps<Routes, Name>>;
 };
 
 interface ScreenStackProps<Routes extends ParamListBase> extends PageFrame {
@@ -41,11 +41,7 @@ export function ScreenStack<Routes extends ParamListBase>(props: ScreenStackProp
   const { night, paints } = useLook();
   const base = night ? DarkTheme : DefaultTheme;
   const frame = useMemo(() => ({ banner, sidebarScreens }), [banner, sidebarScreens]);
-  const listed = useMemo(
-    () => Object.entries<string>(addresses).filter(([name]) => name in screens),
-    [addresses, screens],
-  );
-  const linking = useMemo(() => linksFor(listed), [listed]);
+  const linking = useMemo(() => linksFor(Object.entries<string>(addresses)), [addresses]);
   return (
     <PageFrameContext value={frame}>
       <NavigationContainer
@@ -66,7 +62,7 @@ export function ScreenStack<Routes extends ParamListBase>(props: ScreenStackProp
             </ErrorBoundary>
           )}
         >
-          {listed.map(([name]) => (
+          {Object.keys(addresses).map((name) => (
             <NativeStack.Screen key={name} name={name} component={screens[name] as ComponentType} />
           ))}
         </NativeStack.Navigator>
