@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import type { BrowserContextOptions } from '@playwright/test';
+import type { BrowserContextOptions, Page } from '@playwright/test';
 import { LAPTOP_SIZE, type Device } from './device.ts';
 import { expect, test } from './fixtures.ts';
 import { faultsOf } from './screen-faults.ts';
@@ -16,6 +16,7 @@ const LOCALES = { en: 'en-GB', es: 'es-ES' };
 const SIZES = { 360: { width: 360, height: 740 }, 1280: LAPTOP_SIZE };
 
 const PICTURE_FOLDER = process.env.SCREENSHOT_DIR;
+const TALLEST_PICTURE_PX = 2400;
 const OPPOSITE_LOOKS = ['360-dark-es', '1280-light-en'];
 
 export interface Look {
@@ -55,6 +56,23 @@ export function forEachLook(declare: (look: Look) => void): void {
   }
 }
 
+/** Saves what is in view and, of a page that scrolls, the whole. */
+async function savePictures(page: Page, folder: string, name: string): Promise<void> {
+  const look = test.info().titlePath.find((title) => LOOKS.some((known) => known.name === title));
+  const save = (title: string) =>
+    page.screenshot({ path: join(folder, `${title}-${look}.png`), animations: 'disabled' });
+  await save(name);
+  const unseenPx = await page.evaluate(() => {
+    const scrollers = [...document.querySelectorAll('div')].filter((div) => getComputedStyle(div).overflowY === 'auto');
+    return Math.max(0, ...scrollers.map((div) => div.scrollHeight - div.clientHeight));
+  });
+  if (unseenPx < 40) return;
+  const size = page.viewportSize()!;
+  await page.setViewportSize({ ...size, height: Math.min(TALLEST_PICTURE_PX, size.height + unseenPx) });
+  await save(`${name}-whole`);
+  await page.setViewportSize(size);
+}
+
 /** Fails the test, at its end, for each fault of what is on screen. Saves a picture too if SCREENSHOT_DIR is set. */
 export async function inspect({ page }: Device, name: string): Promise<void> {
   await expect(page.getByRole('progressbar', { name: /^(Loading|Cargando)/ })).toHaveCount(0);
@@ -63,7 +81,5 @@ export async function inspect({ page }: Device, name: string): Promise<void> {
     document.getAnimations().every((move) => move.playState !== 'running' || move.effect?.getTiming().iterations !== 1),
   );
   expect.soft(await faultsOf(page), `faults of ${name}`).toEqual([]);
-  if (!PICTURE_FOLDER) return;
-  const look = test.info().titlePath.find((title) => LOOKS.some((known) => known.name === title));
-  await page.screenshot({ path: join(PICTURE_FOLDER, `${name}-${look}.png`), animations: 'disabled' });
+  if (PICTURE_FOLDER) await savePictures(page, PICTURE_FOLDER, name);
 }
