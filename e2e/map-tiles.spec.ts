@@ -20,28 +20,32 @@ const withTiles = test.extend<{ tiles: { url: string; asked: string[]; broken: b
     await provide(tiles);
     server.close().closeAllConnections();
   },
-  serverEnv: ({ tiles }, provide) => provide({ MAP_TILE_URL: tiles.url }),
+  serverEnv: ({ tiles }, provide) => provide({ MAP_TILE_URL: tiles.url, MAP_TILE_CREDIT: '© <b>Our</b> maps' }),
 });
 
-withTiles('the map draws the operator’s tiles, and says so when they fail', async ({ tiles, company, openDevice }) => {
-  const { trip, driver } = await company.activeTrip();
-  await driver.sendFixes(trip, [DEPOT]);
-  const desk = await openDevice(company.dispatcher);
-  await openLiveMap(desk);
-  await expect(mark(desk, 'Driver')).toBeVisible();
-  const depotTile = (path: string) => {
-    const [zoom, x] = path.slice(1).split('/').map(Number);
-    return zoom > 10 && x === Math.floor(((DEPOT.lon + 180) / 360) * 2 ** zoom);
-  };
-  await expect.poll(() => tiles.asked.some(depotTile)).toBe(true);
-  await expect(crewsMap(desk).locator('img.leaflet-tile-loaded').first()).toBeVisible();
-  await expect(desk.page.getByText('MAP_TILE_URL')).toBeHidden();
+withTiles(
+  'the map draws the operator’s tiles with their credit, and says so when they fail',
+  async ({ tiles, company, openDevice }) => {
+    const { trip, driver } = await company.activeTrip();
+    await driver.sendFixes(trip, [DEPOT]);
+    const desk = await openDevice(company.dispatcher);
+    await openLiveMap(desk);
+    await expect(mark(desk, 'Driver')).toBeVisible();
+    const depotTile = (path: string) => {
+      const [zoom, x] = path.slice(1).split('/').map(Number);
+      return zoom > 10 && x === Math.floor(((DEPOT.lon + 180) / 360) * 2 ** zoom);
+    };
+    await expect.poll(() => tiles.asked.some(depotTile)).toBe(true);
+    await expect(crewsMap(desk).locator('img.leaflet-tile-loaded').first()).toBeVisible();
+    await expect(desk.page.getByText('© <b>Our</b> maps')).toBeVisible();
+    await expect(desk.page.getByText('MAP_TILE_URL')).toBeHidden();
 
-  tiles.broken = true;
-  await desk.page.getByRole('button', { name: 'Zoom in' }).click();
-  await expect(desk.page.getByText('Streets did not load')).toBeVisible();
-  await expect(mark(desk, 'Driver')).toBeVisible();
-});
+    tiles.broken = true;
+    await desk.page.getByRole('button', { name: 'Zoom in' }).click();
+    await expect(desk.page.getByText('Streets did not load')).toBeVisible();
+    await expect(mark(desk, 'Driver')).toBeVisible();
+  },
+);
 
 test('without tiles the map has a scale and a hint, and asks no other host', async ({
   server,

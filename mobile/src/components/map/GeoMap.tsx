@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Text, View } from 'react-native';
 import { corners, gaps, lettering, sheetByLook, useLook } from '../../theme';
 import { canDrawMap } from './map-support';
-import type { MapLine, MapMark, MapRing } from './map-model';
+import type { MapLine, MapMark, MapRing, MapTiles } from './map-model';
 
 const MapStage = lazy(async () => ({ default: (await import('./MapStage')).MapStage }));
 
@@ -13,8 +13,8 @@ export interface GeoMapProps {
   marks: readonly MapMark[];
   rings?: readonly MapRing[];
   lines?: readonly MapLine[];
-  /** For the browser. Null draws a grid, and undefined means that it is not known yet. */
-  tileUrl?: string | null;
+  /** Absent until it is known. */
+  tiles?: MapTiles;
   /** A card of this height in a page. Without it the map fills its parent. */
   height?: number;
   /** The view moves when there is first something to show, and then only when this changes. */

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { arrangeMarks } from './arrange-marks';
 import type { GeoMapProps } from './GeoMap';
 import { boundsOf, drawnPoints } from './map-bounds';
-import { CLOSEST_ZOOM, type MapCamera, type MapWindow, type PlacedMark } from './map-model';
+import { CLOSEST_ZOOM, type MapCamera, type MapMark, type MapWindow } from './map-model';
 import { MapControls } from './MapControls';
 import { MapSurface } from './MapSurface';
+import { placeMarks } from './place-marks';
 
 const NOTHING = [] as const;
 const STREET_ZOOM = 12;
@@ -31,19 +32,19 @@ export function MapStage(props: GeoMapProps): ReactElement {
   // Deferred, so that drawing many marks gives way to typing and dragging.
   const [lateMarks, lateWindow] = [useDeferredValue(marks), useDeferredValue(window)];
   const { placed, groups } = useMemo(() => {
-    const arranged = lateWindow ? arrangeMarks(lateMarks, lateWindow) : { marks: [], groups: [] };
-    const bubbles = arranged.groups.map(({ id, at, size, badges }): PlacedMark => ({
+    if (!lateWindow) return { placed: NOTHING, groups: NOTHING };
+    const arranged = arrangeMarks(lateMarks, lateWindow);
+    const bubbles = arranged.groups.map(({ id, at, size, badges }): MapMark => ({
       id,
       at,
       shape: 'group',
-      stance: 'centre',
       tone: 'violet',
       glyph: String(size),
       badge: badges > 0 ? `${badges} !` : undefined,
       badgeTone: 'red',
       label: t('map.group', { size, badges }),
     }));
-    return { placed: [...arranged.marks, ...bubbles], groups: arranged.groups };
+    return { placed: placeMarks([...arranged.singles, ...bubbles], lateWindow), groups: arranged.groups };
   }, [lateMarks, lateWindow, t]);
 
   const zoom = window?.zoom ?? 0;
@@ -64,7 +65,7 @@ export function MapStage(props: GeoMapProps): ReactElement {
         marks={placed}
         rings={rings}
         lines={lines}
-        tileUrl={props.tileUrl}
+        tiles={props.tiles}
         inPage={props.height !== undefined}
         onReady={setCamera}
         onMoved={setWindow}

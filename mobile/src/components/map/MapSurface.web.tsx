@@ -10,7 +10,8 @@ import { addGround, cameraOf, openLeaflet, toLeaflet, windowOf } from './leaflet
 import { strokeOf, type MapSurfaceProps } from './map-model';
 
 export function MapSurface(props: MapSurfaceProps): ReactElement {
-  const { rings, lines, tileUrl, inPage, onReady, onMoved } = props;
+  const { rings, lines, tiles, inPage, onReady, onMoved } = props;
+  const tileUrl = tiles?.url;
   const { t } = useTranslation();
   const { night, paints, tones } = useLook();
   const sheet = useSheet();
@@ -62,6 +63,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
     '--map-tile-filter': night ? 'invert(1) hue-rotate(180deg) brightness(0.9) saturate(0.6)' : 'none',
   } as CSSProperties;
 
+  const footnote = tilesFailed ? t('map.tilesFailed') : tileUrl === null ? t('map.noTiles') : tiles?.credit;
   return (
     <>
       <div className="geo-map" style={variables}>
@@ -77,9 +79,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
             onPress={props.onMarkPress}
           />
         ))}
-      {(tileUrl === null || tilesFailed) && (
-        <Text style={sheet.hint}>{t(tilesFailed ? 'map.tilesFailed' : 'map.noTiles')}</Text>
-      )}
+      {footnote ? <Text style={sheet.hint}>{footnote}</Text> : null}
     </>
   );
 }
@@ -92,7 +92,7 @@ const useSheet = sheetByLook(({ paints }) => ({
     position: 'absolute',
     right: gaps.tight,
     bottom: gaps.tight,
-    maxWidth: '70%',
+    maxWidth: '66%',
     paddingHorizontal: gaps.hair,
     borderRadius: gaps.hair,
     textAlign: 'right',

@@ -4,8 +4,6 @@ import { StyleSheet, Text, View } from 'react-native';
 import { corners, extents, gaps, lettering, useLook } from '../../theme';
 import type { PlacedMark } from './map-model';
 
-export const CAPTION_WIDTH = 150;
-
 type FaceProps = Omit<PlacedMark, 'id' | 'at' | 'label'>;
 
 /** Plain values only, so that a mark which merely moves is not drawn again. */
@@ -16,6 +14,7 @@ export const MarkFace = memo(function MarkFace(face: FaceProps): ReactElement {
   const { shape, stance, tone, icon, glyph, caption, badge, badgeTone = tone, selected } = face;
   const { paints, tones } = useLook();
   const { ink, wash } = tones[tone];
+  const room = { left: face.wordsLeft, top: face.wordsTop, width: face.wordsWidth };
   const hollow = shape === 'dot' || shape === 'group';
   const content = { color: hollow ? ink : paints.panel };
   const body = {
@@ -37,7 +36,7 @@ export const MarkFace = memo(function MarkFace(face: FaceProps): ReactElement {
         </View>
       </View>
       {caption || badge ? (
-        <View style={[sheet.words, stance === 'left' ? sheet.wordsLeft : sheet.wordsRight]}>
+        <View style={[sheet.words, room, hugSheet[face.wordsHug], room.top < 0 && sheet.overhead]}>
           {caption ? (
             <Text
               numberOfLines={1}
@@ -70,24 +69,23 @@ const sheet = StyleSheet.create({
   upright: { transform: [{ rotate: '-45deg' }] },
   words: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: CAPTION_WIDTH,
+    height: extents.target,
     justifyContent: 'center',
     gap: 2,
     pointerEvents: 'none',
   },
-  wordsLeft: { right: extents.target - 2, alignItems: 'flex-end' },
-  wordsRight: { left: extents.target - 2, alignItems: 'flex-start' },
+  overhead: { justifyContent: 'flex-end' },
   word: {
     ...lettering.tag,
-    maxWidth: CAPTION_WIDTH,
+    maxWidth: '100%',
     paddingHorizontal: gaps.tight - 2,
     borderRadius: 7,
     borderWidth: 1,
     overflow: 'hidden',
   },
 });
+
+const hugSheet = StyleSheet.create({ left: { alignItems: 'flex-start' }, right: { alignItems: 'flex-end' } });
 
 const shapeSheet = StyleSheet.create({
   square: { width: 38, height: 38, borderRadius: 8 },

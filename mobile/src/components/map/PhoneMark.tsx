@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { extents } from '../../theme';
 import { layerOf, STANCE_ANCHORS, type PlacedMark } from './map-model';
-import { CAPTION_WIDTH, faceOf, MarkFace } from './MarkFace';
+import { faceOf, MarkFace } from './MarkFace';
 
 /** Long enough for the face's fonts to be drawn. Redrawing every marker on every frame makes the map stutter. */
 const SETTLE_MS = 800;
@@ -17,11 +17,12 @@ export function PhoneMark({ mark, onPress }: { mark: PlacedMark; onPress?: (id: 
     return () => clearTimeout(timer);
   }, []);
 
-  const words = mark.caption || mark.badge ? CAPTION_WIDTH : 0;
-  const [width, height] = [extents.target + words + 2 * EDGE, extents.target + 2 * EDGE];
-  const paddingLeft = EDGE + (mark.stance === 'left' ? words : 0);
+  // The picture holds the target and the words.
+  const [paddingLeft, paddingTop] = [EDGE + Math.max(0, -mark.wordsLeft), EDGE + Math.max(0, -mark.wordsTop)];
+  const width = paddingLeft + Math.max(extents.target, mark.wordsLeft + mark.wordsWidth) + EDGE;
+  const height = paddingTop + extents.target + EDGE;
   const share = STANCE_ANCHORS[mark.stance];
-  const [x, y] = [paddingLeft + share.x * extents.target, EDGE + share.y * extents.target];
+  const [x, y] = [paddingLeft + share.x * extents.target, paddingTop + share.y * extents.target];
   return (
     <Marker
       coordinate={{ latitude: mark.at.lat, longitude: mark.at.lon }}
@@ -34,7 +35,7 @@ export function PhoneMark({ mark, onPress }: { mark: PlacedMark; onPress?: (id: 
       accessibilityLabel={mark.label}
       onPress={() => onPress?.(mark.id)}
     >
-      <View collapsable={false} style={{ width, height, paddingLeft, paddingTop: EDGE }}>
+      <View collapsable={false} style={{ width, height, paddingLeft, paddingTop }}>
         <MarkFace {...faceOf(mark)} />
       </View>
     </Marker>

@@ -1,7 +1,6 @@
 import Supercluster from 'supercluster';
 import { widen } from './map-bounds';
-import { CLOSEST_ZOOM, type MapMark, type MapWindow, type PlacedMark } from './map-model';
-import { placeMarks } from './place-marks';
+import { CLOSEST_ZOOM, type MapMark, type MapWindow } from './map-model';
 
 const CROWDED_ABOVE = 60;
 
@@ -16,11 +15,11 @@ export interface MarkGroup {
 }
 
 export interface Arrangement {
-  marks: PlacedMark[];
+  singles: MapMark[];
   groups: MarkGroup[];
 }
 
-function groupCrowd(crowd: MapMark[], window: MapWindow): { singles: MapMark[]; groups: MarkGroup[] } {
+function groupCrowd(crowd: MapMark[], window: MapWindow): Arrangement {
   const zoom = Math.min(CLOSEST_ZOOM, Math.floor(window.zoom));
   const index = new Supercluster<{ mark: MapMark }, { badges: number }>({
     extent: 256,
@@ -58,7 +57,5 @@ export function arrangeMarks(all: readonly MapMark[], window: MapWindow): Arrang
   // In a fixed order, since groups form around whichever mark comes first.
   const crowd = all.filter(merges).sort((a, b) => (a.id < b.id ? -1 : 1));
   const { singles, groups } = crowd.length > CROWDED_ABOVE ? groupCrowd(crowd, window) : { singles: crowd, groups: [] };
-  const shown = [...all.filter((mark) => !merges(mark)), ...singles];
-  const groupsAt = groups.map(({ at }) => at);
-  return { marks: placeMarks(shown, groupsAt, window.zoom), groups };
+  return { singles: [...all.filter((mark) => !merges(mark)), ...singles], groups };
 }

@@ -7,7 +7,7 @@ export const toLeaflet = ({ lat, lon }: Point): LatLngTuple => [lat, lon];
 export function openLeaflet(host: HTMLElement, inPage: boolean): LeafletMap {
   const map = leafletMap(host, {
     center: [20, 0],
-    zoom: 1,
+    zoom: inPage ? 1 : 2,
     minZoom: 1,
     maxZoom: CLOSEST_ZOOM,
     zoomSnap: 0.5,

@@ -5,7 +5,8 @@ import type { Tone } from '../../theme';
 export interface MapMark {
   id: string;
   at: Point;
-  shape: 'square' | 'round' | 'pin' | 'dot';
+  /** `group` is the map's own, for marks that have merged. */
+  shape: 'square' | 'round' | 'pin' | 'dot' | 'group';
   tone: Tone;
   /** What a screen reader says. */
   label: string;
@@ -57,14 +58,24 @@ export interface MapWindow extends MapBounds {
 /** Where a mark's 44 point target stands, relative to its point. */
 export type Stance = 'centre' | 'above' | 'left' | 'right';
 
-export interface PlacedMark extends Omit<MapMark, 'shape'> {
-  shape: MapMark['shape'] | 'group';
+export interface PlacedMark extends MapMark {
   stance: Stance;
+  /** The room for its caption and badge, from the top left corner of its target. They hug the side named. */
+  wordsLeft: number;
+  wordsTop: number;
+  wordsWidth: number;
+  wordsHug: 'left' | 'right';
 }
 
 export interface MapCamera {
   show: (bounds: MapBounds) => void;
   zoomTo: (zoom: number, centre?: Point) => void;
+}
+
+/** The browser's streets. With no address it draws a grid. */
+export interface MapTiles {
+  url: string | null;
+  credit: string | null;
 }
 
 /** What each platform's map draws and reports. */
@@ -73,7 +84,7 @@ export interface MapSurfaceProps {
   marks: readonly PlacedMark[];
   rings: readonly MapRing[];
   lines: readonly MapLine[];
-  tileUrl: string | null | undefined;
+  tiles: MapTiles | undefined;
   /** In a page that scrolls, the wheel zooms only once the map has the focus. */
   inPage: boolean;
   onReady: (camera: MapCamera) => void;
@@ -87,7 +98,7 @@ export const CLOSEST_ZOOM = 19;
 
 /** Room around what is fitted, for captions and the controls. */
 export const fitInsets = (mapWidth: number): Record<'top' | 'right' | 'bottom' | 'left', number> =>
-  mapWidth > 560 ? { top: 72, right: 150, bottom: 56, left: 140 } : { top: 60, right: 76, bottom: 48, left: 64 };
+  mapWidth > 560 ? { top: 84, right: 160, bottom: 56, left: 160 } : { top: 72, right: 104, bottom: 44, left: 52 };
 
 /** The point's place in the target, as shares of its width and height. */
 export const STANCE_ANCHORS: Record<Stance, { x: number; y: number }> = {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { explainFailure } from '../../api/failure';
-import { Button, Card, Column, Inline, Notice, Words } from '../../components';
+import { Button, Card, Inline, Notice, Words } from '../../components';
 import { gaps } from '../../theme';
 import { useFormats } from '../format';
 import { useStack, type DispatcherRoutes } from '../routes';
@@ -49,19 +49,23 @@ export function CrewDetail({ trip, route, serverNow, cutOff, wording }: CrewDeta
         onPress={nextStop ? () => stack.navigate('Delivery', { id: nextStop.id }) : undefined}
       >
         {nextStop ? (
-          <Inline align="flex-start">
-            <Column grow style={{ gap: 0 }}>
-              <Words kind="strong">{[nextStop.stopOrder, nextStop.customerName].filter(Boolean).join('. ')}</Words>
-              <Words kind="note">{nextStop.address}</Words>
-            </Column>
-            <DeliveryPill status={nextStop.status} />
-          </Inline>
+          <>
+            <Inline align="flex-start">
+              <Words kind="strong" style={{ flex: 1 }}>
+                {[nextStop.stopOrder, nextStop.customerName].filter(Boolean).join('. ')}
+              </Words>
+              <DeliveryPill status={nextStop.status} />
+            </Inline>
+            <Words kind="note">{nextStop.address}</Words>
+          </>
         ) : (
           <Words>{t('map.live.noNextStop')}</Words>
         )}
         <Words kind="label">
           {[
-            nextStop?.etaAt && t('map.live.eta', { time: formats.time(nextStop.etaAt) }),
+            nextStop?.etaAt &&
+              nextStop.status !== 'arrived' &&
+              t('map.live.eta', { time: formats.time(nextStop.etaAt) }),
             counts && t('map.live.stopsDone', { done: counts.closedStopCount, total: counts.stopCount }),
           ]
             .filter(Boolean)

@@ -34,7 +34,7 @@ export const CrewListRow = memo(
           <Words kind="heading" numberOfLines={1} style={{ flexShrink: 1 }}>
             {trip.vehicle.label}
           </Words>
-          <Words kind="note" tone="soft" numberOfLines={1} style={{ flexGrow: 1, flexShrink: 1 }}>
+          <Words kind="note" tone="soft" numberOfLines={1} style={{ flexShrink: 0, maxWidth: '40%', marginRight: 'auto' }}>
             {trip.vehicle.plate}
           </Words>
           {trip.crewApart && <Pill tone="red" icon="git-compare-outline" label={t('map.live.apart')} />}
@@ -44,8 +44,8 @@ export const CrewListRow = memo(
             <CrewToken role={member.role} tone={trackingTones[member.state]} size={24} />
             <Column grow style={{ gap: 0, paddingTop: 3 }}>
               <Words kind="label" numberOfLines={1}>
+                <Words kind="note" tone="soft">{`${wording.role(member)} · `}</Words>
                 {member.name}
-                <Words kind="note" tone="soft">{` · ${wording.role(member)}`}</Words>
               </Words>
               {member.state !== 'online' && (
                 <Words kind="note" tone={trackingTones[member.state]}>

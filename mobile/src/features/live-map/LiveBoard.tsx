@@ -82,7 +82,9 @@ export function LiveBoard({ watch, chosenId, onChoose }: LiveBoardProps): ReactE
             action={{ label: t('map.live.history'), onPress: () => stack.navigate('TripTrack', { id: lateId }) }}
           />
         )}
-        {trips.length > 0 && <SearchBox label={t('map.live.search')} value={search} onChange={setSearch} />}
+        {(trips.length > 2 || search !== '') && (
+          <SearchBox label={t('map.live.search')} value={search} onChange={setSearch} />
+        )}
       </Column>
       {trips.length > 0 ? (
         <CrewList trips={found} wording={wording} onChoose={choose} />

@@ -27,11 +27,13 @@ export function CoverageCard({ trail }: { trail: CrewTrail }): ReactElement {
         <CrewToken role={role} tone={tone} />
         <Column grow style={{ gap: 0 }}>
           <Words kind="strong">{name}</Words>
-          <Words kind="note" tone="soft">
-            {say({ key: `role.${role}` })}
-          </Words>
+          <Inline spread wrap>
+            <Words kind="note" tone="soft">
+              {say({ key: `role.${role}` })}
+            </Words>
+            <Words kind="label">{coverage}</Words>
+          </Inline>
         </Column>
-        <Words kind="strong">{coverage}</Words>
       </Inline>
       {coveragePct !== null && <ProgressBar label={`${name}: ${coverage}`} share={coveragePct / 100} tone={tone} />}
       {coveragePct !== null && gaps.length === 0 && (

@@ -3,7 +3,7 @@ export const mapEn = {
   zoomOut: 'Zoom out',
   fit: 'Show everything',
   group: 'Group of {{size}}, needing attention: {{badges}}. Zoom in',
-  noTiles: 'For streets, set MAP_TILE_URL on your server.',
+  noTiles: 'For streets, set MAP_TILE_URL',
   tilesFailed: 'Streets did not load. Check MAP_TILE_URL on your server.',
   noMapKey: 'This build has no Google Maps key, so it shows no map. Open the app in a browser to see one.',
   pin: {

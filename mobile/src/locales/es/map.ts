@@ -5,7 +5,7 @@ export const mapEs: typeof mapEn = {
   zoomOut: 'Alejar',
   fit: 'Mostrar todo',
   group: 'Grupo de {{size}}, requieren atención: {{badges}}. Acercar',
-  noTiles: 'Para ver calles, define MAP_TILE_URL en tu servidor.',
+  noTiles: 'Para ver calles, define MAP_TILE_URL',
   tilesFailed: 'Las calles no se cargaron. Revisa MAP_TILE_URL en tu servidor.',
   noMapKey: 'Esta versión no tiene clave de Google Maps y no muestra el mapa. Abre la app en un navegador para verlo.',
   pin: {
@@ -34,7 +34,7 @@ export const mapEs: typeof mapEn = {
     attention_one: '{{count}} requiere atención',
     attention_other: '{{count}} requieren atención',
     allWell: 'Todos con señal',
-    updated: 'Actualizado a las {{time}}',
+    updated: 'Actualizado {{time}}',
     emptyTitle: 'No hay viajes activos',
     emptyBody: 'El conductor y el ayudante aparecen aquí en cuanto se inicia un viaje.',
     seeTrips: 'Ver viajes',
