@@ -6,6 +6,8 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { EXPO_ENV, ROOT, runTool } from './run.mjs';
 
+/** Expo calls it unstable, so it is on only for the web, where the tests run the very script that ships. */
+const TREE_SHAKING = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
 const COMPRESSORS = { br: promisify(brotliCompress), gz: (bytes) => promisify(gzip)(bytes, { level: 9 }) };
 
@@ -37,7 +39,7 @@ async function precompress(file) {
 export async function buildInto(folder) {
   await runTool('expo/bin/cli', ['export', '--platform', 'web', '--output-dir', folder], {
     cwd: join(ROOT, 'mobile'),
-    env: { ...EXPO_ENV, NODE_ENV: 'production' },
+    env: { ...EXPO_ENV, ...TREE_SHAKING, NODE_ENV: 'production' },
     stdout: process.stderr,
   });
   await rm(join(folder, 'metadata.json'), { force: true });
