@@ -1,40 +1,26 @@
 import { travel } from '../domain/src/geo.ts';
 import { SECOND } from '../domain/src/time.ts';
-import { button, checkIn, deliver, openStop, openTrip, sign, words } from './support/crew-steps.ts';
+import { button, checkIn, deliver, openFirstStop, openStop, openTrip, sign, words } from './support/crew-steps.ts';
 import { expect, test } from './support/fixtures.ts';
 
-const readerOf = (company, stop) => () => company.dispatcher.get(`/deliveries/${stop.id}`);
-const attemptsOf = (company, stop) => async () =>
-  (await readerOf(company, stop)()).checkIns.map(({ result }) => result);
+const attemptsIn = (read) => async () => (await read()).checkIns.map(({ result }) => result);
 
 test('acceptance check 6: a check-in 500 m from the stop is refused, and the distance is shown', async ({
   company,
   openDevice,
 }) => {
-  const {
-    driver,
-    stops: [stop],
-  } = await company.activeTrip();
-  const phone = await openDevice(driver, { at: travel(stop, 180, 500) });
-  await openTrip(phone);
-  await openStop(phone, stop);
+  const { phone, read } = await openFirstStop(company, openDevice, { metresAway: 500 });
   await button(phone, 'Check In').click();
 
   await expect(words(phone, 'You are 500 m away. Get within 200 m')).toBeVisible();
   await expect(button(phone, 'Retry')).toBeVisible();
   await expect(button(phone, 'Deliver')).toBeHidden();
-  await expect.poll(attemptsOf(company, stop)).toEqual(['too_far']);
-  expect(await readerOf(company, stop)()).toMatchObject({ status: 'en_route', checkInAt: null });
+  await expect.poll(attemptsIn(read)).toEqual(['too_far']);
+  expect(await read()).toMatchObject({ status: 'en_route', checkInAt: null });
 });
 
 test('walking in from 500 m, the distance falls and the button turns ready', async ({ company, openDevice }) => {
-  const {
-    driver,
-    stops: [stop],
-  } = await company.activeTrip();
-  const phone = await openDevice(driver, { at: travel(stop, 180, 500) });
-  await openTrip(phone);
-  await button(phone, `Next stop: ${stop.customerName}`).click();
+  const { phone, stop, read } = await openFirstStop(company, openDevice, { metresAway: 500 });
   for (const [metres, range] of [
     [500, 'Out of range'],
     [201, 'Out of range'],
@@ -49,9 +35,7 @@ test('walking in from 500 m, the distance falls and the button turns ready', asy
   await button(phone, 'Back').click();
   await button(phone, `You are at ${stop.customerName}. Check in`).click();
   await expect(words(phone, 'You checked in at')).toBeVisible();
-  await expect
-    .poll(readerOf(company, stop))
-    .toMatchObject({ status: 'arrived', checkIns: [{ result: 'accepted', distanceM: 199 }] });
+  await expect.poll(read).toMatchObject({ status: 'arrived', checkIns: [{ result: 'accepted', distanceM: 199 }] });
 });
 
 test('weak GPS can be cancelled, is refused after 20 s, and passes as soon as it improves', async ({
@@ -59,15 +43,7 @@ test('weak GPS can be cancelled, is refused after 20 s, and passes as soon as it
   openDevice,
   passTime,
 }) => {
-  const {
-    driver,
-    stops: [stop],
-  } = await company.activeTrip();
-  const phone = await openDevice(null, { clock: true });
-  await phone.moveTo(stop, 140);
-  await phone.signIn(driver);
-  await openTrip(phone);
-  await openStop(phone, stop);
+  const { phone, stop, read } = await openFirstStop(company, openDevice, { accuracyM: 140, clock: true });
   const sampling = phone.page.getByRole('progressbar', { name: 'Getting a better position' });
 
   await button(phone, 'Check In').click();
@@ -81,36 +57,43 @@ test('weak GPS can be cancelled, is refused after 20 s, and passes as soon as it
   await expect(sampling).toBeVisible();
   await phone.moveTo(stop, 15);
   await expect(button(phone, 'Deliver')).toBeVisible();
-  await expect.poll(attemptsOf(company, stop)).toEqual(['weak_gps', 'accepted']);
+  await expect.poll(attemptsIn(read)).toEqual(['weak_gps', 'accepted']);
+});
+
+test('in a basement, check-in waits 20 s for the GPS and then rests on the fix from the door', async ({
+  company,
+  openDevice,
+  passTime,
+}) => {
+  const { phone, read } = await openFirstStop(company, openDevice, { metresAway: 40, clock: true });
+  await expect(words(phone, /^In range$/)).toBeVisible();
+  // Downstairs the GPS stays on and says nothing, as a browser's does in a page that is not in front.
+  await phone.page.evaluate(() => Object.defineProperty(document, 'hidden', { value: true }));
+  await passTime(31 * SECOND);
+  await expect(words(phone, 'Looking for GPS')).toBeVisible();
+
+  await button(phone, 'Check In').click();
+  await expect(words(phone, 'Getting a better position')).toBeVisible();
+  await passTime(20 * SECOND);
+  await expect(words(phone, 'this phone’s last position was used')).toBeVisible();
+  await expect(button(phone, 'Deliver')).toBeVisible();
+  await expect.poll(read).toMatchObject({ status: 'arrived', checkIns: [{ result: 'accepted', distanceM: 40 }] });
 });
 
 test('a pin that the dispatcher moves reaches the retry', async ({ company, openDevice }) => {
-  const {
-    driver,
-    stops: [stop],
-  } = await company.activeTrip();
-  const door = travel(stop, 0, 600);
-  const phone = await openDevice(driver, { at: door, clock: true });
-  await openTrip(phone);
-  await openStop(phone, stop);
+  const { phone, stop, read } = await openFirstStop(company, openDevice, { metresAway: 600, clock: true });
   await button(phone, 'Check In').click();
-  await expect.poll(attemptsOf(company, stop)).toEqual(['too_far']);
+  await expect.poll(attemptsIn(read)).toEqual(['too_far']);
 
-  await company.dispatcher.patch(`/deliveries/${stop.id}`, door);
+  await company.dispatcher.patch(`/deliveries/${stop.id}`, travel(stop, 180, 600));
   // A poll that brings the pin first turns Retry back into Check In.
   await button(phone, /^(Retry|Check In)$/).click();
   await expect(button(phone, 'Deliver')).toBeVisible();
-  await expect.poll(attemptsOf(company, stop)).toEqual(['too_far', 'accepted']);
+  await expect.poll(attemptsIn(read)).toEqual(['too_far', 'accepted']);
 });
 
 test('after a refusal the crew takes a signature for review, and moves on', async ({ company, openDevice }) => {
-  const {
-    helper,
-    stops: [stop, next],
-  } = await company.activeTrip();
-  const phone = await openDevice(helper, { at: travel(stop, 0, 600) });
-  await openTrip(phone);
-  await openStop(phone, stop);
+  const { phone, next, read } = await openFirstStop(company, openDevice, { role: 'helper', metresAway: 600 });
   await expect(button(phone, 'Take signature for review')).toBeHidden();
   await button(phone, 'Check In').click();
   await button(phone, 'Take signature for review').click();
@@ -119,30 +102,22 @@ test('after a refusal the crew takes a signature for review, and moves on', asyn
 
   await expect(words(phone, 'Signed, waiting for dispatcher')).toBeVisible();
   await expect(button(phone, `Next stop: ${next.customerName}`)).toBeVisible();
-  await expect
-    .poll(readerOf(company, stop))
-    .toMatchObject({ proof: null, heldProofs: [{ receiverName: 'Rosa Vidal' }] });
+  await expect.poll(read).toMatchObject({ proof: null, heldProofs: [{ receiverName: 'Rosa Vidal' }] });
   await button(phone, /1 signature sent for review/).click();
   await expect(words(phone, 'Your dispatcher has this signature')).toBeVisible();
 });
 
 test("the helper signs on the driver's check-in", async ({ company, openDevice }) => {
-  const {
-    driver,
-    helper,
-    stops: [stop],
-  } = await company.activeTrip();
-  const [drivers, helpers] = [await openDevice(driver, { at: stop }), await openDevice(helper, { at: stop })];
-  for (const phone of [helpers, drivers]) {
-    await openTrip(phone);
-    await openStop(phone, stop);
-  }
+  const { phone: drivers, driver, helper, stop, read } = await openFirstStop(company, openDevice);
+  const helpers = await openDevice(helper, { at: stop });
+  await openTrip(helpers);
+  await openStop(helpers, stop);
   await checkIn(drivers, stop);
 
   await expect(words(helpers, 'Dev Malhotra checked in at')).toBeVisible({ timeout: 40 * SECOND });
   await expect(button(helpers, 'Cancel delivery')).toBeHidden();
   await deliver(helpers);
-  await expect.poll(readerOf(company, stop)).toMatchObject({
+  await expect.poll(read).toMatchObject({
     status: 'delivered',
     checkIns: [{ userId: driver.id }],
     proof: { capturedBy: helper.id, locationVerified: true },

@@ -3,7 +3,8 @@ import {
   cancelStop,
   checkIn,
   drawSignature,
-  openStop,
+  field,
+  openFirstStop,
   openTrip,
   stopRow,
   words,
@@ -15,17 +16,10 @@ test('acceptance check 7: a blank signature is blocked, and a drawn one delivers
   company,
   openDevice,
 }) => {
-  const {
-    driver,
-    stops: [stop, next],
-  } = await company.activeTrip();
+  const { phone, stop, next, read } = await openFirstStop(company, openDevice);
   const customer = await company.addCustomerOf(stop);
-  const read = () => company.dispatcher.get(`/deliveries/${stop.id}`);
-  const phone = await openDevice(driver, { at: stop });
-  const name = phone.page.getByRole('textbox', { name: 'Receiver name' });
+  const name = field(phone, 'Receiver name');
   const blank = words(phone, 'The signature is blank or too short');
-  await openTrip(phone);
-  await openStop(phone, stop);
   await checkIn(phone, stop);
   await button(phone, 'Deliver').click();
 
@@ -68,24 +62,26 @@ test('acceptance check 8: the note "no" is refused, and a 25-character note canc
   company,
   openDevice,
 }) => {
-  const {
-    driver,
-    stops: [stop],
-  } = await company.activeTrip();
-  const read = () => company.dispatcher.get(`/deliveries/${stop.id}`);
-  const phone = await openDevice(driver, { at: stop });
-  await openTrip(phone);
-  await openStop(phone, stop);
+  const { phone, read } = await openFirstStop(company, openDevice);
   await cancelStop(phone, 'no');
   await expect(phone.page.getByRole('alert').filter({ hasText: 'Use at least 10 characters' })).toBeVisible();
   expect(await read()).toMatchObject({ status: 'en_route', cancellation: null });
 
   const note = 'Shutters down, no answer.';
   expect(note).toHaveLength(25);
-  await phone.page.getByRole('textbox', { name: /note/i }).fill(note);
+  await field(phone, 'Note').fill(note);
   await button(phone, 'Confirm cancellation').click();
   await expect(words(phone, 'This delivery is cancelled')).toBeVisible();
   await expect.poll(read).toMatchObject({ status: 'cancelled', cancellation: { reasonCode: 'customer_absent', note } });
+});
+
+test('the cancel form tells of a missing reason and a short note together', async ({ company, openDevice }) => {
+  const { phone } = await openFirstStop(company, openDevice);
+  await button(phone, 'Cancel delivery').click();
+  await button(phone, 'Confirm cancellation').click();
+  await expect(phone.page.getByRole('alert')).toHaveText(['Choose one of the options', 'Use at least 10 characters']);
+  await phone.page.getByRole('radio', { name: 'Other' }).click();
+  await expect(phone.page.getByRole('alert')).toHaveText(['Use at least 20 characters']);
 });
 
 test('acceptance check 10: stopping with an open stop warns, and the stop returns to assigned', async ({

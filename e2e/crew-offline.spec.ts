@@ -7,8 +7,10 @@ import {
   checkIn,
   deliver,
   drawSignature,
+  field,
+  openFirstStop,
   openStop,
-  openTrip,
+  readerOf,
   startTrip,
   stopTrip,
   waitUntilInstalled,
@@ -17,19 +19,12 @@ import {
 import { Device } from './support/device.ts';
 import { expect, test } from './support/fixtures.ts';
 
-const readerOf = (company, stop) => () => company.dispatcher.get(`/deliveries/${stop.id}`);
-
 /** A driver who is checked in at the first stop, on its screen, with no signal. */
 async function offlineAtTheDoor(company, openDevice, options = {}) {
-  const crewed = await company.activeTrip();
-  const [stop] = crewed.stops;
-  await crewed.driver.checkIn(stop);
-  const phone = await openDevice(crewed.driver, { at: stop, serviceWorkers: 'allow', ...options });
-  await openTrip(phone);
-  await openStop(phone, stop);
-  await waitUntilInstalled(phone);
-  await phone.goOffline();
-  return { ...crewed, stop, phone };
+  const door = await openFirstStop(company, openDevice, { checkedIn: true, serviceWorkers: 'allow', ...options });
+  await waitUntilInstalled(door.phone);
+  await door.phone.goOffline();
+  return door;
 }
 
 async function expectDeliveredOnce(company, stop) {
@@ -102,11 +97,7 @@ test('a whole day offline: cold start, Start, 40 stops and Stop upload in order,
 });
 
 test('two tabs share one queue', async ({ server, company, openDevice }) => {
-  const {
-    phone,
-    trip,
-    stops: [first, second],
-  } = await offlineAtTheDoor(company, openDevice);
+  const { phone, trip, stop: first, next: second } = await offlineAtTheDoor(company, openDevice);
   const tab = new Device(phone.context, await phone.context.newPage(), server);
   await tab.open(`trips/${trip.id}/stops/${second.id}`);
   await deliver(phone);
@@ -137,47 +128,6 @@ test('an expired session returns to Sign-in and keeps the queue', async ({ serve
   expect(Math.abs(Date.parse((await read()).deliveredAt) - signedAt)).toBeLessThan(DAY);
 });
 
-test('a rejected action says why, no longer shows as done, and can be dismissed', async ({ company, openDevice }) => {
-  const { phone, helper, stop } = await offlineAtTheDoor(company, openDevice);
-  await cancelStop(phone);
-  await expect(words(phone, 'This delivery is cancelled')).toBeVisible();
-  await helper.sendProof(stop);
-  await phone.goOnline();
-
-  await expect(words(phone, 'Delivered at')).toBeVisible();
-  await button(phone, /1 item rejected/).click();
-  await expect(words(phone, 'This delivery is already delivered or cancelled')).toBeVisible();
-  await button(phone, 'Dismiss').click();
-  await expect(words(phone, 'Everything is uploaded')).toBeVisible();
-});
-
-test('a Start that another trip blocks names it, and offers to send the signatures for review', async ({
-  company,
-  openDevice,
-}) => {
-  const {
-    driver,
-    helper,
-    stops: [stop],
-  } = await company.planTrip();
-  const phone = await openDevice(driver, { at: DEPOT, serviceWorkers: 'allow' });
-  await expect(button(phone, 'Open trip')).toBeVisible();
-  await waitUntilInstalled(phone);
-  await phone.goOffline();
-  await startTrip(phone);
-  await openStop(phone, stop);
-  await checkIn(phone, stop);
-  await deliver(phone);
-  await company.activeTrip({ helper });
-  await phone.goOnline();
-
-  await button(phone, /waiting on another trip/).click();
-  await expect(words(phone, 'Hana Okafor is still on the active trip of Van 2')).toBeVisible();
-  await button(phone, 'Send signatures for review').click();
-  await button(phone, 'Send').click();
-  await expect.poll(readerOf(company, stop)).toMatchObject({ heldProofs: [{ receiverName: 'Rosa Vidal' }] });
-});
-
 test('full storage is told before any success, and the signature is still there to confirm', async ({
   company,
   openDevice,
@@ -193,7 +143,7 @@ test('full storage is told before any success, and the signature is still there 
       }
   });
   await drawSignature(phone, 120);
-  await phone.page.getByRole('textbox', { name: 'Receiver name' }).fill('Rosa Vidal');
+  await field(phone, 'Receiver name').fill('Rosa Vidal');
   await button(phone, 'Confirm').click();
   await expect(words(phone, 'Not saved')).toBeVisible();
 

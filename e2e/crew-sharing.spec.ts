@@ -1,7 +1,7 @@
 import { travel } from '../domain/src/geo.ts';
 import { HOUR, MINUTE, SECOND } from '../domain/src/time.ts';
 import { DEPOT } from '../testing/company.ts';
-import { button, checkIn, openStop, openTrip, words } from './support/crew-steps.ts';
+import { button, checkIn, field, openFirstStop, openStop, openTrip, words } from './support/crew-steps.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const seenBy = (company, person) => async () =>
@@ -26,12 +26,12 @@ test('denied permission blocks Start Trip, and says how to allow it', async ({ c
 });
 
 test('denied permission at a stop has its own way out', async ({ company, openDevice }) => {
-  const {
-    helper,
-    stops: [stop],
-  } = await company.activeTrip();
-  const phone = await openDevice(helper, { permissions: [] });
-  await openTrip(phone);
+  const { phone, stop } = await openFirstStop(company, openDevice, {
+    role: 'helper',
+    metresAway: null,
+    permissions: [],
+  });
+  await button(phone, 'Back').click();
   await expect(words(phone, 'Not sharing')).toBeVisible();
   await openStop(phone, stop);
   await button(phone, 'Check In').click();
@@ -73,7 +73,7 @@ test('pausing needs a description, which the dispatcher sees, and check-in still
   await toggle.click();
   await button(phone, 'Pause').click();
   await expect(words(phone, 'Use at least 3 characters')).toBeVisible();
-  await phone.page.getByRole('textbox', { name: 'Why are you pausing?' }).fill('Lunch break');
+  await field(phone, 'Why are you pausing?').fill('Lunch break');
   await button(phone, 'Pause').click();
   await expect(toggle).not.toBeChecked();
   await expect
@@ -85,6 +85,31 @@ test('pausing needs a description, which the dispatcher sees, and check-in still
   await button(phone, 'Back').click();
   await toggle.click();
   await expect.poll(seenBy(company, driver)).toMatchObject({ state: 'online' });
+});
+
+test('what is typed for a pause outlasts a tap outside and Escape, but not the pause', async ({
+  company,
+  openDevice,
+}) => {
+  const { driver } = await company.activeTrip();
+  const phone = await openDevice(driver, { at: DEPOT });
+  const [toggle, why] = [phone.page.getByRole('switch'), field(phone, 'Why are you pausing?')];
+  await openTrip(phone);
+  await toggle.click();
+  await why.fill('Lunch break');
+  await phone.page.mouse.click(5, 5);
+  await expect(why).not.toBeFocused();
+  await expect(why).toHaveValue('Lunch break');
+
+  await phone.page.keyboard.press('Escape');
+  await toggle.click();
+  await expect(why).toHaveValue('Lunch break');
+  await button(phone, 'Pause').click();
+  await expect(toggle).not.toBeChecked();
+  await toggle.click();
+  await expect(toggle).toBeChecked();
+  await toggle.click();
+  await expect(why).toBeEmpty();
 });
 
 test('a crew that is apart is warned, with the distance and a call button', async ({ server, company, openDevice }) => {
@@ -101,14 +126,8 @@ test('a crew that is apart is warned, with the distance and a call button', asyn
 });
 
 test('GPS off at a stop says so, and check-in passes once it is back', async ({ company, openDevice }) => {
-  const {
-    driver,
-    stops: [stop],
-  } = await company.activeTrip();
-  const phone = await openDevice(driver, { permissions: ['geolocation'] });
+  const { phone, stop } = await openFirstStop(company, openDevice, { metresAway: null, permissions: ['geolocation'] });
   await phone.context.setGeolocation(null);
-  await openTrip(phone);
-  await openStop(phone, stop);
   await button(phone, 'Check In').click();
   await expect(words(phone, 'GPS is off. Turn on location')).toBeVisible();
   await checkIn(phone, stop);

@@ -1,12 +1,8 @@
-import { button, cancelStop, openStop, openTrip, words } from './support/crew-steps.ts';
+import { button, cancelStop, openFirstStop, words } from './support/crew-steps.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('signing out warns of waiting work, which uploads at the next sign-in', async ({ company, openDevice }) => {
-  const { driver, stops } = await company.activeTrip();
-  const stop = stops[0]!;
-  const phone = await openDevice(driver, { at: stop });
-  await openTrip(phone);
-  await openStop(phone, stop);
+  const { phone, driver, read } = await openFirstStop(company, openDevice);
   await phone.context.route('**/deliveries/*/cancel', (route) => route.abort());
   await cancelStop(phone);
   await expect(button(phone, 'Confirm cancellation')).toBeHidden();
@@ -23,7 +19,7 @@ test('signing out warns of waiting work, which uploads at the next sign-in', asy
 
   await phone.context.unrouteAll();
   await phone.signIn(driver);
-  await expect.poll(() => company.dispatcher.get(`/deliveries/${stop.id}`)).toMatchObject({ status: 'cancelled' });
+  await expect.poll(read).toMatchObject({ status: 'cancelled' });
 });
 
 test('a screen that crashes offers to try again, and a way back', async ({ server, company, openDevice }) => {

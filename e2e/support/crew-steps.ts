@@ -1,6 +1,10 @@
 import { expect, type Locator } from '@playwright/test';
+import { travel } from '../../domain/src/geo.ts';
 import type { Delivery } from '../../domain/src/wire/deliveries.ts';
+import type { Person } from '../../testing/person.ts';
+import type { TestCompany } from '../../testing/company.ts';
 import type { Device } from './device.ts';
+import type { DeviceOptions } from './fixtures.ts';
 
 type Stop = Pick<Delivery, 'customerName' | 'lat' | 'lon'>;
 
@@ -11,6 +15,14 @@ export const button = ({ page }: Device, name: string | RegExp): Locator =>
 /** Words on the screen in front: the ones behind it stay in the page. */
 export const words = ({ page }: Device, text: string | RegExp): Locator =>
   page.getByText(text).filter({ visible: true });
+
+/** A text box or a password box of the screen in front, by its whole label. */
+export const field = ({ page }: Device, label: string): Locator =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+/** Reads a delivery as the dispatcher sees it, for `expect.poll`. */
+export const readerOf = (company: TestCompany, stop: { id: string }) => () =>
+  company.dispatcher.get(`/deliveries/${stop.id}`);
 
 export const stopRow = (phone: Device, stop: Stop): Locator =>
   phone.page.getByRole('button').filter({ has: phone.page.getByText(stop.customerName, { exact: true }) });
@@ -41,6 +53,31 @@ export async function openStop(phone: Device, stop: Stop): Promise<void> {
   await expect(phone.page.getByRole('heading', { name: stop.customerName, exact: true })).toBeVisible();
 }
 
+interface Arrival extends DeviceOptions {
+  role?: 'driver' | 'helper';
+  /** How far south of the pin the phone is. Null gives it no position. */
+  metresAway?: number | null;
+  accuracyM?: number;
+  checkedIn?: boolean;
+}
+
+/** Starts a trip of two stops, and opens the first on a crew member's phone. */
+export async function openFirstStop(
+  company: TestCompany,
+  openDevice: (person: Person | null, options: DeviceOptions) => Promise<Device>,
+  { role = 'driver', metresAway = 0, accuracyM, checkedIn, ...options }: Arrival = {},
+) {
+  const crewed = await company.activeTrip();
+  const [stop, next] = crewed.stops as [Delivery, Delivery];
+  if (checkedIn) await crewed.driver.checkIn(stop);
+  const phone = await openDevice(null, options);
+  if (metresAway !== null) await phone.moveTo(travel(stop, 180, metresAway), accuracyM);
+  await phone.signIn(crewed[role]);
+  await openTrip(phone);
+  await openStop(phone, stop);
+  return { ...crewed, phone, stop, next, read: readerOf(company, stop) };
+}
+
 /** On Stop Detail: goes to the pin, and checks in. */
 export async function checkIn(phone: Device, stop: Stop): Promise<void> {
   await phone.moveTo(stop);
@@ -51,7 +88,7 @@ export async function checkIn(phone: Device, stop: Stop): Promise<void> {
 
 /** On the signature pad: a wave of `points` points. */
 export async function drawSignature({ page }: Device, points = 14): Promise<void> {
-  const pad = page.getByRole('img', { name: 'Signature pad' });
+  const pad = page.getByRole('img', { name: /^(Signature pad|.* firma)$/ });
   await pad.hover();
   const { x, y, width, height } = (await pad.boundingBox())!;
   await page.mouse.move(x + width * 0.1, y + height * 0.45);
@@ -67,7 +104,7 @@ export async function drawSignature({ page }: Device, points = 14): Promise<void
 /** On the signature pad: signs and confirms, which leads back to Stop Detail. */
 export async function sign(phone: Device, receiver = 'Rosa Vidal'): Promise<void> {
   await drawSignature(phone);
-  await phone.page.getByRole('textbox', { name: 'Receiver name' }).fill(receiver);
+  await field(phone, 'Receiver name').fill(receiver);
   await button(phone, 'Confirm').click();
   await expect(phone.page.getByRole('img', { name: 'Signature pad' })).toBeHidden();
 }
@@ -87,11 +124,23 @@ export async function cancelStop(
 ): Promise<void> {
   await button(phone, 'Cancel delivery').click();
   await phone.page.getByRole('radio', { name: reason }).click();
-  await phone.page.getByRole('textbox', { name: /note/i }).fill(note);
+  await field(phone, 'Note').fill(note);
   await button(phone, 'Confirm cancellation').click();
 }
 
 /** From then on the page opens with no network. The device needs `serviceWorkers: 'allow'`. */
 export async function waitUntilInstalled({ page }: Device): Promise<void> {
   await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
+}
+
+/** The server answers this phone's signatures as it would after a restore from before their deliveries. */
+export async function forgetDeliveriesOfProofs({ context }: Device): Promise<void> {
+  await context.route('**/deliveries/*/proof', (route) =>
+    route.continue({
+      url: route
+        .request()
+        .url()
+        .replace(/[^/]+\/proof$/, 'forgotten/proof'),
+    }),
+  );
 }

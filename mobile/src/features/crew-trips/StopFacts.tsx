@@ -28,7 +28,12 @@ export function StopFacts({ stop }: { stop: Delivery }): ReactElement {
       {isStillToVisit(stop) && stop.checkInAt === null && (
         <Button kind="tinted" icon="navigate" label={t('crew.stop.navigate')} onPress={navigate} />
       )}
-      {noMapsApp && <Notice tone="amber" message={t('crew.stop.noMapsApp', { lat: stop.lat, lon: stop.lon })} />}
+      {noMapsApp && (
+        <Notice
+          tone="amber"
+          message={t('crew.stop.noMapsApp', { lat: stop.lat.toFixed(6), lon: stop.lon.toFixed(6) })}
+        />
+      )}
       <Hairline />
       <Fact
         icon="time-outline"

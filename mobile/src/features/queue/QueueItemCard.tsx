@@ -47,7 +47,8 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
     const question = {
       title: t('queue.eraseTitle'),
       message: t('queue.eraseBody'),
-      yes: t('queue.dismiss'),
+      yes: t('queue.erase'),
+      no: t('queue.keep'),
       alarm: true,
     };
     if (!onlyCopy || (await ask(question))) run((engine) => engine.dismiss(clientId));

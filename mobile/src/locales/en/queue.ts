@@ -30,6 +30,8 @@ export const queueEn = {
   dismiss: 'Dismiss',
   eraseTitle: 'Erase this signature?',
   eraseBody: 'The server did not take it, so this is its only copy.',
+  erase: 'Erase',
+  keep: 'Keep it',
   giveUp: 'Send signatures for review',
   giveUpTitle: 'Send for review instead?',
   giveUpBody: 'This trip will count as not started. Its signatures go to your dispatcher, who can accept each one.',

@@ -38,6 +38,8 @@ export const queueEs: typeof queueEn = {
   dismiss: 'Descartar',
   eraseTitle: '¿Borrar esta firma?',
   eraseBody: 'El servidor no la aceptó, así que esta es la única copia.',
+  erase: 'Borrar',
+  keep: 'Conservarla',
   giveUp: 'Enviar las firmas a revisión',
   giveUpTitle: '¿Enviar a revisión?',
   giveUpBody: 'Este viaje contará como no iniciado. Sus firmas irán a tu coordinador, que podrá aceptar cada una.',
