@@ -1,5 +1,5 @@
 import { travel } from '../domain/src/geo.ts';
-import { DAY, toIso } from '../domain/src/time.ts';
+import { DAY, MINUTE, SECOND, toIso } from '../domain/src/time.ts';
 import { bodyOf } from '../testing/caller.ts';
 import { button, drawSignature, forgetDeliveriesOfProofs, stopRow } from './support/crew-steps.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -44,6 +44,7 @@ forEachLook((look) => {
     await see('stop-held', 'queue.held', { count: 1 });
 
     await tap('common.back');
+    await phone.page.getByRole('switch').scrollIntoViewIfNeeded();
     await see('trip', 'tracking.line.good');
     await phone.page.getByRole('switch').click();
     await tap('tracking.pause.confirm');
@@ -102,10 +103,13 @@ forEachLook((look) => {
     await see('stop-not-started', 'crew.stop.notStarted');
 
     await bodyOf(driver.startTrip(second));
-    await passTime(15_000);
+    await passTime(15 * SECOND);
     await tap('checkIn.action');
     await see('stop-sampling', 'checkIn.range.weak_gps');
+    await passTime(20 * SECOND);
+    await see('stop-weak-gps', 'common.retry');
     await phone.moveTo(ahead);
+    await tap('checkIn.action');
     await forgetDeliveriesOfProofs(phone);
     await tap('crew.stop.deliver');
     await see('signature', 'crew.signature.hint');
@@ -120,7 +124,7 @@ forEachLook((look) => {
     await see('queue-empty', 'queue.emptyTitle');
     await phone.goOffline();
     await tap('common.back');
-    await passTime(60_000);
+    await passTime(MINUTE);
     await see('home-offline', 'common.retry');
     await tap('common.places.Settings');
     await tap('settings.signOut.label');

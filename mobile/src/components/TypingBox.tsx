@@ -15,7 +15,14 @@ export function TypingBox({ label, icon, invalid, trailing, onBlur, onFocus, ...
   const sheet = useBoxSheet();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[sheet.box, focused && sheet.focused, invalid && sheet.invalid]}>
+    <View
+      style={[
+        sheet.box,
+        focused && sheet.focused,
+        invalid && sheet.invalid,
+        focused && invalid && sheet.focusedInvalid,
+      ]}
+    >
       {icon && <Icon name={icon} tone="violet" />}
       <TextInput
         {...input}
@@ -53,6 +60,7 @@ export const useBoxSheet = sheetByLook(({ paints, tones }) => ({
   },
   focused: { borderColor: paints.fill, boxShadow: `0 0 0 1px ${paints.fill}` },
   invalid: { borderColor: tones.red.ink },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${tones.red.ink}` },
   input: {
     ...lettering.typed,
     flex: 1,

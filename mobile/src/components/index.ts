@@ -23,6 +23,7 @@ export { SearchBox } from './SearchBox';
 export { Section } from './Section';
 export { Dialog, Sheet } from './Sheet';
 export { SideBySide } from './SideBySide';
+export { TaggedTitle } from './TaggedTitle';
 export { Tap } from './Tap';
 export { TypingBox } from './TypingBox';
 export { toast } from './Toast';

@@ -1,7 +1,7 @@
 import { lazy, Suspense, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadingBlocks, Page } from '../components';
-import { useCrewSync } from '../features/crew-trips/use-schedule';
+import { useCrewSync } from '../features/crew-trips/use-crew-sync';
 import { QueueBanner } from '../features/queue/QueueBanner';
 import type { CrewProps, CrewRoutes } from '../features/routes';
 import { CrewCancelScreen } from '../screens/crew/CrewCancelScreen';

@@ -7,11 +7,8 @@ import {
   type SignInBody,
   type SignUpBody,
 } from '@fleet/domain/wire/accounts';
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { callServer } from '../../api/http';
 import { beginSession, useSession } from '../../store/session';
-import { countWaitingItems } from '../../sync/waiting-items';
 import { useCheckedForm, type CheckedForm } from '../forms';
 import { serverField } from './server-choice';
 
@@ -49,6 +46,3 @@ export const useInvitationForm = (): EntryForm<AcceptInviteBody> =>
     send: enterBy('/auth/accept-invite'),
     fieldFor: { bad_code: 'code' },
   });
-
-export const useWaitingCount = (): number =>
-  useQuery({ queryKey: ['waiting on this device'], queryFn: countWaitingItems, enabled: useIsFocused() }).data ?? 0;

@@ -5,33 +5,9 @@ import type { Delivery } from '@fleet/domain/wire/deliveries';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, ProgressBar, Words } from '../../components';
-import { useSay } from '../../locales';
-import { useCrew } from '../../store/crew';
-import { LocationTrouble } from '../sharing/LocationTrouble';
+import { CheckInRefusal } from './CheckInRefusal';
 import { useOwnPosition } from './own-position';
-import type { CheckInAttempt, CheckInOutcome } from './use-check-in';
-
-function CheckInRefusal({
-  outcome,
-  remembered,
-}: {
-  outcome: CheckInOutcome;
-  remembered: boolean;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  const say = useSay();
-  const problem = useCrew((state) => state.access?.problem);
-  if (outcome.result === 'accepted') return null;
-  if (outcome.result === 'no_access') return problem ? <LocationTrouble problem={problem} /> : null;
-  if (outcome.result === 'no_position') return <Notice tone="red" message={t('checkIn.noPosition')} />;
-  const { result, ...values } = outcome;
-  return (
-    <Notice tone="red" message={say({ key: `refusal.${result}`, values })}>
-      {remembered && <Words kind="note">{t('checkIn.remembered')}</Words>}
-      {result === 'too_far' && <Words kind="note">{t('checkIn.wrongPin')}</Words>}
-    </Notice>
-  );
-}
+import type { CheckInAttempt } from './use-check-in';
 
 interface CheckInActionProps {
   stop: Delivery;

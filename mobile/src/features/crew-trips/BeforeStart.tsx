@@ -8,7 +8,7 @@ import { within } from '../../services/time-limit';
 import { useCrew } from '../../store/crew';
 import type { CrewEngine } from '../../sync/engine';
 import { requestLocation } from '../../sync/foreground';
-import { LocationTrouble } from '../sharing/LocationTrouble';
+import { barsTheStart, LocationTrouble } from '../sharing/LocationTrouble';
 import type { CrewWork } from './use-crew-work';
 import { useDrives } from './use-schedule';
 
@@ -22,7 +22,6 @@ export function BeforeStart({ trip, work }: { trip: Trip; work: CrewWork }): Rea
   const access = useCrew((state) => state.access);
   const joined = useCrew(({ sharing }) => sharing.state === 'armed' && sharing.tripId === trip.id);
   const [refused, setRefused] = useState(false);
-  const name = trip.driver.name;
 
   async function begin(engine: CrewEngine): Promise<void> {
     const { permitted } = await requestLocation(engine);
@@ -35,24 +34,24 @@ export function BeforeStart({ trip, work }: { trip: Trip; work: CrewWork }): Rea
   if (joined) {
     return (
       <>
-        <Notice
-          icon="hourglass-outline"
-          title={t('crew.trip.waiting')}
-          message={t('crew.trip.waitingBody', { name })}
-        />
+        <Notice icon="hourglass-outline" title={t('crew.trip.waiting')} message={t('crew.trip.waitingBody')} />
         <Button kind="link" label={t('crew.trip.leave')} onPress={() => work.run((engine) => engine.joinTrip(null))} />
       </>
     );
   }
-  const blocker = refused && access?.permitted === false ? access.problem : null;
+  const blocker = access?.permitted === false && (refused || barsTheStart(access)) ? access.problem : null;
   return (
     <>
       {blocker && (
-        <LocationTrouble problem={blocker} title={t(drives ? 'crew.trip.startBlocked' : 'crew.trip.joinBlocked')} />
+        <LocationTrouble
+          aboveRetry
+          problem={blocker}
+          title={t(drives ? 'crew.trip.startBlocked' : 'crew.trip.joinBlocked')}
+        />
       )}
       {!drives && !blocker && (
         <Words kind="note" tone="soft" centred>
-          {t('crew.trip.joinHint', { name })}
+          {t('crew.trip.joinHint')}
         </Words>
       )}
       <Button

@@ -2,13 +2,14 @@ import { isStillToVisit, nextStopOf } from '@fleet/domain/stop-order';
 import type { Trip } from '@fleet/domain/wire/trips';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Fact, Hairline, IconSquare, Inline, ProgressBar, Words } from '../../components';
+import { Card, Column, Fact, Hairline, IconSquare, Inline, ProgressBar, TaggedTitle, Words } from '../../components';
 import { useFormats } from '../format';
 import { TripPill } from '../status';
 import { useCrewmate } from './use-schedule';
 
 interface CrewTripCardProps {
   trip: Trip;
+  /** Makes it a card of Home's, which also names the crew mate and the next stop. */
   onPress?: () => void;
   /** Stands beside the progress. */
   children?: ReactNode;
@@ -25,17 +26,14 @@ export function CrewTripCard({ trip, onPress, children }: CrewTripCardProps): Re
   const company = mate ? t('crew.trip.with', { name: mate.name }) : t('crew.trip.alone');
   return (
     <Card onPress={onPress}>
-      <Inline gap="snug">
+      <Inline gap="snug" align="flex-start">
         <IconSquare name="bus-outline" size={44} />
         <Column grow gap="hair">
-          <Inline spread>
-            <Words kind="headline" style={{ flexShrink: 1 }}>
-              {trip.vehicle.label}
-            </Words>
-            <TripPill status={trip.status} />
-          </Inline>
+          <TaggedTitle kind="headline" tag={<TripPill status={trip.status} />}>
+            {trip.vehicle.label}
+          </TaggedTitle>
           <Words kind="note" tone="soft">
-            {[day(trip.date), trip.vehicle.plate, company].join(' · ')}
+            {[day(trip.date), trip.vehicle.plate, ...(onPress ? [company] : [])].join(' · ')}
           </Words>
         </Column>
       </Inline>

@@ -7,8 +7,8 @@ import { useCrew } from '../../store/crew';
 import { useAccount } from '../account/use-account';
 import { useFormats } from '../format';
 import { CrewTripCard } from './CrewTripCard';
+import { useCrewDay } from './use-crew-day';
 import { useCrewWork } from './use-crew-work';
-import { useCrewDay } from './use-schedule';
 
 export function DayOverview({ onOpen }: { onOpen: (trip: Trip) => void }): ReactElement {
   const { t } = useTranslation();

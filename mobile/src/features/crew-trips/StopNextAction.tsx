@@ -8,6 +8,7 @@ import { CheckInAction } from '../check-in/CheckInAction';
 import { CheckedIn } from '../check-in/CheckedIn';
 import { useCheckIn } from '../check-in/use-check-in';
 import { useStack, type CrewRoutes } from '../routes';
+import { shortName } from './short-name';
 import { refOf } from './use-schedule';
 
 interface StopNextActionProps {
@@ -36,6 +37,6 @@ export function StopNextAction({ trip, stop }: StopNextActionProps): ReactElemen
   const next = trip.status === 'active' ? nextStopOf(trip.stops) : undefined;
   if (!next)
     return <Button label={t('crew.stop.backToTrip')} onPress={() => stack.popTo('Trip', { tripId: trip.id })} />;
-  const label = t('crew.stop.next', { name: next.customerName });
+  const label = t('crew.stop.next', { name: shortName(next.customerName) });
   return <Button icon="arrow-forward" label={label} onPress={() => stack.replace('Stop', refOf(trip, next))} />;
 }

@@ -9,6 +9,7 @@ import { useOwnPosition, usePositionWatch } from '../check-in/own-position';
 import { useFormats } from '../format';
 import { useStack, type CrewRoutes } from '../routes';
 import { BeforeStart } from './BeforeStart';
+import { shortName } from './short-name';
 import { StopTripButton } from './StopTripButton';
 import type { CrewWork } from './use-crew-work';
 import { refOf, useDrives } from './use-schedule';
@@ -32,7 +33,7 @@ function OnTheRoad({ trip, work }: TripNextActionProps): ReactElement {
     return <Notice tone="green" message={t('crew.trip.allDone', { name: trip.driver.name })} />;
   }
 
-  const [ref, name] = [refOf(trip, stop), stop.customerName];
+  const [ref, name] = [refOf(trip, stop), shortName(stop.customerName)];
   const openStop = (): void => stack.navigate('Stop', ref);
   async function checkInHere(engine: CrewEngine): Promise<void> {
     const { live } = useOwnPosition.getState();

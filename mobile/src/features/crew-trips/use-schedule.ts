@@ -1,25 +1,10 @@
+import { isStillToVisit } from '@fleet/domain/stop-order';
 import type { Delivery } from '@fleet/domain/wire/deliveries';
 import type { Trip } from '@fleet/domain/wire/trips';
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCrew, type CrewState } from '../../store/crew';
-import { useSession } from '../../store/session';
 import type { StopRef } from '../../sync/crew-actions';
 import { engineFor } from '../../sync/current-engine';
-import { runCrewSync } from '../../sync/foreground';
 import { useAccount } from '../account/use-account';
-import { useFormats } from '../format';
-
-/** Uploads, polls and shares for as long as the crew's screens are open. */
-export function useCrewSync(): void {
-  const { t } = useTranslation();
-  const [title, body] = [t('tracking.notice.title'), t('tracking.notice.body')];
-  useEffect(() => {
-    // Read here, since a refreshed profile is no reason to start again.
-    const { account } = useSession.getState();
-    return account ? runCrewSync(account, { title, body }) : undefined;
-  }, [title, body]);
-}
 
 export function useScheduleRefresh(): () => Promise<unknown> {
   const account = useAccount();
@@ -32,6 +17,9 @@ export const tripWithId = ({ trips }: CrewState, tripId: string): Trip | undefin
 export const stopAt = (state: CrewState, { tripId, deliveryId }: StopRef): Delivery | undefined =>
   tripWithId(state, tripId)?.stops.find(({ id }) => id === deliveryId);
 
+/** Nobody has checked in there yet. */
+export const isStillToReach = (stop: Delivery): boolean => isStillToVisit(stop) && stop.checkInAt === null;
+
 export const refOf = (trip: Trip, stop: Delivery): StopRef => ({ tripId: trip.id, deliveryId: stop.id });
 
 export const useCrewTrip = (tripId: string): Trip | undefined => useCrew((state) => tripWithId(state, tripId));
@@ -42,19 +30,3 @@ export const useDrives = (trip: Trip): boolean => useAccount().user.id === trip.
 
 /** The other person in the van. */
 export const useCrewmate = (trip: Trip): Trip['helper'] => (useDrives(trip) ? trip.helper : trip.driver);
-
-const RANK = { active: 0, planned: 1, stopped: 2 };
-
-/** Today's trips, led by the active one whatever its date, and those of the days ahead. */
-export function useCrewDay(): { today: Trip[]; later: Trip[] } {
-  const trips = useCrew((state) => state.trips) ?? [];
-  const date = useCrew(useFormats().today);
-  return {
-    today: trips
-      .filter((trip) => trip.status === 'active' || trip.date === date)
-      .sort((a, b) => RANK[a.status] - RANK[b.status]),
-    later: trips
-      .filter((trip) => trip.status === 'planned' && trip.date > date)
-      .sort((a, b) => a.date.localeCompare(b.date)),
-  };
-}

@@ -1,7 +1,7 @@
 import { isFinal } from '@fleet/domain/statuses';
 import type { Delivery } from '@fleet/domain/wire/deliveries';
 import type { ReactElement } from 'react';
-import { Card, Column, Fact, Inline, Words } from '../../components';
+import { Card, Fact, TaggedTitle } from '../../components';
 import { DeliveryProgress } from '../delivery-summary/DeliveryProgress';
 import { useFormats } from '../format';
 import { DeliveryPill } from '../status';
@@ -12,12 +12,9 @@ export function OwnDeliveryCard({ delivery, onPress }: { delivery: Delivery; onP
   const span = useFormats().window(delivery.windowStart, delivery.windowEnd);
   return (
     <Card onPress={onPress}>
-      <Inline>
-        <Column grow>
-          <Words kind="heading">{outlook}</Words>
-        </Column>
-        <DeliveryPill status={delivery.status} />
-      </Inline>
+      <TaggedTitle kind="heading" tag={<DeliveryPill status={delivery.status} />}>
+        {outlook}
+      </TaggedTitle>
       {!isFinal(delivery.status) && <DeliveryProgress status={delivery.status} brief />}
       <Fact icon="location-outline" value={delivery.address} />
       <Fact icon="calendar-outline" value={span} />

@@ -18,7 +18,7 @@ interface NoteDialogProps {
   children: ReactNode;
 }
 
-/** Asks a dispatcher to say why. It stays mounted while closed, so that a stray tap beside it loses no note. */
+/** Asks a dispatcher to say why. It stays mounted while closed, so that closing it by mistake loses no note. */
 export function NoteDialog({ field, confirm, send, children, ...dialog }: NoteDialogProps): ReactElement {
   const { t } = useTranslation();
   const form = useCheckedForm({

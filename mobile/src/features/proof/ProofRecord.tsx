@@ -17,8 +17,11 @@ const SHORT_VALUE_LENGTH = 24;
 
 /** A signature and what is known about it. Short facts stand two to a row. */
 export function ProofRecord({ delivery, proof, audience }: ProofRecordProps): ReactElement {
-  const receiver = { label: useTranslation().t('proof.receiver'), value: proof.receiverName };
-  const statements = useProofStatements(delivery, proof)[audience];
+  const { t } = useTranslation();
+  const receiver = { label: t('proof.receiver'), value: proof.receiverName };
+  // A customer finds the small print on the printed sheet.
+  const smallPrint: string[] = audience === 'customer' ? [t('proof.received'), t('proof.digest')] : [];
+  const statements = useProofStatements(delivery, proof)[audience].filter(({ label }) => !smallPrint.includes(label));
   return (
     <>
       <SignatureImage proof={proof} />

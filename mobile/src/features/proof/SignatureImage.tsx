@@ -5,7 +5,7 @@ import { Image } from 'react-native';
 import { LoadingBlocks } from '../../components';
 import { corners, sheetByLook } from '../../theme';
 import { Loaded } from '../data';
-import { useSignatureImage } from './use-signature';
+import { useSignatureImage } from './use-signature-image';
 
 const SIGNATURE_HEIGHT = 160;
 

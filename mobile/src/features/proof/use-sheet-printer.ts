@@ -8,7 +8,7 @@ import { useAccount } from '../account/use-account';
 import { useFormats } from '../format';
 import { renderSheet } from './sheet-template';
 import { useProofStatements, type Audience } from './use-proof-statements';
-import { useSignatureImage } from './use-signature';
+import { useSignatureImage } from './use-signature-image';
 
 /** Opens the print dialog on one audience's copy. Null until the signature has loaded. */
 export function useSheetPrinter(delivery: DeliveryDetail, proof: Proof): ((audience: Audience) => void) | null {

@@ -1,6 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ask, Button, Card, Column, IconSquare, Inline, Notice, Pill, Words, type Glyph } from '../../components';
+import {
+  ask,
+  Button,
+  Card,
+  Column,
+  IconSquare,
+  Inline,
+  Notice,
+  Pill,
+  TaggedTitle,
+  Words,
+  type Glyph,
+} from '../../components';
 import { useCrew } from '../../store/crew';
 import { isUnsent, type ItemProgress, type QueueItem } from '../../store/queue-items';
 import type { Tone } from '../../theme';
@@ -56,15 +68,16 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
 
   return (
     <Card>
-      <Inline gap="snug">
+      <Inline gap="snug" align="flex-start">
         <IconSquare name={KIND_GLYPHS[kind]} tone={tone} />
         <Column grow gap="hair">
-          <Words kind="strong">{item.subject}</Words>
+          <TaggedTitle kind="strong" tag={<Pill label={t(`queue.progress.${progress}`)} tone={tone} />}>
+            {item.subject}
+          </TaggedTitle>
           <Words kind="note" tone="soft">
             {t(`queue.kind.${kind}`)} · {dayAndTime(item.at - skewMs)}
           </Words>
         </Column>
-        <Pill label={t(`queue.progress.${progress}`)} tone={tone} />
       </Inline>
       {refusal && <Words tone={progress === 'rejected' ? 'red' : undefined}>{refusal.message}</Words>}
       {(progress === 'held' || progress === 'blocked') && <Words tone="soft">{t(`queue.${progress}Body`)}</Words>}
@@ -77,12 +90,4 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
       )}
     </Card>
   );
-}
-
-/** What the server turned down or holds up, on the trip or the stop where it was done. */
-export function TurnedDown({ tripId, deliveryId }: { tripId: string; deliveryId?: string }): ReactElement[] {
-  return useCrew((state) => state.items)
-    .filter((item) => item.progress === 'rejected' || item.progress === 'blocked')
-    .filter((item) => item.tripId === tripId && ('deliveryId' in item ? item.deliveryId : undefined) === deliveryId)
-    .map((item) => <QueueItemCard key={item.clientId} item={item} />);
 }

@@ -21,12 +21,14 @@ export function QueueList(): ReactElement {
       keyExtractor={(item) => item.clientId}
       renderItem={({ item }) => <QueueItemCard item={item} />}
       ListHeaderComponent={
-        <Column>
-          {storageFailing && <Notice tone="red" message={t('queue.storageFailing')} />}
-          {counts.length > 0 && (
-            <Notice tone="amber" icon="cloud-upload-outline" title={counts.join('\n')} message={t('queue.safe')} />
-          )}
-        </Column>
+        storageFailing || counts.length > 0 ? (
+          <Column>
+            {storageFailing && <Notice tone="red" message={t('queue.storageFailing')} />}
+            {counts.length > 0 && (
+              <Notice tone="amber" icon="cloud-upload-outline" title={counts.join('\n')} message={t('queue.safe')} />
+            )}
+          </Column>
+        ) : null
       }
       ListEmptyComponent={
         counts.length > 0 ? null : (

@@ -1,23 +1,11 @@
 import { isClockWrong } from '@fleet/domain/clock';
-import { SECOND } from '@fleet/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Fact, Inline, Notice, Pill } from '../../components';
+import { Card, Fact, Inline, Pill } from '../../components';
 import { TRAIL_RUNS_IN_BACKGROUND } from '../../services/trail';
 import { useCrew } from '../../store/crew';
-import { useFormats } from '../format';
-import { LocationTrouble } from './LocationTrouble';
-
-export function ClockWarning(): ReactElement | null {
-  const { t } = useTranslation();
-  const { duration } = useFormats();
-  const skewMs = useCrew((state) => state.skewMs);
-  if (!isClockWrong(skewMs)) return null;
-  const by = duration(Math.abs(skewMs) / SECOND);
-  return (
-    <Notice tone="amber" message={t(skewMs > 0 ? 'tracking.ready.clockAhead' : 'tracking.ready.clockBehind', { by })} />
-  );
-}
+import { ClockWarning } from './ClockWarning';
+import { barsTheStart, LocationTrouble } from './LocationTrouble';
 
 export function ReadinessCard(): ReactElement | null {
   const { t } = useTranslation();
@@ -27,7 +15,7 @@ export function ReadinessCard(): ReactElement | null {
   const passed = { permitted: access.permitted, gps: access.permitted && access.problem !== 'gps_off', clock };
   return (
     <Card caption={t('tracking.ready.title')}>
-      {access.problem && <LocationTrouble problem={access.problem} />}
+      {access.problem && !barsTheStart(access) && <LocationTrouble problem={access.problem} />}
       <ClockWarning />
       <Inline wrap>
         {(['permitted', 'gps', 'clock'] as const)

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SwitchRow, type Glyph } from '../../components';
+import { Row, SwitchRow, type Glyph } from '../../components';
 import { TRAIL_RUNS_IN_BACKGROUND } from '../../services/trail';
 import { useCrew } from '../../store/crew';
 import type { Tone } from '../../theme';
@@ -31,15 +31,13 @@ export function SharingLine({ work }: { work: CrewWork }): ReactElement | null {
     fault: t('tracking.faultHint'),
     paused: null,
   };
+  const hint = sharing.state === 'paused' ? sharing.description : hints[face];
+  const line = { ...SHARING_FACES[face], label: t(`tracking.line.${face}`), hint };
+  const toggle = (on: boolean): void => (on ? work.run((engine) => engine.pauseSharing(null)) : setPausing(true));
+  // No switch can mend a fault, and one that stood at "on" would belie it.
   return (
     <>
-      <SwitchRow
-        {...SHARING_FACES[face]}
-        label={t(`tracking.line.${face}`)}
-        hint={sharing.state === 'paused' ? sharing.description : hints[face]}
-        on={sharing.state !== 'paused'}
-        onChange={(on) => (on ? work.run((engine) => engine.pauseSharing(null)) : setPausing(true))}
-      />
+      {face === 'fault' ? <Row {...line} /> : <SwitchRow {...line} on={face !== 'paused'} onChange={toggle} />}
       <PauseDialog open={pausing} onClose={() => setPausing(false)} />
     </>
   );

@@ -1,18 +1,15 @@
 import { isFresh } from '@fleet/domain/check-in-sampling';
-import { hasEnoughPoints, holdReason, type HoldReason } from '@fleet/domain/proof';
-import { fromIso } from '@fleet/domain/time';
+import { hasEnoughPoints } from '@fleet/domain/proof';
 import { receiverName } from '@fleet/domain/wire/crew-actions';
 import { problem } from '@fleet/domain/wording/field-problems';
 import { useCallback, useEffect, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 import * as z from 'zod';
-import { useCrew } from '../../store/crew';
 import { holdWork } from '../../store/work-in-hand';
 import type { StopRef } from '../../sync/crew-actions';
-import { visitOf } from '../../sync/view/apply-item';
 import { knownReadings, usePositionWatch } from '../check-in/own-position';
 import { useCrewWork } from '../crew-trips/use-crew-work';
-import { stopAt, tripWithId, useCrewTrip } from '../crew-trips/use-schedule';
+import { useCrewTrip } from '../crew-trips/use-schedule';
 import { useCheckedForm, type CheckedForm } from '../forms';
 import { captureSignature } from './capture-signature';
 import { PAPER, type InkLine } from './ink';
@@ -80,11 +77,3 @@ export function useSigning(ref: StopRef, paper: RefObject<View | null>, onSigned
 
   return { form, lines, accepted: picture !== null, addLine, clear, accept, problem: work.problem };
 }
-
-/** Why a signature taken now would go for review instead of delivering. */
-export const useHoldReason = (ref: StopRef): HoldReason | null =>
-  useCrew((state) => {
-    const [trip, stop] = [tripWithId(state, ref.tripId), stopAt(state, ref)];
-    if (!trip || !stop) return state.trips && 'not_on_trip';
-    return holdReason(visitOf(trip, stop, Date.now() - state.skewMs), fromIso(stop.checkInAt));
-  });

@@ -5,7 +5,7 @@ export const checkInEs: typeof checkInEn = {
   prompt: 'Estás en {{name}}. Registra la llegada',
   ring: 'Tu posición respecto al círculo de 200 m',
   metres: '{{metres}} m',
-  accuracy: 'Precisión del GPS ±{{metres}} m',
+  accuracy: 'Precisión ±{{metres}} m',
   range: {
     accepted: 'Dentro del radio',
     too_far: 'Fuera del radio',

@@ -3,9 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, EmailField, Inline, Notice, Page, SecretField, Words } from '../../components';
 import { CityBanner } from '../../features/account/CityBanner';
-import { useSignInForm, useWaitingCount } from '../../features/account/entry-forms';
+import { useSignInForm } from '../../features/account/entry-forms';
 import { useSignUpOpen } from '../../features/account/server-choice';
 import { ServerField } from '../../features/account/ServerField';
+import { useWaitingCount } from '../../features/account/use-waiting-count';
 import { VanMark } from '../../features/account/VanMark';
 import { useStack, type SignedOutRoutes } from '../../features/routes';
 import { useSay } from '../../locales';
@@ -36,7 +37,6 @@ export function SignInScreen(): ReactElement {
       </Inline>
       {expired && !form.problem && <Notice tone="amber" message={say({ key: 'refusal.no_session' })} />}
       {waiting > 0 && <Notice icon="cloud-upload-outline" message={t('account.signIn.waiting', { count: waiting })} />}
-      <Notice tone="red" message={form.problem} />
       <ServerField form={form} />
       <EmailField form={form} name="email" label={t('account.email')} autoComplete="username" />
       <SecretField
@@ -46,6 +46,7 @@ export function SignInScreen(): ReactElement {
         autoComplete="current-password"
         returnKeyType="go"
       />
+      <Notice tone="red" message={form.problem} />
       <Column style={{ marginTop: gaps.tight }}>
         <Button label={t('account.signIn.title')} busy={form.busy} onPress={form.submit} />
         {signUpOpen && (

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Page } from '../../components';
 import { DayOverview } from '../../features/crew-trips/DayOverview';
 import { ScheduleGate } from '../../features/crew-trips/ScheduleGate';
-import { useCrewDay, useScheduleRefresh } from '../../features/crew-trips/use-schedule';
+import { useCrewDay } from '../../features/crew-trips/use-crew-day';
+import { useScheduleRefresh } from '../../features/crew-trips/use-schedule';
 import type { CrewProps } from '../../features/routes';
 
 export function CrewHomeScreen({ navigation }: CrewProps<'Home'>): ReactElement {

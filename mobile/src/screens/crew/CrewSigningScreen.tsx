@@ -6,7 +6,8 @@ import { Button, Column, Fact, Inline, Notice, Page, TextField, Words } from '..
 import { useCrewStop } from '../../features/crew-trips/use-schedule';
 import type { CrewProps } from '../../features/routes';
 import { SignaturePaper } from '../../features/signature/SignaturePaper';
-import { useHoldReason, useSigning } from '../../features/signature/use-signing';
+import { useHoldReason } from '../../features/signature/use-hold-reason';
+import { useSigning } from '../../features/signature/use-signing';
 import { useSay } from '../../locales';
 
 /** It stays open whatever becomes of the stop meanwhile, since a signature is never thrown away. */
@@ -46,7 +47,11 @@ export default function CrewSigningScreen({ route, navigation }: CrewProps<'Sign
           state={accepted ? 'accepted' : blank ? 'faulty' : 'open'}
           onLine={signing.addLine}
         />
-        <Notice tone="red" message={blank} />
+        {blank && (
+          <Words kind="label" tone="red" role="alert" aria-live="polite">
+            {blank}
+          </Words>
+        )}
         <Inline gap="snug">
           <Button grow small kind="outline" icon="trash-outline" label={t('common.clear')} onPress={signing.clear} />
           <Button

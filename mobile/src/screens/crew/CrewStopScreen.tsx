@@ -1,17 +1,24 @@
 import { refuseCancel } from '@fleet/domain/cancellation';
-import { isStillToVisit } from '@fleet/domain/stop-order';
 import type { Delivery } from '@fleet/domain/wire/deliveries';
 import type { Trip } from '@fleet/domain/wire/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Inline, Page } from '../../components';
 import { RangeCard } from '../../features/check-in/RangeCard';
-import { OffSchedulePage } from '../../features/crew-trips/ScheduleGate';
+import { OffSchedulePage } from '../../features/crew-trips/OffSchedulePage';
 import { StopFacts } from '../../features/crew-trips/StopFacts';
 import { StopNextAction } from '../../features/crew-trips/StopNextAction';
 import { StopOutcome } from '../../features/crew-trips/StopOutcome';
-import { refOf, useCrewStop, useCrewTrip, useDrives, useScheduleRefresh } from '../../features/crew-trips/use-schedule';
-import { TurnedDown } from '../../features/queue/QueueItemCard';
+import { StopPlace } from '../../features/crew-trips/StopPlace';
+import {
+  isStillToReach,
+  refOf,
+  useCrewStop,
+  useCrewTrip,
+  useDrives,
+  useScheduleRefresh,
+} from '../../features/crew-trips/use-schedule';
+import { TurnedDown } from '../../features/queue/TurnedDown';
 import { useStack, type CrewProps, type CrewRoutes } from '../../features/routes';
 
 function CrewStopPage({ trip, stop }: { trip: Trip; stop: Delivery }): ReactElement {
@@ -27,8 +34,9 @@ function CrewStopPage({ trip, stop }: { trip: Trip; stop: Delivery }): ReactElem
     >
       <TurnedDown {...ref} />
       <StopOutcome trip={trip} stop={stop} />
+      <StopPlace stop={stop} />
+      {trip.status === 'active' && isStillToReach(stop) && <RangeCard pin={stop} />}
       <StopFacts stop={stop} />
-      {trip.status === 'active' && isStillToVisit(stop) && stop.checkInAt === null && <RangeCard pin={stop} />}
       {cancellable && (
         <Inline style={{ justifyContent: 'center' }}>
           <Button

@@ -5,15 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '../../components';
 import { CrewStopList } from '../../features/crew-trips/CrewStopList';
 import { CrewTripCard } from '../../features/crew-trips/CrewTripCard';
-import { OffSchedulePage } from '../../features/crew-trips/ScheduleGate';
+import { OffSchedulePage } from '../../features/crew-trips/OffSchedulePage';
 import { StopTripButton } from '../../features/crew-trips/StopTripButton';
 import { TripNextAction } from '../../features/crew-trips/TripNextAction';
 import { useCrewWork } from '../../features/crew-trips/use-crew-work';
 import { useCrewTrip, useDrives } from '../../features/crew-trips/use-schedule';
-import { TurnedDown } from '../../features/queue/QueueItemCard';
+import { TurnedDown } from '../../features/queue/TurnedDown';
 import type { CrewProps } from '../../features/routes';
+import { ClockWarning } from '../../features/sharing/ClockWarning';
 import { CrewCard } from '../../features/sharing/CrewCard';
-import { ClockWarning, ReadinessCard } from '../../features/sharing/ReadinessCard';
+import { ReadinessCard } from '../../features/sharing/ReadinessCard';
 
 function CrewTripPage({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();

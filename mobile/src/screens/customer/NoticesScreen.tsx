@@ -7,10 +7,12 @@ import { useFormats } from '../../features/format';
 import { PopUpPermissionNote } from '../../features/notices';
 import type { CustomerProps } from '../../features/routes';
 import { deliveryGlyphs } from '../../features/status';
+import { useSay } from '../../locales';
 import { deliveryTones } from '../../theme';
 
 export function NoticesScreen({ navigation }: CustomerProps<'Notices'>): ReactElement {
   const { t } = useTranslation();
+  const say = useSay();
   const { dayAndTime } = useFormats();
   return (
     <Page fill title={t('notices.title')}>
@@ -24,8 +26,8 @@ export function NoticesScreen({ navigation }: CustomerProps<'Notices'>): ReactEl
             <Row
               icon={deliveryGlyphs[kind]}
               tone={deliveryTones[kind]}
-              label={description}
-              hint={dayAndTime(sentAt)}
+              label={`${say({ key: `status.${kind}` })} · ${dayAndTime(sentAt)}`}
+              hint={description}
               onPress={() => navigation.navigate('Delivery', { id: deliveryId })}
             />
           </Card>
