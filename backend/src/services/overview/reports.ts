@@ -26,14 +26,13 @@ export const reporterOn =
   (db: Db): Reporter =>
   async (companyId, range) => {
     const scope = { db, companyId };
-    const [days, cancelled, tally, slowest, drivers, trips] = await Promise.all([
-      figures.deliveredByDay(scope, range),
-      figures.cancelledByReason(scope, range),
-      figures.dwellTally(scope, range),
-      figures.slowestStops(scope, range, MOST_STOPS),
-      figures.dwellByDriver(scope, range),
-      figures.tripsFurthestOverPlan(scope, range, MOST_TRIPS),
-    ]);
+    // One after another, so that a report holds one connection and one core.
+    const days = await figures.deliveredByDay(scope, range);
+    const cancelled = await figures.cancelledByReason(scope, range);
+    const tally = await figures.dwellTally(scope, range);
+    const slowest = await figures.slowestStops(scope, range, MOST_STOPS);
+    const drivers = await figures.dwellByDriver(scope, range);
+    const trips = await figures.tripsFurthestOverPlan(scope, range, MOST_TRIPS);
     const medianDwellSec = medianOf(tally);
     const isSlow = (dwellSec: number): boolean => isBottleneck(dwellSec, medianDwellSec ?? Infinity);
     const byDay: Report['byDay'] = [];
