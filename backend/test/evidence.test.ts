@@ -98,6 +98,15 @@ test('a proof brings a deleted delivery back, and accepting it delivers as of th
   });
 });
 
+test('accepting a proof for a stop that was planned anew shortens that plan', async () => {
+  const held = await driver.sendProof(stop);
+  await driver.stopTrip(trip);
+  const replanned = await fleet.company.planTrip({ stops: [stop], driver, helper });
+  await review('accept', held);
+  const after = await fleet.company.dispatcher.get(`/trips/${replanned.trip.id}`);
+  expect([replanned.trip.plannedDurationSec, after.plannedDurationSec]).toEqual([300, 0]);
+});
+
 test("a held proof delivers when the other phone's earlier check-in uploads", async () => {
   await helper.sendProof(stop, { at: now - MINUTE });
   await driver.checkIn(stop, { at: now - 3 * MINUTE });

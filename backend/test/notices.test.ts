@@ -2,7 +2,7 @@ import { MINUTE } from '@fleet/domain/time';
 import { expect, test, vi } from 'vitest';
 import { foundCompany } from '../../testing/company.ts';
 import { connect } from '../src/database/connect.ts';
-import { sendDueNotices } from '../src/services/notices/notices.ts';
+import { sendDueNotices } from '../src/services/notices/notice-sending.ts';
 import { exceptionKinds } from './support/fleet.ts';
 import { emptyDatabase, serveInProcess } from './support/in-process.ts';
 

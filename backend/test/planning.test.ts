@@ -109,6 +109,16 @@ test('stops left open are offered first for planning, page by page, until they j
   expect(await exceptionKinds(company, stops[0].id)).toEqual([]);
 });
 
+test('the next page of stops to replan loses none when the last one shown has been planned meanwhile', async () => {
+  const company = await foundCompany(fleet.server);
+  const { trip, driver } = await company.activeTrip({ helper: null });
+  await driver.stopTrip(trip);
+  const page = (more) => company.dispatcher.get(`/deliveries?status=plannable&limit=1${more}`);
+  const first = await page('');
+  await company.planTrip({ stops: first.items, driver, helper: null });
+  expect((await page(`&cursor=${first.nextCursor}`)).items).toMatchObject([{ needsReplanning: true }]);
+});
+
 test('deleting a planned trip frees its stops, and still keeps a signature from a crew who set off with no signal', async () => {
   const { trip, stops, driver } = await fleet.company.planTrip();
   await fleet.company.dispatcher.delete(`/trips/${trip.id}`);

@@ -1,6 +1,7 @@
 import type { Reading } from './fixes.ts';
 import { distanceM, type Point } from './geo.ts';
 import { refuseVisit, type Visit } from './trip.ts';
+import type { Phrase } from './wording/say.ts';
 
 export const CHECK_IN_RADIUS_M = 200;
 export const CHECK_IN_WORST_ACCURACY_M = 100;
@@ -35,3 +36,25 @@ export function judgeCheckIn(visit: Visit, pin: Point, fix: Position): CheckInVe
 export function isClearlyTooFar(pin: Point, fix: Position): boolean {
   return judgePosition(pin, fix).result === 'too_far' && distanceM(pin, fix) - fix.accuracyM > CHECK_IN_RADIUS_M;
 }
+
+/** Refused for where the phone was, and not for the state of the trip or the stop. */
+export const isBadPosition = ({ result }: { result: CheckInResult }): boolean =>
+  result === 'too_far' || result === 'weak_gps';
+
+/** The earliest accepted attempt on this trip. `attempts` are oldest first. */
+export function standingCheckIn<Attempt extends { tripId: string; result: CheckInResult }>(
+  attempts: readonly Attempt[],
+  tripId: string,
+): Attempt | undefined {
+  return attempts.find((attempt) => attempt.tripId === tripId && attempt.result === 'accepted');
+}
+
+export const figuresOf = (attempt: CheckInVerdict): Omit<CheckInVerdict, 'result'> => ({
+  distanceM: attempt.distanceM,
+  accuracyM: Math.ceil(attempt.accuracyM),
+});
+
+export const describeAttempt = (attempt: CheckInVerdict): Phrase => ({
+  key: `attempt.${attempt.result}`,
+  values: figuresOf(attempt),
+});

@@ -1,6 +1,7 @@
 import { CLOCK_TOLERANCE_MS } from './clock.ts';
 import type { Instant } from './time.ts';
 import { refuseVisit, type Visit } from './trip.ts';
+import type { Phrase } from './wording/say.ts';
 
 export const MIN_SIGNATURE_POINTS = 10;
 export const MAX_SIGNATURE_BYTES = 1024 * 1024;
@@ -40,3 +41,7 @@ export const releasesProof = (checkInAt: Instant, signedAt: Instant): boolean =>
   checkInAt <= signedAt + CLOCK_TOLERANCE_MS;
 
 export const deliveryTime = (signedAt: Instant, checkInAt: Instant): Instant => Math.max(signedAt, checkInAt);
+
+export function describeHold(receiver: string, reason: HoldReason): Phrase {
+  return { key: 'event.proof_held', values: { receiver, why: { key: `held.${reason}` } } };
+}

@@ -77,8 +77,9 @@ export function trackingStatus(facts: TrackingFacts, now: Instant): { state: Tra
   return { state, description: { key: weakGps ? 'tracking.weak_gps' : 'tracking.online', values: { phone } } };
 }
 
+export const isCutOff = (state: TrackingState): boolean =>
+  state === 'offline' || state === 'gps_off' || state === 'permission_denied';
+
 /** `since` is when the person's time on the active trip began. */
-export function isTrackingLost(state: TrackingState, since: Instant, now: Instant): boolean {
-  const silent = state === 'offline' || state === 'gps_off' || state === 'permission_denied';
-  return silent && now - since >= GRACE_AFTER_START_MS;
-}
+export const isTrackingLost = (state: TrackingState, since: Instant, now: Instant): boolean =>
+  isCutOff(state) && now - since >= GRACE_AFTER_START_MS;

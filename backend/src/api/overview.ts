@@ -1,7 +1,7 @@
 import { paged, pageQuery } from '@fleet/domain/wire/fields';
 import { dashboard, fleetException, notice, noticeQuery } from '@fleet/domain/wire/overview';
 import { report, reportQuery } from '@fleet/domain/wire/reports';
-import { browseNotices } from '../services/notices/notices.ts';
+import { browseNotices } from '../services/notices/notice-reading.ts';
 import { browseExceptions, readDashboard } from '../services/overview/exceptions.ts';
 import { DISPATCHERS, DISPATCHERS_AND_CUSTOMERS } from './guards.ts';
 import type { Api, Parts } from './parts.ts';

@@ -8,7 +8,7 @@ import { localNotifier } from '../services/notices/notifier.ts';
 import { reporterOn } from '../services/overview/reports.ts';
 import { straightLineRouter } from '../services/trips/router.ts';
 import { startNoticeSender } from '../workers/notice-sender.ts';
-import { threadedReporter } from '../workers/threaded-reporter.ts';
+import { inTurns, reportThread } from '../workers/report-runner.ts';
 import { databaseAddress, type Settings } from './settings.ts';
 
 const GRACE_MS = 20_000;
@@ -18,14 +18,14 @@ export async function serve(settings: Settings, version: string): Promise<void> 
   const address = databaseAddress(settings);
   const db = await openDatabase(address);
   const thread =
-    address.kind === 'file' ? threadedReporter(new URL('./report-thread.js', import.meta.url), address.path) : null;
+    address.kind === 'file' ? reportThread(new URL('./report-thread.js', import.meta.url), address.path) : null;
   const webRoot = fileURLToPath(new URL('../web', import.meta.url));
   const server = await buildServer({
     db,
     version,
     sessions: await createSessions(db),
     router: straightLineRouter(settings.AVERAGE_SPEED_KMH),
-    reporter: thread?.report ?? reporterOn(db),
+    reporter: inTurns(thread?.report ?? reporterOn(db)),
     signUp: settings.SIGN_UP,
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
     trustProxy: settings.TRUST_PROXY,

@@ -3,9 +3,12 @@ import type { Db } from './engine.ts';
 import { postgresDialect } from './postgres.ts';
 import { sqliteDialect } from './sqlite.ts';
 
-export type DatabaseAddress = { kind: 'file'; path: string } | { kind: 'memory' } | { kind: 'postgres'; url: string };
+export type DatabaseAddress =
+  { kind: 'file'; path: string; cacheKb?: number } | { kind: 'memory' } | { kind: 'postgres'; url: string };
 
 export function connect(address: DatabaseAddress): Db {
   if (address.kind === 'postgres') return new Kysely({ dialect: postgresDialect(address.url) });
-  return new Kysely({ dialect: sqliteDialect(address.kind === 'file' ? address.path : ':memory:') });
+  return new Kysely({
+    dialect: address.kind === 'file' ? sqliteDialect(address.path, address.cacheKb) : sqliteDialect(':memory:'),
+  });
 }

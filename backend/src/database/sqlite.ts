@@ -16,10 +16,11 @@ class ImmediateDriver extends SqliteDriver {
   }
 }
 
-export function sqliteDialect(file: string): Dialect {
+export function sqliteDialect(file: string, cacheKb = 16_000): Dialect {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
+  connection.pragma(`cache_size = -${cacheKb}`);
   // Each phone rewrites the same page, so that a longer log has far fewer pages to copy back.
   connection.pragma('wal_autocheckpoint = 4000');
   const statements = new LRUCache<string, Sqlite.Statement>({

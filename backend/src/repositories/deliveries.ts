@@ -1,7 +1,7 @@
 import type { DeliveryStatus } from '@fleet/domain/statuses';
 import type { Instant } from '@fleet/domain/time';
 import type { SelectQueryBuilder } from 'kysely';
-import type { DeliveryRow, OutcomeRow, Tables } from '../database/tables.ts';
+import type { DeliveryRow, Tables } from '../database/tables.ts';
 import { contains, sliced, type Slice } from './lists.ts';
 import { belongsTo, isAmong, type Scope } from './scope.ts';
 
@@ -105,40 +105,4 @@ export function leadingStops(scope: Scope, tripId?: string): Promise<LeadingStop
       ? query.where('tripId', '=', tripId).where(belongsTo(scope, 'deliveries'))
       : query.where('companyId', '=', scope.companyId)
   ).execute();
-}
-
-export async function addPlacement({ db }: Scope, deliveryId: string, tripId: string): Promise<void> {
-  await db
-    .insertInto('placements')
-    .values({ deliveryId, tripId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-}
-
-/** Whether a delivery was ever on a trip that this person is or was on. */
-export async function wasOnTripOf(scope: Scope, deliveryId: string, userId: string): Promise<boolean> {
-  const rows = await scope.db
-    .selectFrom('placements')
-    .innerJoin('trails', 'trails.tripId', 'placements.tripId')
-    .select('trails.tripId')
-    .where('deliveryId', '=', deliveryId)
-    .where('userId', '=', userId)
-    .where(belongsTo(scope, 'trails'))
-    .execute();
-  return rows.length > 0;
-}
-
-/** False, with nothing erased, when the delivery was ever on a trip. */
-export async function eraseIfNeverPlaced({ db, companyId }: Scope, id: string): Promise<boolean> {
-  if (await db.selectFrom('placements').select('tripId').where('deliveryId', '=', id).executeTakeFirst()) return false;
-  await db.deleteFrom('events').where('deliveryId', '=', id).execute();
-  await db.deleteFrom('deliveries').where('id', '=', id).where('companyId', '=', companyId).execute();
-  return true;
-}
-
-export async function insertOutcome({ db, companyId }: Scope, outcome: Omit<OutcomeRow, 'companyId'>): Promise<void> {
-  await db
-    .insertInto('outcomes')
-    .values({ ...outcome, companyId })
-    .execute();
 }

@@ -1,5 +1,5 @@
 import type { Instant } from '@fleet/domain/time';
-import type { CancellationRow, CheckInRow, EventRow, ProofRow } from '../database/tables.ts';
+import type { CancellationRow, CheckInRow, ProofRow } from '../database/tables.ts';
 import { belongsTo, type Scope } from './scope.ts';
 
 export type CheckInRecord = CheckInRow & { userName: string };
@@ -62,28 +62,4 @@ export function cancellationOf(scope: Scope, deliveryId: string): Promise<Cancel
     .where('deliveryId', '=', deliveryId)
     .where(belongsTo(scope, 'cancellations'))
     .executeTakeFirst();
-}
-
-export async function insertEvent({ db, companyId }: Scope, event: Omit<EventRow, 'companyId'>): Promise<void> {
-  await db
-    .insertInto('events')
-    .values({ ...event, companyId })
-    .execute();
-}
-
-export type EventRecord = EventRow & { userName: string | null; customerName: string | null };
-
-/** Oldest first. */
-export function eventsOf(scope: Scope, subject: 'deliveryId' | 'tripId', id: string): Promise<EventRecord[]> {
-  return scope.db
-    .selectFrom('events')
-    .leftJoin('users', 'users.id', 'events.userId')
-    .leftJoin('deliveries', 'deliveries.id', 'events.deliveryId')
-    .selectAll('events')
-    .select(['name as userName', 'customerName'])
-    .where(`events.${subject}`, '=', id)
-    .where(belongsTo(scope, 'events'))
-    .orderBy('at')
-    .orderBy('events.id')
-    .execute();
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Db } from '../database/engine.ts';
 import { given, prepared, type Columns } from '../database/prepared.ts';
 import type { FixRow } from '../database/tables.ts';
-import type { LiveHead } from './trails.ts';
+import { parseTrail, type LiveHead } from './trails.ts';
 
 // The hot path: a few statements serve a whole group of requests, whose rows travel as one JSON parameter.
 
@@ -33,12 +33,7 @@ const selectTrails = prepared<{ keys: string }, StoredTrail>((db, { keys }) => (
 }));
 
 export async function intakeTrails(db: Db, keys: readonly [tripId: string, userId: string][]): Promise<IntakeTrail[]> {
-  const rows = await selectTrails(db, { keys: JSON.stringify(keys) });
-  return rows.map((row) => ({
-    ...row,
-    spells: JSON.parse(row.spells) as Span[],
-    head: JSON.parse(row.head) as LiveHead,
-  }));
+  return (await selectTrails(db, { keys: JSON.stringify(keys) })).map(parseTrail);
 }
 
 type FixKey = Pick<FixRow, 'clientId' | 'trailId'>;

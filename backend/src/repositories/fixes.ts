@@ -1,7 +1,8 @@
 import type { Reading } from '@fleet/domain/fixes';
 import type { Instant } from '@fleet/domain/time';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../database/engine.ts';
-import type { Bit } from '../database/tables.ts';
+import type { Bit, Tables } from '../database/tables.ts';
 
 // A trail's id is only ever found within a company, which is what scopes these.
 
@@ -16,29 +17,22 @@ export function allFixes(db: Db, trailId: number): Promise<(Reading & { suspect:
     .execute();
 }
 
-export function goodFixesBetween(db: Db, trailId: number, from: Instant, to: Instant): Promise<Reading[]> {
-  return db
-    .selectFrom('fixes')
-    .select(READING)
-    .where('trailId', '=', trailId)
-    .where('recordedAt', '>=', from)
-    .where('recordedAt', '<=', to)
-    .where('suspect', '=', 0)
-    .orderBy('recordedAt')
-    .execute();
-}
-
-/** Newest first. */
-export function lastGoodFixes(db: Db, trailId: number, upTo: Instant, count: number): Promise<Reading[]> {
+function goodFixesUpTo(db: Db, trailId: number, upTo: Instant): SelectQueryBuilder<Tables, 'fixes', Reading> {
   return db
     .selectFrom('fixes')
     .select(READING)
     .where('trailId', '=', trailId)
     .where('recordedAt', '<=', upTo)
-    .where('suspect', '=', 0)
-    .orderBy('recordedAt', 'desc')
-    .limit(count)
-    .execute();
+    .where('suspect', '=', 0);
+}
+
+export function goodFixesBetween(db: Db, trailId: number, from: Instant, to: Instant): Promise<Reading[]> {
+  return goodFixesUpTo(db, trailId, to).where('recordedAt', '>=', from).orderBy('recordedAt').execute();
+}
+
+/** Newest first. */
+export function lastGoodFixes(db: Db, trailId: number, upTo: Instant, count: number): Promise<Reading[]> {
+  return goodFixesUpTo(db, trailId, upTo).orderBy('recordedAt', 'desc').limit(count).execute();
 }
 
 export async function believeFixes(db: Db, trailId: number, from: Instant, to: Instant): Promise<void> {

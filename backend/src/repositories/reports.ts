@@ -1,8 +1,15 @@
 import type { CancelReason } from '@fleet/domain/cancellation';
 import type { Report, ReportQuery } from '@fleet/domain/wire/reports';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Tables } from '../database/tables.ts';
+import type { OutcomeRow, Tables } from '../database/tables.ts';
 import type { Scope } from './scope.ts';
+
+export async function insertOutcome({ db, companyId }: Scope, outcome: Omit<OutcomeRow, 'companyId'>): Promise<void> {
+  await db
+    .insertInto('outcomes')
+    .values({ ...outcome, companyId })
+    .execute();
+}
 
 function outcomesIn(
   { db, companyId }: Scope,
@@ -96,21 +103,21 @@ export function tripsFurthestOverPlan(
   most: number,
 ): Promise<Report['trips']> {
   const actualSec = sql<number>`("stoppedAt" - "startedAt" + 500) / 1000`;
-  return db
+  const furthest = db
     .selectFrom('trips')
-    .innerJoin('vehicles', 'vehicles.id', 'trips.vehicleId')
-    .select([
-      'trips.id as tripId',
-      'date',
-      'label as vehicleLabel',
-      'plannedDurationSec',
-      actualSec.as('actualDurationSec'),
-    ])
-    .where('trips.companyId', '=', companyId)
+    .select(['id as tripId', 'vehicleId', 'date', 'plannedDurationSec', actualSec.as('actualDurationSec')])
+    .where('companyId', '=', companyId)
     .where('status', '=', 'stopped')
     .where('date', '>=', from)
     .where('date', '<=', to)
     .orderBy(sql`${actualSec} - "plannedDurationSec"`, 'desc')
-    .limit(most)
+    .orderBy('id')
+    .limit(most);
+  return db
+    .selectFrom(furthest.as('furthest'))
+    .innerJoin('vehicles', 'vehicles.id', 'furthest.vehicleId')
+    .select(['tripId', 'date', 'label as vehicleLabel', 'plannedDurationSec', 'actualDurationSec'])
+    .orderBy(sql`"actualDurationSec" - "plannedDurationSec"`, 'desc')
+    .orderBy('tripId')
     .execute();
 }

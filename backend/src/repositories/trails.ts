@@ -1,6 +1,5 @@
 import { EMPTY_TRAIL, type TrailHead } from '@fleet/domain/jumps';
 import type { CrewRole } from '@fleet/domain/statuses';
-import type { Instant } from '@fleet/domain/time';
 import type { DeviceReport } from '@fleet/domain/tracking-status';
 import type { Span } from '@fleet/domain/trip';
 import { sql } from 'kysely';
@@ -11,19 +10,21 @@ import { belongsTo, isAmong, type Scope } from './scope.ts';
 export type LiveHead = TrailHead & { batteryPct?: number | null };
 
 /** One person's part in one trip. */
-export interface Trail extends Omit<TrailRow, 'spells' | 'head' | 'report'> {
+export interface Trail extends Omit<TrailRow, Parsed> {
   spells: Span[];
   head: LiveHead;
   report: DeviceReport | null;
 }
 
-export function parseTrail<Row extends TrailRow>(row: Row): Omit<Row, keyof Trail> & Trail {
-  return {
-    ...row,
-    spells: JSON.parse(row.spells) as Span[],
-    head: JSON.parse(row.head) as LiveHead,
-    report: row.report === null ? null : (JSON.parse(row.report) as DeviceReport),
-  };
+type Parsed = 'spells' | 'head' | 'report';
+
+/** Reads whichever of its JSON columns a row has. In place, since copying a thousand rows costs more than parsing them. */
+export function parseTrail<Row extends Partial<Pick<TrailRow, Parsed>>>(
+  row: Row,
+): Omit<Row, Parsed> & Pick<Trail, Parsed & keyof Row> {
+  for (const column of ['spells', 'head', 'report'] as const)
+    if (row[column]) row[column] = JSON.parse(row[column]) as never;
+  return row as never;
 }
 
 /** Holds these trips' fixes back until the transaction ends. All lock in the order of ids, so that none deadlock. */
@@ -63,30 +64,6 @@ export async function activeTripIdOf({ db }: Scope, userId: string): Promise<str
     .where('live', '=', sql.lit(1))
     .executeTakeFirst();
   return row?.tripId;
-}
-
-export interface LiveTrail extends Pick<Trail, 'id' | 'tripId' | 'userId' | 'role' | 'spells' | 'head' | 'report'> {
-  name: string;
-  phone: string | null;
-  startedAt: Instant | null;
-  vehicleId: string;
-  plate: string;
-  label: string;
-}
-
-/** Everyone on an active trip now, drivers first. */
-export async function liveTrails({ db, companyId }: Scope, tripId?: string): Promise<LiveTrail[]> {
-  let query = db
-    .selectFrom('trails')
-    .innerJoin('users', 'users.id', 'trails.userId')
-    .innerJoin('trips', 'trips.id', 'trails.tripId')
-    .innerJoin('vehicles', 'vehicles.id', 'trips.vehicleId')
-    .selectAll('trails')
-    .select(['name', 'phone', 'startedAt', 'vehicleId', 'plate', 'label'])
-    .where('trails.companyId', '=', companyId)
-    .where('live', '=', sql.lit(1));
-  if (tripId) query = query.where('tripId', '=', tripId);
-  return (await query.orderBy('trails.role').orderBy('trails.id').execute()).map(parseTrail);
 }
 
 export async function putOnTrip(

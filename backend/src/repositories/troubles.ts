@@ -13,7 +13,7 @@ export interface Trouble {
   tripId: string | null;
   at: Instant;
 }
-export interface Day {
+interface Day {
   from: Instant;
   to: Instant;
 }
@@ -59,28 +59,32 @@ export function closedInTrouble(
     .execute();
 }
 
-export type AttemptTrouble = Trouble & CheckInRow;
+const ATTEMPT = ['deliveryId', 'customerName', 'checkIns.tripId', 'at'] as const;
 
-export function refusedCheckIns({ db, companyId }: Scope): Promise<AttemptTrouble[]> {
+export function refusedCheckIns({
+  db,
+  companyId,
+}: Scope): Promise<(Trouble & Pick<CheckInRow, 'result' | 'distanceM' | 'accuracyM'>)[]> {
   return db
     .selectFrom('deliveries')
     .innerJoin('checkIns', (join) =>
       join.onRef('checkIns.deliveryId', '=', 'deliveries.id').onRef('checkIns.at', '=', 'deliveries.refusedAt'),
     )
-    .selectAll('checkIns')
-    .select('customerName')
+    .select([...ATTEMPT, 'result', 'distanceM', 'accuracyM'])
     .where('deliveries.companyId', '=', companyId)
     .where('refusedAt', 'is not', null)
     .where('hidden', '=', 0)
     .execute();
 }
 
-export function doubtfulCheckIns({ db, companyId }: Scope, day: Day): Promise<AttemptTrouble[]> {
+export function doubtfulCheckIns(
+  { db, companyId }: Scope,
+  day: Day,
+): Promise<(Trouble & Pick<CheckInRow, 'role' | 'flags' | 'witness' | 'witnessDistanceM'>)[]> {
   return db
     .selectFrom('checkIns')
     .innerJoin('deliveries', 'deliveries.id', 'checkIns.deliveryId')
-    .selectAll('checkIns')
-    .select('customerName')
+    .select([...ATTEMPT, 'role', 'flags', 'witness', 'witnessDistanceM'])
     .where('checkIns.companyId', '=', companyId)
     .where('doubtful', '=', sql.lit(1))
     .where('at', '>=', day.from)

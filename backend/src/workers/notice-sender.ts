@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Db } from '../services/common/call.ts';
-import { NOTICES_A_ROUND, sendDueNotices } from '../services/notices/notices.ts';
+import { NOTICES_A_ROUND, sendDueNotices } from '../services/notices/notice-sending.ts';
 import type { Notifier } from '../services/notices/notifier.ts';
 
 const REST_MS = 250;

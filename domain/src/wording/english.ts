@@ -33,7 +33,6 @@ export const english = {
   'field.wrong_password': 'This is not your current password',
   'field.png': 'The signature is not a readable PNG image',
   'field.png_too_big': 'The signature may be at most {max} pixels a side',
-  'field.strokes': 'The strokes are not readable',
 
   'refusal.invalid': 'Some values need correcting',
   'refusal.unreadable': 'The request could not be read',

@@ -35,7 +35,6 @@ export const spanish: Record<keyof typeof english, string> = {
   'field.wrong_password': 'Esta no es tu contraseña actual',
   'field.png': 'La firma no es una imagen PNG legible',
   'field.png_too_big': 'La firma puede medir como máximo {max} píxeles por lado',
-  'field.strokes': 'Los trazos no son legibles',
 
   'refusal.invalid': 'Hay que corregir algunos valores',
   'refusal.unreadable': 'No se pudo leer la solicitud',
@@ -79,7 +78,7 @@ export const spanish: Record<keyof typeof english, string> = {
   'tracking.weak_gps': 'GPS débil en {phone}',
   'tracking.approximate_only': 'Solo se permite la ubicación aproximada en {phone}',
   'tracking.signed_out': 'Sesión cerrada en {phone}',
-  'tracking.trip_stopped': 'Viaje terminado; ya no se comparte {phone}',
+  'tracking.trip_stopped': 'Viaje terminado; {phone} ya no comparte su ubicación',
   'tracking.no_fix': 'Aún no hay posición desde {phone}',
   'tracking.silent_for': 'Sin señal desde {phone} hace {duration}',
   'tracking.weak_for': 'GPS débil en {phone}, sin posición hace {duration}',

@@ -1,7 +1,7 @@
 import { toIso, type Instant } from '@fleet/domain/time';
 import type { EventKind, HistoryEvent } from '@fleet/domain/wire/evidence';
 import { say, type Phrase } from '@fleet/domain/wording/say';
-import { eventsOf, insertEvent } from '../../repositories/evidence.ts';
+import { eventsOf, insertEvent } from '../../repositories/events.ts';
 import { newId } from '../../repositories/scope.ts';
 import type { Call } from './call.ts';
 

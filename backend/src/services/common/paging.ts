@@ -1,5 +1,4 @@
-import type { Paged, PageRequest } from '@fleet/domain/wire/fields';
-import { text } from '@fleet/domain/wire/fields';
+import { text, type Paged, type PageRequest } from '@fleet/domain/wire/fields';
 import * as z from 'zod';
 import type { Bookmark, Slice } from '../../repositories/lists.ts';
 import { invalidField } from './refusal.ts';
@@ -7,7 +6,10 @@ import { invalidField } from './refusal.ts';
 const word = z.string().refine((value) => text(0, 2000).safeParse(value).success);
 const BOOKMARKS = { text: z.tuple([word, word]), number: z.tuple([z.int(), word]) };
 
-export const cursorOf = (bookmark: Bookmark): string => Buffer.from(JSON.stringify(bookmark)).toString('base64url');
+/** Longer than any range of instants, so that a list in groups can sort by one number: its group's span, plus a time. */
+export const RANK_SPAN_MS = 1e15;
+
+const cursorOf = (bookmark: Bookmark): string => Buffer.from(JSON.stringify(bookmark)).toString('base64url');
 
 /** `sortedBy` is the type of the list's sort value. */
 export function sliceOf({ limit, cursor }: PageRequest, sortedBy: keyof typeof BOOKMARKS): Slice {

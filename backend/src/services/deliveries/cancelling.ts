@@ -9,7 +9,7 @@ import { reachDelivery, reachPastStop } from '../common/access.ts';
 import { once, type Call } from '../common/call.ts';
 import { recordEvent } from '../common/history.ts';
 import { found, refuseIf } from '../common/refusal.ts';
-import { refreshPlannedDuration } from '../trips/trip-planning.ts';
+import { refreshPlannedDuration } from '../trips/etas.ts';
 import { presentCancellation, presentDelivery } from './delivery-views.ts';
 import { closeDelivery } from './stop-changes.ts';
 

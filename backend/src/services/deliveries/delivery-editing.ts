@@ -10,10 +10,11 @@ import {
 import type { Phrase } from '@fleet/domain/wording/say';
 import type { DeliveryRow } from '../../database/tables.ts';
 import { rememberText } from '../../repositories/customer-texts.ts';
-import { eraseIfNeverPlaced, type DeliveryRecord } from '../../repositories/deliveries.ts';
+import type { DeliveryRecord } from '../../repositories/deliveries.ts';
 import { proofsOf } from '../../repositories/evidence.ts';
 import { rememberCustomer } from '../../repositories/fleet.ts';
 import { searchTextOf } from '../../repositories/lists.ts';
+import { eraseIfNeverPlaced } from '../../repositories/placements.ts';
 import { insertRecord, updateRecord } from '../../repositories/records.ts';
 import { newId } from '../../repositories/scope.ts';
 import { reachDelivery } from '../common/access.ts';
@@ -21,7 +22,7 @@ import { calendarOf } from '../common/calendar.ts';
 import { inTransaction, once, type Call } from '../common/call.ts';
 import { recordEvent } from '../common/history.ts';
 import { invalidField, Refusal } from '../common/refusal.ts';
-import { refreshPlannedDuration } from '../trips/trip-planning.ts';
+import { refreshPlannedDuration } from '../trips/etas.ts';
 import { readDelivery } from './delivery-reading.ts';
 import { checkInFields } from './stop-changes.ts';
 

@@ -10,23 +10,20 @@ import { reachDelivery } from '../common/access.ts';
 import { calendarOf } from '../common/calendar.ts';
 import type { Call } from '../common/call.ts';
 import { readHistory } from '../common/history.ts';
-import { pageOf, sliceOf } from '../common/paging.ts';
+import { pageOf, RANK_SPAN_MS, sliceOf } from '../common/paging.ts';
 import { found, Refusal } from '../common/refusal.ts';
 import { presentCancellation, presentCheckIn, presentDeliveries, presentProof } from './delivery-views.ts';
 
-/** Those that need replanning, then the pending ones. The bookmark's own row tells which of the two a page resumes in. */
+const plannableRank = (row: DeliveryRecord): number => row.windowStart - (row.leftAt === null ? 0 : RANK_SPAN_MS);
+
+/** Those that need replanning, then the pending ones. The bookmark's rank tells which of the two a page resumes in. */
 async function listPlannable(call: Call, criteria: DeliveryCriteria, slice: Slice): Promise<DeliveryRecord[]> {
-  const resumesPending = slice.after !== null && !(await findRecord(call, 'deliveries', slice.after[1]))?.leftAt;
-  const left = resumesPending
-    ? []
-    : await listDeliveries(call, { ...criteria, status: 'needs_replanning' }, slice, 'asc');
-  const pending = await listDeliveries(
-    call,
-    { ...criteria, status: 'pending' },
-    { ...slice, after: resumesPending ? slice.after : null },
-    'asc',
-  );
-  return [...left, ...pending];
+  const list = (status: DeliveryCriteria['status'], after: Slice['after']): Promise<DeliveryRecord[]> =>
+    listDeliveries(call, { ...criteria, status }, { ...slice, after }, 'asc');
+  const { after } = slice;
+  if (after && Number(after[0]) > -RANK_SPAN_MS / 2) return list('pending', after);
+  const left = await list('needs_replanning', after && [Number(after[0]) + RANK_SPAN_MS, after[1]]);
+  return [...left, ...(await list('pending', null))];
 }
 
 export async function browseDeliveries(call: Call, query: DeliveryQuery): Promise<Paged<Delivery>> {
@@ -42,7 +39,7 @@ export async function browseDeliveries(call: Call, query: DeliveryQuery): Promis
   const rows = await (status === 'plannable'
     ? listPlannable(call, criteria, slice)
     : listDeliveries(call, { ...criteria, status }, slice, status === 'open' ? 'asc' : 'desc'));
-  const { items, nextCursor } = pageOf(rows, slice, (row) => row.windowStart);
+  const { items, nextCursor } = pageOf(rows, slice, status === 'plannable' ? plannableRank : (row) => row.windowStart);
   return { items: await presentDeliveries(call, items), nextCursor };
 }
 

@@ -5,7 +5,7 @@ import type { Cancellation, CheckIn, Proof } from '@fleet/domain/wire/evidence';
 import type { CancellationRow } from '../../database/tables.ts';
 import { findDeliveries, routeStopsOf, type DeliveryRecord } from '../../repositories/deliveries.ts';
 import type { CheckInRecord, ProofRecord } from '../../repositories/evidence.ts';
-import { trailsOf } from '../../repositories/trails.ts';
+import { livePulses } from '../../repositories/live-trails.ts';
 import type { Call } from '../common/call.ts';
 import { groupBy } from '../common/group-by.ts';
 import { found } from '../common/refusal.ts';
@@ -20,10 +20,7 @@ async function etasOf(call: Call, rows: readonly DeliveryRecord[]): Promise<Map<
     ...new Set(openOnly(rows).flatMap(({ tripId, leftAt }) => (tripId !== null && leftAt === null ? [tripId] : []))),
   ];
   if (tripIds.length === 0) return etas;
-  const crews = groupBy(
-    (await trailsOf(call, tripIds)).filter(({ live }) => live),
-    ({ tripId }): string | null => tripId,
-  );
+  const crews = groupBy(await livePulses(call, tripIds), ({ tripId }): string | null => tripId);
   for (const [tripId, stops] of groupBy(await routeStopsOf(call, tripIds), ({ tripId }) => tripId)) {
     for (const leg of await legsThrough(call, stops, vanPosition(crews.get(tripId) ?? [])))
       etas.set(leg.deliveryId, leg.etaAt);

@@ -1,12 +1,14 @@
 import type { CancelReason } from '@fleet/domain/cancellation';
+import { missesWindow } from '@fleet/domain/eta';
 import { isOnTime } from '@fleet/domain/reports';
 import { isFinal, type DeliveryStatus, type NoticeKind } from '@fleet/domain/statuses';
 import { settleStops, type OrderedStop } from '@fleet/domain/stop-order';
 import { SECOND, type Instant } from '@fleet/domain/time';
 import type { CheckInRow, DeliveryRow } from '../../database/tables.ts';
-import { insertOutcome, routeStopsOf } from '../../repositories/deliveries.ts';
+import { routeStopsOf } from '../../repositories/deliveries.ts';
 import { insertNotice } from '../../repositories/notices.ts';
 import { findRecord, updateRecord } from '../../repositories/records.ts';
+import { insertOutcome } from '../../repositories/reports.ts';
 import { newId } from '../../repositories/scope.ts';
 import { calendarOf } from '../common/calendar.ts';
 import type { Call } from '../common/call.ts';
@@ -95,7 +97,7 @@ export async function closeDelivery(call: Call, stop: DeliveryRow, ending: Endin
       reasonCode: null,
       onTime: isOnTime(at, stop) ? 1 : 0,
       dwellSec: checkIn ? Math.round((at - checkIn.at) / SECOND) : null,
-      troubleAt: at > stop.windowEnd ? at : null,
+      troubleAt: missesWindow(at, stop.windowEnd) ? at : null,
     });
   }
   await settleTrip(call, stop.tripId, at);

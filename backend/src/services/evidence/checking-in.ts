@@ -1,9 +1,8 @@
-import { judgeCheckIn } from '@fleet/domain/check-in';
+import { describeAttempt, figuresOf, isBadPosition, judgeCheckIn, standingCheckIn } from '@fleet/domain/check-in';
 import { flagsOf, WITNESS_WINDOW_MS } from '@fleet/domain/check-in-evidence';
 import { actionTime, corrected } from '@fleet/domain/clock';
 import { fromIso, type Instant } from '@fleet/domain/time';
 import type { CheckInAnswer, CheckInBody } from '@fleet/domain/wire/crew-actions';
-import type { Phrase } from '@fleet/domain/wording/say';
 import type { CheckInRow } from '../../database/tables.ts';
 import { checkInsOf } from '../../repositories/evidence.ts';
 import { lastGoodFixes } from '../../repositories/fixes.ts';
@@ -16,16 +15,8 @@ import { recordEvent } from '../common/history.ts';
 import { found, Refusal } from '../common/refusal.ts';
 import { presentCheckIn, presentDelivery } from '../deliveries/delivery-views.ts';
 import { changeAndNotify, checkInFields } from '../deliveries/stop-changes.ts';
-import { releaseHeldProof, standingCheckIn } from './proofs.ts';
+import { releaseHeldProof } from './proof-effects.ts';
 import { hearWitness } from './witnessing.ts';
-
-const figuresOf = (row: CheckInRow): { distanceM: number; accuracyM: number } => ({
-  distanceM: row.distanceM,
-  accuracyM: Math.ceil(row.accuracyM),
-});
-const isBadPosition = ({ result }: CheckInRow): boolean => result === 'too_far' || result === 'weak_gps';
-
-export const describeAttempt = (row: CheckInRow): Phrase => ({ key: `attempt.${row.result}`, values: figuresOf(row) });
 
 async function keepAttempt(
   call: Call,

@@ -5,7 +5,9 @@ import { reachDelivery } from '../common/access.ts';
 import { inTransaction, type Call } from '../common/call.ts';
 import { recordEvent } from '../common/history.ts';
 import { found, Refusal } from '../common/refusal.ts';
-import { answerWithProof, deliver, markHeld } from './proofs.ts';
+import { refreshPlannedDuration } from '../trips/etas.ts';
+import { deliver, markHeld } from './proof-effects.ts';
+import { answerWithProof } from './proofs.ts';
 
 export function reviewProof(
   call: Call,
@@ -32,6 +34,7 @@ export function reviewProof(
       await updateRecord(tx, 'proofs', proof.id, { state: 'dismissed' });
       await markHeld(tx, stop);
     }
+    await refreshPlannedDuration(tx, stop.tripId);
     return answerWithProof(tx, stop.id, proof.id);
   });
 }

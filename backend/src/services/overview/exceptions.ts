@@ -1,123 +1,18 @@
-import { doubtsOf, type CheckInFlag } from '@fleet/domain/check-in-evidence';
-import { EXCEPTION_KINDS, type ExceptionKind } from '@fleet/domain/statuses';
-import { fromIso, MINUTE, toIso, type Instant } from '@fleet/domain/time';
-import { isTrackingLost } from '@fleet/domain/tracking-status';
+import { EXCEPTION_KINDS } from '@fleet/domain/statuses';
+import { toIso } from '@fleet/domain/time';
 import type { Paged, PageRequest } from '@fleet/domain/wire/fields';
 import type { Dashboard, FleetException } from '@fleet/domain/wire/overview';
-import { say, type Phrase } from '@fleet/domain/wording/say';
-import * as troubles from '../../repositories/troubles.ts';
-import { calendarOf } from '../common/calendar.ts';
+import { say } from '@fleet/domain/wording/say';
+import { countOpenDeliveries } from '../../repositories/troubles.ts';
 import type { Call } from '../common/call.ts';
-import { mapPage, pageOf, sliceOf } from '../common/paging.ts';
-import { describeAttempt } from '../evidence/checking-in.ts';
-import { describeHold } from '../evidence/proofs.ts';
-import { watchCrews, type WatchedCrew } from '../tracking/live-map.ts';
-
-interface Finding extends Omit<FleetException, 'at' | 'description'> {
-  at: Instant;
-  subject: string;
-  what: string | Phrase | Phrase[];
-}
-
-function about<Row extends troubles.Trouble>(
-  kind: ExceptionKind,
-  rows: readonly Row[],
-  what: (row: Row) => Finding['what'],
-): Finding[] {
-  return rows.map((row) => ({
-    kind,
-    at: row.at,
-    deliveryId: row.deliveryId,
-    tripId: row.tripId,
-    userId: null,
-    subject: row.customerName,
-    what: what(row),
-  }));
-}
-
-async function deliveryFindings(call: Call): Promise<Finding[]> {
-  const now = call.arrival.receivedAt;
-  const calendar = await calendarOf(call);
-  const today = calendar.bounds(calendar.clockAt(now).date);
-  const closed = await troubles.closedInTrouble(call, today);
-  return [
-    ...about(
-      'cancelled',
-      closed.filter((row) => row.reasonCode),
-      (row) => ({ key: 'exception.cancelled', values: { reason: { key: `reason.${row.reasonCode ?? 'other'}` } } }),
-    ),
-    ...about(
-      'late',
-      closed.filter((row) => !row.reasonCode),
-      (row) => ({ key: 'exception.delivered_late', values: { minutes: Math.ceil((row.at - row.windowEnd) / MINUTE) } }),
-    ),
-    ...about('late', await troubles.overdueDeliveries(call, now), () => ({ key: 'exception.overdue' })),
-    ...about('needs_replanning', await troubles.leftDeliveries(call), () => ({ key: 'exception.needs_replanning' })),
-    ...about('check_in_refused', await troubles.refusedCheckIns(call), describeAttempt),
-    ...about('check_in_flagged', await troubles.doubtfulCheckIns(call, today), (row) =>
-      doubtsOf({ ...row, flags: JSON.parse(row.flags) as CheckInFlag[] }),
-    ),
-    ...about('proof_held', await troubles.heldProofs(call), (row) =>
-      describeHold(row.receiverName, row.holdReason ?? 'not_checked_in'),
-    ),
-    ...about('notice_failed', await troubles.failedNotices(call, today), () => ({ key: 'exception.notice_failed' })),
-  ];
-}
-
-function crewFindings({ driver, members, crewApart, crewDistanceM }: WatchedCrew, now: Instant): Finding[] {
-  const { tripId, label } = driver;
-  const findings: Finding[] = [];
-  for (const { trail, shown } of members) {
-    const since = Math.max(trail.startedAt ?? 0, trail.spells.at(-1)?.from ?? 0);
-    if (!isTrackingLost(shown.state, since, now)) continue;
-    const at = Math.max(since, trail.head.marker?.recordedAt ?? 0, trail.report?.at ?? 0);
-    findings.push({
-      kind: 'tracking_lost',
-      at,
-      deliveryId: null,
-      tripId,
-      userId: trail.userId,
-      subject: `${trail.name} (${label})`,
-      what: shown.description,
-    });
-  }
-  const helper = members[1]?.shown;
-  if (crewApart && helper?.fix) {
-    const what: Phrase = { key: 'exception.crew_apart', values: { distanceM: crewDistanceM ?? 0 } };
-    findings.push({
-      kind: 'crew_apart',
-      at: fromIso(helper.fix.recordedAt),
-      deliveryId: null,
-      tripId,
-      userId: helper.userId,
-      subject: label,
-      what,
-    });
-  }
-  return findings;
-}
-
-/** Today's findings, each kind once for a delivery or a person: the newest. */
-async function survey(call: Call): Promise<{ crews: WatchedCrew[]; findings: Map<string, Finding> }> {
-  const crews = await watchCrews(call);
-  const findings = new Map<string, Finding>();
-  for (const finding of [
-    ...crews.flatMap((crew) => crewFindings(crew, call.arrival.receivedAt)),
-    ...(await deliveryFindings(call)),
-  ]) {
-    const id = `${finding.kind} ${finding.deliveryId ?? finding.userId}`;
-    if (finding.at >= (findings.get(id)?.at ?? -Infinity)) findings.set(id, finding);
-  }
-  return { crews, findings };
-}
-
-const KIND_SPAN_MS = 1e15;
+import { mapPage, pageOf, RANK_SPAN_MS, sliceOf } from '../common/paging.ts';
+import { survey } from './findings.ts';
 
 export async function browseExceptions(call: Call, request: PageRequest): Promise<Paged<FleetException>> {
   const slice = sliceOf(request, 'number');
   const [afterRank = -Infinity, afterId = ''] = slice.after ?? [];
   const ranked = [...(await survey(call)).findings]
-    .map(([id, finding]) => ({ id, finding, rank: EXCEPTION_KINDS.indexOf(finding.kind) * KIND_SPAN_MS - finding.at }))
+    .map(([id, finding]) => ({ id, finding, rank: EXCEPTION_KINDS.indexOf(finding.kind) * RANK_SPAN_MS - finding.at }))
     .filter(({ id, rank }) => rank > Number(afterRank) || (rank === afterRank && id > afterId))
     .sort((a, b) => a.rank - b.rank || (a.id < b.id ? -1 : 1));
   return mapPage(
@@ -131,10 +26,6 @@ export async function browseExceptions(call: Call, request: PageRequest): Promis
 }
 
 export async function readDashboard(call: Call): Promise<Dashboard> {
-  const { crews, findings } = await survey(call);
-  return {
-    activeTrips: crews.length,
-    openDeliveries: await troubles.countOpenDeliveries(call),
-    exceptionsToday: findings.size,
-  };
+  const { activeTrips, findings } = await survey(call);
+  return { activeTrips, openDeliveries: await countOpenDeliveries(call), exceptionsToday: findings.size };
 }

@@ -9,7 +9,7 @@ import { reachTrip } from '../common/access.ts';
 import { once, type Call } from '../common/call.ts';
 import { recordEvent } from '../common/history.ts';
 import { found } from '../common/refusal.ts';
-import { factsOf } from './live-map.ts';
+import { factsOf } from './crew-watch.ts';
 
 /** A report from outside the person's time on the active trip is answered and not kept: it is nothing to mend. */
 export async function reportStatus(call: Call, tripId: string, body: StatusReportBody): Promise<TrackingStatus> {
@@ -29,7 +29,7 @@ export async function reportStatus(call: Call, tripId: string, body: StatusRepor
   });
   const { trip, own } = await reachTrip(call, tripId);
   const { state, description } = trackingStatus(
-    { ...factsOf(found(own), null), tripStopped: trip.status === 'stopped' },
+    { ...factsOf(found(own)), tripStopped: trip.status === 'stopped' },
     call.arrival.receivedAt,
   );
   return { userId: call.userId, tripId, state, description: say(call.language, description), updatedAt: toIso(at) };

@@ -1,8 +1,9 @@
-import { arrivalTimes, setOffWithoutPosition } from '@fleet/domain/eta';
+import { arrivalTimes, plannedDurationSec, setOffWithoutPosition } from '@fleet/domain/eta';
 import type { Point } from '@fleet/domain/geo';
 import { isStillToVisit } from '@fleet/domain/stop-order';
 import type { Instant } from '@fleet/domain/time';
-import type { RouteStop } from '../../repositories/deliveries.ts';
+import { routeStopsOf, type RouteStop } from '../../repositories/deliveries.ts';
+import { findRecord, updateRecord } from '../../repositories/records.ts';
 import type { Trail } from '../../repositories/trails.ts';
 import type { Call } from '../common/call.ts';
 import { inOrderOfRule } from '../deliveries/stop-changes.ts';
@@ -30,4 +31,17 @@ export async function legsThrough(
   const setOffAt = from ? arrival.receivedAt : setOffWithoutPosition(arrival.receivedAt, first.windowStart);
   const etas = arrivalTimes(setOffAt, legsSec);
   return open.map(({ id }, index) => ({ deliveryId: id, legSec: legsSec[index] ?? 0, etaAt: etas[index] ?? setOffAt }));
+}
+
+export const durationOf = (legs: readonly Leg[]): number => plannedDurationSec(legs.map(({ legSec }) => legSec));
+
+/** The plan follows every edit until Start, which freezes it. */
+export async function refreshPlannedDuration(
+  call: Call,
+  tripId: string | null,
+  from: Point | null = null,
+): Promise<void> {
+  if (tripId === null || (await findRecord(call, 'trips', tripId))?.status !== 'planned') return;
+  const legs = await legsThrough(call, await routeStopsOf(call, [tripId]), from);
+  await updateRecord(call, 'trips', tripId, { plannedDurationSec: durationOf(legs) });
 }

@@ -1,32 +1,17 @@
-import { plannedDurationSec } from '@fleet/domain/eta';
-import type { Point } from '@fleet/domain/geo';
 import { toIso } from '@fleet/domain/time';
 import type { PlanBody, PlanPreview, Trip, TripBody, TripChanges } from '@fleet/domain/wire/trips';
-import { routeStopsOf } from '../../repositories/deliveries.ts';
-import { findRecord, insertRecord, updateRecord } from '../../repositories/records.ts';
+import { livePulses } from '../../repositories/live-trails.ts';
+import { insertRecord, updateRecord } from '../../repositories/records.ts';
 import { newId } from '../../repositories/scope.ts';
-import { liveTrails, lockTrails } from '../../repositories/trails.ts';
+import { lockTrails } from '../../repositories/trails.ts';
 import { unfinishedTripsOn } from '../../repositories/trips.ts';
 import { reachTrip } from '../common/access.ts';
 import { inTransaction, once, type Call } from '../common/call.ts';
 import { Refusal } from '../common/refusal.ts';
-import { legsThrough, vanPosition, type Leg } from './etas.ts';
+import { durationOf, legsThrough, refreshPlannedDuration, vanPosition } from './etas.ts';
 import { checkAssignment, seat } from './trip-crew.ts';
 import { readTrip } from './trip-reading.ts';
 import { arrangeStops, deliveriesInOrder, releaseStops } from './trip-stops.ts';
-
-const durationOf = (legs: readonly Leg[]): number => plannedDurationSec(legs.map(({ legSec }) => legSec));
-
-/** The plan follows every edit until Start, which freezes it. */
-export async function refreshPlannedDuration(
-  call: Call,
-  tripId: string | null,
-  from: Point | null = null,
-): Promise<void> {
-  if (tripId === null || (await findRecord(call, 'trips', tripId))?.status !== 'planned') return;
-  const legs = await legsThrough(call, await routeStopsOf(call, [tripId]), from);
-  await updateRecord(call, 'trips', tripId, { plannedDurationSec: durationOf(legs) });
-}
 
 export async function planTrip(
   call: Call,
@@ -83,7 +68,7 @@ export function removeTrip(call: Call, id: string): Promise<void> {
 }
 
 export async function previewPlan(call: Call, plan: PlanBody): Promise<PlanPreview> {
-  const from = plan.tripId ? vanPosition(await liveTrails(call, plan.tripId)) : null;
+  const from = plan.tripId ? vanPosition(await livePulses(call, [plan.tripId])) : null;
   const stops = (await deliveriesInOrder(call, plan.deliveryIds)).map((stop) =>
     stop.tripId === plan.tripId ? stop : { ...stop, proofHeld: 0 as const },
   );

@@ -14,7 +14,7 @@ import { recordEvent } from '../common/history.ts';
 import { invalidField, Refusal, refuseIf } from '../common/refusal.ts';
 import { checkInFields, openOnly, settleTrip } from '../deliveries/stop-changes.ts';
 import { refuseIfBusy, unseatFormerHelper } from './trip-crew.ts';
-import { refreshPlannedDuration } from './trip-planning.ts';
+import { refreshPlannedDuration } from './etas.ts';
 import { readTrip } from './trip-reading.ts';
 
 async function takeCharge(call: Call, id: string): Promise<TripAndCrew> {

@@ -1,13 +1,9 @@
-import { MINUTE, SECOND, toIso } from '@fleet/domain/time';
-import type { Paged } from '@fleet/domain/wire/fields';
-import type { Notice, NoticeQuery } from '@fleet/domain/wire/overview';
-import { say } from '@fleet/domain/wording/say';
+import { MINUTE, SECOND } from '@fleet/domain/time';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { NoticeRow } from '../../database/tables.ts';
-import { claimDueNotices, listNotices, updateNotices } from '../../repositories/notices.ts';
-import type { Call, Db } from '../common/call.ts';
+import { claimDueNotices, updateNotices } from '../../repositories/notices.ts';
+import type { Db } from '../common/call.ts';
 import { groupBy } from '../common/group-by.ts';
-import { mapPage, pageOf, sliceOf } from '../common/paging.ts';
 import type { Notifier } from './notifier.ts';
 
 /** The waits before the three retries. */
@@ -15,28 +11,6 @@ const RETRY_AFTER_MS = [5 * SECOND, 30 * SECOND, 2 * MINUTE];
 const SEND_TIMEOUT_MS = 10 * SECOND;
 const LEASE_MS = MINUTE;
 export const NOTICES_A_ROUND = 200;
-
-export async function browseNotices(call: Call, query: NoticeQuery): Promise<Paged<Notice>> {
-  const slice = sliceOf(query, 'number');
-  const rows = await listNotices(
-    call,
-    { deliveryId: query.deliveryId, customerUserId: call.role === 'customer' ? call.userId : undefined },
-    slice,
-  );
-  return mapPage(
-    pageOf(rows, slice, () => 0),
-    ({ id, deliveryId, customerId, customerName, kind, address, sentAt, result }) => ({
-      id,
-      deliveryId,
-      customerId,
-      customerName,
-      kind,
-      sentAt: toIso(sentAt ?? 0),
-      result: result ?? 'failed',
-      description: say(call.language, { key: `notice.${kind}`, values: { address } }),
-    }),
-  );
-}
 
 async function isSent(notifier: Notifier, { customerId, kind, deliveryId }: NoticeRow): Promise<boolean> {
   const settled = new AbortController();
