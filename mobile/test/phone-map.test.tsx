@@ -1,20 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+// First, since it stands in for the map.
+import { mapCamera } from './support/native-views';
 import { canDrawMap } from '../src/components/map/map-support';
 import { MapStage } from '../src/components/map/MapStage';
 import '../src/locales';
-
-const mockCamera = { fitToCoordinates: jest.fn(), animateToRegion: jest.fn() };
-
-jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
-jest.mock('react-native-maps', () => {
-  const { createElement, useImperativeHandle } = require('react');
-  function PlatformMap({ ref, ...props }) {
-    useImperativeHandle(ref, () => mockCamera);
-    return createElement('PlatformMap', { ...props, testID: 'map' });
-  }
-  return { __esModule: true, default: PlatformMap, Marker: 'Marker', Circle: 'Circle', Polyline: 'Polyline' };
-});
 
 const van = (lat: number) => [
   { id: 'd', at: { lat, lon: -3 }, pair: 'van', shape: 'square', tone: 'green', label: 'Driver' },
@@ -36,9 +26,9 @@ test('a phone’s map keeps two people at one spot apart, and moves only when as
 
   screen.rerender(map(54, 0));
   expect(screen.getByLabelText('Driver').props.coordinate.latitude).toBe(54);
-  expect(mockCamera.fitToCoordinates).toHaveBeenCalledTimes(1);
+  expect(mapCamera.fitToCoordinates).toHaveBeenCalledTimes(1);
   screen.rerender(map(54, 1));
-  expect(mockCamera.fitToCoordinates).toHaveBeenCalledTimes(2);
+  expect(mapCamera.fitToCoordinates).toHaveBeenCalledTimes(2);
 });
 
 test('an Android build without a Google key draws no map', () => {

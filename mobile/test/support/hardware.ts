@@ -34,6 +34,9 @@ export class Hardware {
   trail: { task: string; options: any; live: boolean } | null = null;
   laterTasks = new Set<string>();
 
+  popUps = { granted: true, canAskAgain: true, channels: new Set<string>(), shown: [] as string[] };
+  pushToken: string | null = null;
+
   online = true;
   /** Decides each request's fate. It may also hold one back, or hold back its answer. */
   mishap: (request: SentRequest) => Mishap | null | Promise<Mishap | null> = () => null;

@@ -2,6 +2,7 @@ import { randomFillSync } from 'node:crypto';
 import { Platform } from 'react-native';
 import type { Hardware, Run } from './hardware';
 import { locationDouble } from './location-double';
+import { notificationsDouble } from './notifications-double';
 import { asyncStorageDouble, fileSystemDouble, secureStoreDouble } from './storage-doubles';
 
 const listening = <Listener>(listeners: Set<Listener>, listener: Listener) => {
@@ -27,16 +28,19 @@ const doublesFor = (phone: Hardware, run: Run) => ({
   'expo-location': locationDouble(phone, run),
   'expo-secure-store': secureStoreDouble(phone, run),
   'expo-task-manager': { defineTask: (name: string, task: any) => run.tasks.set(name, task) },
-  'react-native': {
-    Platform,
-    AppState: {
-      get currentState() {
-        return phone.onScreen ? 'active' : 'background';
-      },
-      addEventListener: (_: string, listener: any) => ({ remove: listening(run.screenListeners, listener) }),
-    },
-  },
+  'expo-notifications': notificationsDouble(phone),
 });
+
+const appStateDouble = (phone: Hardware, run: Run) => ({
+  get currentState() {
+    return phone.onScreen ? 'active' : 'background';
+  },
+  addEventListener: (_: string, listener: any) => ({ remove: listening(run.screenListeners, listener) }),
+});
+
+function plugIn(doubles: object) {
+  for (const [name, double] of Object.entries(doubles)) jest.doMock(name, () => double);
+}
 
 // These hold no state of the app's, and loading them for each launch would be slow.
 const SHARED_MODULES = ['axios', 'uuid', 'zustand', 'async-mutex', '../../src/locales'];
@@ -56,11 +60,20 @@ export type LaunchedApp = ReturnType<typeof loadApp>;
 
 /** A new process: the app's modules are loaded afresh, so only what they stored on the hardware is left. */
 export function launch(phone: Hardware, run: Run): LaunchedApp {
-  for (const [name, double] of Object.entries(doublesFor(phone, run))) jest.doMock(name, () => double);
+  plugIn({ ...doublesFor(phone, run), 'react-native': { Platform, AppState: appStateDouble(phone, run) } });
   for (const name of SHARED_MODULES) {
     if (!loaded.has(name)) loaded.set(name, jest.requireActual(name));
     jest.doMock(name, () => loaded.get(name));
   }
   jest.resetModules();
+  return loadApp();
+}
+
+/** With all of React Native, which is too slow to load afresh: a file has one such process. */
+export function launchForScreens(phone: Hardware, run: Run): LaunchedApp {
+  plugIn({
+    ...doublesFor(phone, run),
+    'react-native/Libraries/AppState/AppState': { default: appStateDouble(phone, run) },
+  });
   return loadApp();
 }

@@ -38,7 +38,10 @@ export class Phone extends Hardware {
   app!: LaunchedApp;
   private closeScreens = () => undefined as void;
 
-  constructor(readonly server: TestServer) {
+  constructor(
+    readonly server: TestServer,
+    private readonly start = launch,
+  ) {
     super();
     this.restartProcess();
   }
@@ -69,7 +72,7 @@ export class Phone extends Hardware {
     this.pickUp();
     this.run = new Run();
     this.launchedAt = this.server.now() - this.sleptMs;
-    this.app = launch(this, this.run);
+    this.app = this.start(this, this.run);
   }
 
   switchOff() {

@@ -41,13 +41,19 @@ const MADE_UP_ANSWERS = {
 export function installTransport(inHand: () => { phone: Hardware; run: Run }) {
   class PhoneRequest {
     status = 0;
+    responseType = '';
     responseText = '';
+    response: ArrayBuffer | undefined;
     onloadend = () => undefined;
     onerror = () => undefined;
     private method = '';
     private url = '';
     private headers: Record<string, string> = {};
     private answerHeaders: Record<string, string> = {};
+
+    abort() {
+      this.onloadend = this.onerror = () => undefined;
+    }
 
     open(method: string, url: string) {
       Object.assign(this, { method, url });
@@ -66,8 +72,8 @@ export function installTransport(inHand: () => { phone: Hardware; run: Run }) {
     send(body: string | TwoWayFormData | null) {
       const { phone, run } = inHand();
       this.travel(phone, body).then(
-        run.step(({ status, headers, text }) => {
-          Object.assign(this, { status, answerHeaders: headers, responseText: text });
+        run.step(({ status, headers, text, bytes }: any) => {
+          Object.assign(this, { status, answerHeaders: headers, responseText: text, response: bytes });
           this.onloadend();
         }),
         run.step(() => this.onerror()),
@@ -91,7 +97,9 @@ export function installTransport(inHand: () => { phone: Hardware; run: Run }) {
       if (mishap === 'portal' || mishap === 'server_error') return MADE_UP_ANSWERS[mishap]();
       const deliver = async () => {
         const answer = await fetch(url, { method, headers, body });
-        return { status: answer.status, headers: Object.fromEntries(answer.headers), text: await answer.text() };
+        const bytes = await answer.arrayBuffer();
+        const text = new TextDecoder().decode(bytes);
+        return { status: answer.status, headers: Object.fromEntries(answer.headers), text, bytes };
       };
       const [answer] = await Promise.all(mishap === 'repeat' ? [deliver(), deliver()] : [deliver()]);
       await phone.beforeAnswer(request);
