@@ -27,6 +27,8 @@ export function TypingBox({ label, icon, invalid, trailing, onBlur, onFocus, ...
       <TextInput
         {...input}
         aria-label={label}
+        // iOS lifts a field of several lines above the keyboard only if it grows instead of scrolling.
+        scrollEnabled={!input.multiline}
         aria-invalid={invalid}
         placeholderTextColor={useLook().paints.softInk}
         onFocus={(event) => {
