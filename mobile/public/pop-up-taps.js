@@ -1,4 +1,4 @@
-/* global clients, self */
+/* global clients */
 
 // Part of the service worker. Browsers on phones tell only the worker of a tap on a pop-up.
 

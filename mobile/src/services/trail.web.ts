@@ -1,8 +1,12 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { TrailListener, TrailNotice } from './location-types';
 import { watchReadings } from './readings';
-import { holdScreenAwake, letScreenSleep } from './wake-lock';
 
 export const TRAIL_RUNS_IN_BACKGROUND: boolean = false;
+
+const WAKE_TAG = 'trail';
+
+const letScreenSleep = (): Promise<void> => deactivateKeepAwake(WAKE_TAG).catch(() => undefined);
 
 let stopWatching: (() => void) | null = null;
 
@@ -14,7 +18,8 @@ export async function startTrail(_notice: TrailNotice, listener: TrailListener):
   stopWatching = watchReadings((reading) => void listener([reading]));
   stopEarlier?.();
   await letScreenSleep();
-  await holdScreenAwake();
+  // A browser may refuse, as in battery saving. Sharing goes on for as long as the screen stays on.
+  await activateKeepAwakeAsync(WAKE_TAG).catch(() => undefined);
 }
 
 export async function stopTrail(): Promise<void> {

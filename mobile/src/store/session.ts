@@ -2,8 +2,7 @@ import type { Language } from '@fleet/domain/statuses';
 import type { Profile, Session } from '@fleet/domain/wire/accounts';
 import { create } from 'zustand';
 import { speak } from '../locales';
-import { readCredentials, writeCredentials, type Credentials } from '../services/credentials';
-import { eraseSecret } from '../services/secret-slot';
+import { eraseCredentials, readCredentials, writeCredentials, type Credentials } from '../services/credentials';
 import { readServerAddress, writeServerAddress } from '../services/server-address';
 import { eraseAccount, readAccount, writeAccount, type Account } from './stored-account';
 
@@ -74,6 +73,6 @@ export async function keepLanguage(language: Language | null): Promise<void> {
 /** Forgets the token and the profile. The queue stays. */
 export async function endSession({ expired = false } = {}): Promise<void> {
   await eraseAccount();
-  await eraseSecret();
+  await eraseCredentials();
   show(null, expired);
 }

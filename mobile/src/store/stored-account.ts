@@ -1,5 +1,5 @@
 import type { Profile } from '@fleet/domain/wire/accounts';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { eraseValue, readValue, writeValue } from '../services/key-value';
 
 /** Who is signed in, and where. It holds no secret, so a locked phone can read it. */
 export interface Account extends Profile {
@@ -14,12 +14,8 @@ const ACCOUNT_KEY = 'fleet.account';
 export const ownerKeyOf = ({ server, user }: Account): string => `${server}|${user.id}`;
 
 /** Needs no React and no network, so a background run can ask. */
-export async function readAccount(): Promise<Account | null> {
-  const stored = await AsyncStorage.getItem(ACCOUNT_KEY);
-  return stored === null ? null : (JSON.parse(stored) as Account);
-}
+export const readAccount = (): Promise<Account | null> => readValue(ACCOUNT_KEY);
 
-export const writeAccount = (account: Account): Promise<void> =>
-  AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+export const writeAccount = (account: Account): Promise<void> => writeValue(ACCOUNT_KEY, account);
 
-export const eraseAccount = (): Promise<void> => AsyncStorage.removeItem(ACCOUNT_KEY);
+export const eraseAccount = (): Promise<void> => eraseValue(ACCOUNT_KEY);

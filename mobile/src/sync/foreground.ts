@@ -1,6 +1,6 @@
 import { SECOND } from '@fleet/domain/time';
-import { onLocationAccessChange, promptForLocation, readLocationAccess } from '../services/location-access';
-import type { LocationAccess, TrailNotice } from '../services/location-types';
+import { onLocationAccessChange } from '../services/location-access';
+import type { TrailNotice } from '../services/location-types';
 import { onConnectionChange } from '../services/network';
 import { onValueChangedElsewhere } from '../services/other-tabs';
 import { isOnScreen, onReturnToScreen } from '../services/screen-presence';
@@ -8,34 +8,17 @@ import { useSession } from '../store/session';
 import { ownerKeyOf, type Account } from '../store/stored-account';
 import { coalesced } from './coalesce';
 import { engineFor, releaseEngine } from './current-engine';
-import type { CrewEngine } from './engine';
 import { rootOf } from './queue/keys';
+import { promptWhenNeeded } from './request-location';
 import { attendSignOut } from './sign-out';
 import { reloadView } from './view/crew-view';
 
 const POLL_EVERY_MS = 15 * SECOND;
 const RETRY_CHECK_MS = SECOND;
 
-/** Prompts if the system still will, and answers with how things then stand. */
-export async function requestLocation(engine: CrewEngine): Promise<LocationAccess> {
-  if (!(await readLocationAccess()).permitted) await promptForLocation();
-  await engine.reload();
-  return readLocationAccess();
-}
-
 function every(intervalMs: number, work: () => unknown): () => void {
   const timer = setInterval(work, intervalMs);
   return () => clearInterval(timer);
-}
-
-/** A helper has no Start to tap, so their phone asks by itself, once, when it finds the trip under way. */
-function promptWhenNeeded(engine: CrewEngine): () => void {
-  const stopWatching = engine.state.subscribe(({ sharing }) => {
-    if (sharing.state !== 'fault' || sharing.problem !== 'not_asked' || !isOnScreen()) return;
-    stopWatching();
-    void requestLocation(engine);
-  });
-  return stopWatching;
 }
 
 /** Keeps the engine going while a crew member's screens are open. The notice is what Android shows while sharing. */

@@ -52,7 +52,6 @@ const loadApp = () => ({
   ...(require('../../src/sync/foreground') as typeof import('../../src/sync/foreground')),
   ...(require('../../src/sync/sign-out') as typeof import('../../src/sync/sign-out')),
   ...(require('../../src/sync/waiting-items') as typeof import('../../src/sync/waiting-items')),
-  ...(require('../../src/api/expiry') as typeof import('../../src/api/expiry')),
   ...(require('../../src/store/session') as typeof import('../../src/store/session')),
   ...(require('../../src/store/crew') as typeof import('../../src/store/crew')),
 });

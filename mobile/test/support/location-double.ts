@@ -5,7 +5,7 @@ const isAndroid = Platform.OS === 'android';
 const isGranted = ({ permission }: Hardware) => permission === 'precise' || permission === 'approximate';
 
 /** Android stamps it with the satellites' time. iOS uses the phone's, with a fraction, and -1 for no speed. */
-export function positionOf(phone: Hardware) {
+function positionOf(phone: Hardware) {
   const { lat, lon, accuracyM } = phone.position;
   const accuracy = phone.permission === 'approximate' ? 2000 : accuracyM;
   return {

@@ -3,9 +3,8 @@ import { AppState } from 'react-native';
 import { onTokenExpired } from '../../api/expiry';
 import { dropQuestion } from '../../components/Question';
 import { forgetAddress } from '../../services/browser-tab';
-import { readCredentials } from '../../services/credentials';
+import { onCredentialsChangedElsewhere, readCredentials } from '../../services/credentials';
 import { onConnectionChange } from '../../services/network';
-import { onSecretChangedElsewhere } from '../../services/secret-slot';
 import { restoreSession, useSession, type SessionStanding } from '../../store/session';
 import { ownerKeyOf } from '../../store/stored-account';
 import { serverCache } from '../data';
@@ -44,7 +43,7 @@ export function followSession(): () => void {
     useSession.subscribe(clearBetweenAccounts),
     onTokenExpired((token) => void expireSession(token)),
     onConnectionChange((connected) => connected && void refreshProfile()),
-    onSecretChangedElsewhere(() => void followOtherTab()),
+    onCredentialsChangedElsewhere(() => void followOtherTab()),
   ];
   void resume();
   return () => stops.forEach((stop) => stop());

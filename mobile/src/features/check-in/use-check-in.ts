@@ -7,7 +7,7 @@ import { within } from '../../services/time-limit';
 import { useCrew } from '../../store/crew';
 import type { StopRef } from '../../sync/crew-actions';
 import type { CrewEngine } from '../../sync/engine';
-import { requestLocation } from '../../sync/foreground';
+import { requestLocation } from '../../sync/request-location';
 import { useCrewWork } from '../crew-trips/use-crew-work';
 import { stopAt } from '../crew-trips/use-schedule';
 import { knownReadings } from './own-position';

@@ -7,7 +7,7 @@ import { takeFreshReading } from '../../services/readings';
 import { within } from '../../services/time-limit';
 import { useCrew } from '../../store/crew';
 import type { CrewEngine } from '../../sync/engine';
-import { requestLocation } from '../../sync/foreground';
+import { requestLocation } from '../../sync/request-location';
 import { barsTheStart, LocationTrouble } from '../sharing/LocationTrouble';
 import type { CrewWork } from './use-crew-work';
 import { useDrives } from './use-schedule';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
 import { CAN_OPEN_SETTINGS, openLocationSettings } from '../../services/location-access';
 import type { LocationAccess, LocationProblem } from '../../services/location-types';
-import { requestLocation } from '../../sync/foreground';
+import { requestLocation } from '../../sync/request-location';
 import { useCrewWork } from '../crew-trips/use-crew-work';
 
 type SharingProblem = LocationProblem | 'not_started';

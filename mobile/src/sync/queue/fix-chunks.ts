@@ -4,11 +4,12 @@ import type { Account } from '../../store/stored-account';
 import type { FixRow } from './fix-rows';
 import { countFixes, CREW_ROOT, placeAfter, slotKey, slotsIn, type Slot } from './keys';
 import { listSlots } from './items';
-import { thinOldFixes, withStorageLock } from './room';
+import { thinOldFixes } from './room';
+import { withStorageLock } from './storage-lock';
 
 const FIXES_A_CHUNK = 100;
 /** About 2.3 MB of the 6 that Android allows, and four days of a parked van. */
-export const MOST_FIXES_KEPT = 25_000;
+const MOST_FIXES_KEPT = 25_000;
 
 /** A chunk never changes under its key, so an upload erases only what it sent. A longer one replaces it. */
 async function append(owner: Account, tripId: string, rows: readonly FixRow[]): Promise<void> {

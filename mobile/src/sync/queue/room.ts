@@ -1,21 +1,15 @@
 import { eraseValue, isOutOfSpace, keysUnder, readValue, writeValue } from '../../services/key-value';
-import { withLock } from '../../services/lock';
 import type { FixRow } from './fix-rows';
 import { CREW_ROOT, slotsIn, withFixCount } from './keys';
 
 /** Nothing was saved, so nothing may be shown as done. */
 export class NotSaved extends Error {
   override readonly name = 'NotSaved';
-  readonly outOfSpace: boolean;
 
   constructor(cause: unknown) {
     super('The phone could not save this', { cause });
-    this.outOfSpace = isOutOfSpace(cause);
   }
 }
-
-/** One lock for everybody's entries, since they share the phone's space. It is never held across a request. */
-export const withStorageLock = <Result>(work: () => Promise<Result>): Promise<Result> => withLock(CREW_ROOT, work);
 
 /** Drops every other fix from the older half of the chunks. False when there is none left to drop. */
 export async function thinOldFixes(): Promise<boolean> {

@@ -4,7 +4,8 @@ import type { DeviceReading } from '../../services/location-types';
 import type { StatusReport } from '../../store/queue-items';
 import type { Account } from '../../store/stored-account';
 import { rootOf } from '../queue/keys';
-import { withStorageLock, writeMakingRoom } from '../queue/room';
+import { writeMakingRoom } from '../queue/room';
+import { withStorageLock } from '../queue/storage-lock';
 
 /** What the tracker knows. It is stored, since a background runtime is dropped between tasks. */
 export interface TrackerMemory {

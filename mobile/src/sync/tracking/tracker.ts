@@ -13,7 +13,7 @@ import type { CrewContext } from '../context';
 import { enqueue } from '../queue/enqueue';
 import { queueFixes } from '../queue/fix-chunks';
 import { toFixRow } from '../queue/fix-rows';
-import { withStorageLock } from '../queue/room';
+import { withStorageLock } from '../queue/storage-lock';
 import { activeTripIn, recountPositions } from '../view/crew-view';
 import { memoryFor, recall, remember, trackerKeyOf, type TrackerMemory } from './memory';
 import { pickFixes } from './pick-fixes';

@@ -7,12 +7,12 @@ import { callAsOwner, type CrewContext } from '../context';
 import { eraseFixBatch, readFixBatch, type FixBatch } from '../queue/fix-chunks';
 import { toFixBody } from '../queue/fix-rows';
 import { listSlots, readItems, type StoredItem } from '../queue/items';
-import { withStorageLock } from '../queue/room';
+import { withStorageLock } from '../queue/storage-lock';
 import { activeTripIn, recountPositions } from '../view/crew-view';
 import { isVerdict } from './retry';
 import { sendItem } from './send-item';
 
-export interface DrainHooks {
+interface DrainHooks {
   onSending(): void;
   /** The server has changed, or knows something that the stored schedule does not. */
   onNews(): void;

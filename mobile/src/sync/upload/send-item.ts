@@ -5,7 +5,7 @@ import { isUnsent, type ItemProgress, type QueueItem } from '../../store/queue-i
 import type { Account } from '../../store/stored-account';
 import { callAsOwner, type CrewContext } from '../context';
 import { amendItem, eraseItem, listSlots, readItems, signatureFileOf, type StoredItem } from '../queue/items';
-import { withStorageLock } from '../queue/room';
+import { withStorageLock } from '../queue/storage-lock';
 import { showStored } from '../view/crew-view';
 import { requestFor } from './requests';
 import { isVerdict } from './retry';

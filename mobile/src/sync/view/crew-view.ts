@@ -9,7 +9,7 @@ import { movedSince, presentSkew } from '../clock/spells';
 import type { CrewContext } from '../context';
 import { listSlots, readItems } from '../queue/items';
 import { countFixes, rootOf } from '../queue/keys';
-import { withStorageLock } from '../queue/room';
+import { withStorageLock } from '../queue/storage-lock';
 import { applyItem } from './apply-item';
 
 export interface StoredSchedule {

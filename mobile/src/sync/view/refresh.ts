@@ -6,7 +6,8 @@ import type { Account } from '../../store/stored-account';
 import { lookAtClock } from '../clock/clock-log';
 import { callAsOwner, type CrewContext } from '../context';
 import { amendItem, eraseItem, listSlots, readItems, type StoredItem } from '../queue/items';
-import { withStorageLock, writeMakingRoom } from '../queue/room';
+import { writeMakingRoom } from '../queue/room';
+import { withStorageLock } from '../queue/storage-lock';
 import { scheduleKeyOf, showStored, type StoredSchedule } from './crew-view';
 
 const REFRESH_TIMEOUT_MS = 12 * SECOND;
