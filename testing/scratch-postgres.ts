@@ -8,11 +8,11 @@ async function administer(serverUrl: string, statement: string): Promise<void> {
 }
 
 /** An empty database on the PostgreSQL that TEST_POSTGRES_URL names. */
-export async function scratchPostgres(): Promise<{ url: string; drop: () => Promise<void> }> {
+export async function scratchPostgres(options = ''): Promise<{ url: string; drop: () => Promise<void> }> {
   const serverUrl = process.env.TEST_POSTGRES_URL;
   if (!serverUrl) throw new Error('TEST_POSTGRES_URL is not set. Run this under scripts/with-postgres.mjs');
   const name = `fleet_${randomUUID().replaceAll('-', '')}`;
-  await administer(serverUrl, `create database ${name}`);
+  await administer(serverUrl, `create database ${name} ${options}`);
   return {
     url: new URL(name, serverUrl).href,
     drop: () => administer(serverUrl, `drop database ${name} with (force)`),

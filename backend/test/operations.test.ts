@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { once } from 'node:events';
-import { copyFileSync, rmSync, statSync } from 'node:fs';
+import { copyFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
@@ -63,6 +63,25 @@ describe.skipIf(onPostgres)('the command, on the embedded database', () => {
     expect(failures.map(({ output }) => output.trim().split('\n').length)).toEqual([1, 1, 1]);
     expect((await runCommand(['--version'])).output).toMatch(/^\d+\.\d+\.\d+\n$/);
     expect((await runCommand(['--help'])).output).toContain('move-to URL');
+  });
+
+  test('a database that cannot be opened, or a backup that cannot be written, is named in one line', async () => {
+    const folder = scratchFolder();
+    writeFileSync(join(folder, 'fleet.db'), 'This is a shopping list, and no database');
+    const failures = [
+      await runCommand([], { DATA_DIR: folder }),
+      await runCommand([], { DATA_DIR: join(folder, 'fleet.db') }),
+      await runCommand([], { DATABASE_URL: 'postgres://fleet:top#secret@127.0.0.1/fleet' }),
+      await runCommand(['backup', join(folder, 'missing/copy.db')], { DATA_DIR: folder }),
+    ];
+    expect(failures.map(({ output }) => output)).toEqual(
+      [
+        /^.*fleet.db, in DATA_DIR: file is not a database\n$/,
+        /^.*in DATA_DIR: .*\n$/,
+        /^(?!.*secret).*Percent-encode.*\n$/,
+        /^.*no folder .*missing.*\n$/,
+      ].map((pattern) => expect.stringMatching(pattern)),
+    );
   });
 
   test('the in-memory stand-in serves reports and forgets everything', async () => {

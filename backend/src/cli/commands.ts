@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { backUp } from '../database/backup.ts';
 import type { DatabaseAddress } from '../database/connect.ts';
 import type { Db } from '../database/engine.ts';
@@ -14,7 +15,8 @@ interface Command {
 }
 
 function embeddedFile(address: DatabaseAddress): string {
-  if (address.kind !== 'file')
+  if (address.kind === 'memory') throw new Error('No command can reach a database in memory. Unset DATABASE_URL.');
+  if (address.kind === 'postgres')
     throw new Error('This command is for the embedded database, and DATABASE_URL is set. For PostgreSQL, use pg_dump.');
   if (!existsSync(address.path)) throw new Error(`There is no database at ${address.path}. Check DATA_DIR.`);
   return address.path;
@@ -31,6 +33,7 @@ export const COMMANDS: Record<string, Command> = {
     summary: 'copy the embedded database, also while the server runs',
     run(address, file) {
       if (existsSync(file)) throw new Error(`${file} exists already. Name a new file.`);
+      if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}. Create it first.`);
       backUp(embeddedFile(address), file);
       console.log(`Backed up to ${file}`);
     },

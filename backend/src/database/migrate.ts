@@ -13,7 +13,7 @@ export async function migrate(db: Db): Promise<void> {
     await sql`create table if not exists migrations (version integer primary key)`.execute(tx);
     const { rows: applied } = await sql`select version from migrations`.execute(tx);
     if (applied.length > MIGRATIONS.length) {
-      throw new Error('This database was written by a newer fleet-tracking. Upgrade, or restore an older backup.');
+      throw new Error('it was written by a newer fleet-tracking. Upgrade, or restore an older backup.');
     }
     for (const [index, up] of MIGRATIONS.entries()) {
       if (index < applied.length) continue;

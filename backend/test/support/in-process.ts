@@ -17,8 +17,8 @@ export function scratchFolder() {
   return folder;
 }
 
-export async function emptyPostgres() {
-  const { url, drop } = await scratchPostgres();
+export async function emptyPostgres(options?: string) {
+  const { url, drop } = await scratchPostgres(options);
   onTestFinished(drop);
   return url;
 }
