@@ -1,48 +1,49 @@
-import { connect, createServer, type AddressInfo } from 'node:net';
-import { once } from 'node:events';
+import { MINUTE } from '@fleet/domain/time';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { launchPostgres } from '../../scripts/lib/postgres.mjs';
 import { DEPOT, foundCompany } from '../../testing/company.ts';
 import { Person } from '../../testing/person.ts';
 import { noticeKinds, onPostgres, ownServer, runCommand, SOON, verdictOf } from './support/fleet.ts';
 import { emptyPostgres } from './support/in-process.ts';
 
-/** A relay in front of PostgreSQL, whose outage cuts every connection as a restart does. */
-async function relayTo(databaseUrl) {
-  const { hostname, port } = new URL(databaseUrl);
-  const sockets = new Set<any>();
-  const relay = createServer((client) => {
-    const upstream = connect(Number(port), hostname);
-    for (const socket of [client, upstream]) sockets.add(socket.on('error', () => socket.destroy()));
-    client.pipe(upstream).pipe(client);
-  });
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
-  const ownPort = (relay.address() as AddressInfo).port;
-  const cut = () => {
-    relay.close();
-    for (const socket of sockets) socket.destroy();
-  };
-  onTestFinished(cut);
-  return {
-    url: databaseUrl.replace(`:${port}/`, `:${ownPort}/`),
-    cut,
-    mend: () => once(relay.listen(ownPort, '127.0.0.1'), 'listening'),
-  };
-}
-
 describe.runIf(onPostgres)('PostgreSQL', () => {
-  test('the server answers 503 while the database is away, and recovers by itself', async () => {
-    const relay = await relayTo(await emptyPostgres());
-    const server = await ownServer({ databaseUrl: relay.url });
-    const company = await foundCompany(server);
-    const { stops, driver } = await company.activeTrip();
-    relay.cut();
-    expect([verdictOf(await driver.checkIn(stops[0])), verdictOf(await driver.call('GET', '/health'))]).toEqual([
-      '503 unavailable',
-      '503 unavailable',
+  // An immediate stop is a crash: PostgreSQL comes back from its log.
+  test.each(['fast', 'immediate'])(
+    'after a %s stop the server answers 503, and recovers by itself with nothing lost',
+    async (mode) => {
+      const postgres = await launchPostgres();
+      onTestFinished(postgres.remove);
+      const server = await ownServer({ databaseUrl: postgres.url });
+      const company = await foundCompany(server);
+      const { trip, stops, driver } = await company.activeTrip();
+      await driver.sendFixes(trip, [DEPOT]);
+      postgres.stop(mode);
+      const answers = [
+        await driver.checkIn(stops[0]),
+        await driver.sendFixes(trip, [DEPOT]),
+        await driver.call('GET', '/health'),
+      ];
+      expect(answers.map(verdictOf)).toEqual(Array(3).fill('503 unavailable'));
+      postgres.start();
+      await driver.deliver(stops[0]);
+      expect((await driver.get(`/trips/${trip.id}/track`)).crew[0].fixes).toHaveLength(1);
+      // Past the lease of any notice that was in hand at the stop.
+      await server.advanceClock(2 * MINUTE);
+      await expect
+        .poll(() => noticeKinds(company, stops[0]), SOON)
+        .toEqual(['assigned', 'en_route', 'arrived', 'delivered']);
+    },
+  );
+
+  test('a database that is missing, or cannot hold every name, is refused at the start', async () => {
+    const url = await emptyPostgres("encoding 'LATIN1' locale 'C' template template0");
+    expect([
+      await runCommand([], { DATABASE_URL: url }),
+      await runCommand([], { DATABASE_URL: `${url}_missing` }),
+    ]).toMatchObject([
+      { code: 1, output: expect.stringMatching(/Cannot use PostgreSQL: .* LATIN1.* UTF8/) },
+      { code: 1, output: expect.stringMatching(/Cannot use PostgreSQL: .* does not exist/) },
     ]);
-    await relay.mend();
-    await driver.deliver(stops[0]);
-    await expect.poll(() => noticeKinds(company, stops[0]), SOON).toContain('delivered');
   });
 
   test('move-to copies a stopped embedded database whole, once', async () => {

@@ -32,7 +32,7 @@ function unprivilegedUser() {
 }
 
 /** A throw-away PostgreSQL with stock settings on a free loopback port. It ends, and is deleted, with this process. */
-export async function startPostgres() {
+export async function launchPostgres() {
   if (!findInitdb() && canInstallDebianPackages()) await installDebianPackage('postgresql');
   if (!findInitdb()) throw new Error('PostgreSQL was not found. Install it, so that initdb is on PATH');
 
@@ -41,10 +41,11 @@ export async function startPostgres() {
   if (owner) chownSync(folder, owner.uid, owner.gid);
   const pg = (program, ...args) =>
     execFileSync(join(dirname(findInitdb()), program), ['-D', 'data', ...args], { cwd: folder, ...owner });
-  process.on('exit', () => {
+  const remove = () => {
     if (existsSync(join(folder, 'data/postmaster.pid'))) pg('pg_ctl', '--mode=immediate', 'stop');
     rmSync(folder, { recursive: true, force: true });
-  });
+  };
+  process.on('exit', remove);
 
   writeFileSync(join(folder, 'password'), password, { mode: 0o644 });
   pg(
@@ -56,6 +57,10 @@ export async function startPostgres() {
     '--no-locale',
     '--no-sync',
   );
-  pg('pg_ctl', '--log=log', '--wait', '-o', `-h 127.0.0.1 -p ${port} -k ${folder}`, 'start');
-  return `postgres://fleet:${password}@127.0.0.1:${port}/postgres`;
+  const start = () => pg('pg_ctl', '--log=log', '--wait', '-o', `-h 127.0.0.1 -p ${port} -k ${folder}`, 'start');
+  const stop = (mode) => pg('pg_ctl', `--mode=${mode}`, 'stop');
+  start();
+  return { url: `postgres://fleet:${password}@127.0.0.1:${port}/postgres`, start, stop, remove };
 }
+
+export const startPostgres = async () => (await launchPostgres()).url;
