@@ -47,6 +47,8 @@ test('a new driver joins, pauses and cancels a stop by keyboard alone, on a shor
 
   await press(phone, stopRow(phone, stops[0]));
   await press(phone, button(phone, 'Cancel delivery'));
+  await button(phone, 'Confirm cancellation').press('Enter');
+  await expect(words(phone, 'Use at least 10 characters')).toBeInViewport({ ratio: 1 });
   await press(phone, page.getByRole('radio', { name: 'Damaged' }), 'Space');
   await typeInto(phone, 'Note', 'Two crates are crushed');
   await press(phone, button(phone, 'Confirm cancellation'));

@@ -84,7 +84,7 @@ export function Dialog({ children, footer, ...overlay }: OverlayProps): ReactEle
         <Words kind="headline" role="heading" aria-level={2}>
           {overlay.title}
         </Words>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={sheet.spaced}>
+        <ScrollView keyboardShouldPersistTaps="handled" style={sheet.outset} contentContainerStyle={sheet.spaced}>
           {children}
         </ScrollView>
         <Inline gap="snug" align="stretch">
@@ -113,5 +113,7 @@ const useSheet = sheetByLook(({ paints }) => ({
   head: { padding: gaps.snug, paddingLeft: gaps.gutter },
   rest: { flex: 1 },
   body: { gap: gaps.snug, padding: gaps.gutter, paddingTop: gaps.hair },
-  spaced: { gap: gaps.snug },
+  // Room for a field's focus ring, which the scroll view would clip.
+  outset: { margin: -gaps.hair },
+  spaced: { gap: gaps.snug, padding: gaps.hair },
 }));

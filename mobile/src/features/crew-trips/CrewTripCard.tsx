@@ -2,7 +2,7 @@ import { isStillToVisit, nextStopOf } from '@fleet/domain/stop-order';
 import type { Trip } from '@fleet/domain/wire/trips';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Fact, Hairline, IconSquare, Inline, ProgressBar, TaggedTitle, Words } from '../../components';
+import { Card, Column, Fact, IconSquare, Inline, ProgressBar, TaggedTitle, Words } from '../../components';
 import { useFormats } from '../format';
 import { TripPill } from '../status';
 import { useCrewmate } from './use-schedule';
@@ -45,10 +45,7 @@ export function CrewTripCard({ trip, onPress, children }: CrewTripCardProps): Re
         {children}
       </Inline>
       {onPress && next && (
-        <>
-          <Hairline />
-          <Fact icon="location-outline" label={t('crew.stop.next', { name: next.customerName })} value={next.address} />
-        </>
+        <Fact icon="location-outline" label={t('crew.stop.next', { name: next.customerName })} value={next.address} />
       )}
     </Card>
   );

@@ -9,11 +9,14 @@ import { useOutlook } from './use-outlook';
 
 export function OwnDeliveryCard({ delivery, onPress }: { delivery: Delivery; onPress: () => void }): ReactElement {
   const outlook = useOutlook(delivery);
-  const span = useFormats().window(delivery.windowStart, delivery.windowEnd);
+  const formats = useFormats();
+  const span = formats.window(delivery.windowStart, delivery.windowEnd);
+  // The pill already says "Delivered".
+  const title = delivery.deliveredAt === null ? outlook : formats.dayAndTime(delivery.deliveredAt);
   return (
     <Card onPress={onPress}>
       <TaggedTitle kind="heading" tag={<DeliveryPill status={delivery.status} />}>
-        {outlook}
+        {title}
       </TaggedTitle>
       {!isFinal(delivery.status) && <DeliveryProgress status={delivery.status} brief />}
       <Fact icon="location-outline" value={delivery.address} />

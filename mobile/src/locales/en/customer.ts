@@ -8,9 +8,9 @@ export const customerEn = {
   outlook: {
     waiting: 'Waiting to be scheduled',
     rescheduling: 'Being rescheduled',
-    eta: 'ETA {{time}}',
+    eta: 'ETA · {{time}}',
     arrived: 'The crew is at your address',
-    delivered: 'Delivered {{time}}',
+    delivered: 'Delivered · {{time}}',
     cancelled: 'This delivery will not come',
   },
 };

@@ -13,7 +13,7 @@ export const trackingEn = {
   browser: 'Keep this page open to share. The screen stays awake.',
   problem: {
     gps_off: 'GPS is off. Turn on location on this device',
-    not_asked: 'This app has not been allowed your location yet',
+    not_asked: 'Sharing and check-in need your location',
     denied: 'Location permission is denied',
     approximate: 'Only approximate location is allowed. Turn on precise location',
     insecure:

@@ -10,9 +10,9 @@ export const customerEs: typeof customerEn = {
   outlook: {
     waiting: 'Pendiente de programar',
     rescheduling: 'Se está reprogramando',
-    eta: 'Llegada prevista: {{time}}',
+    eta: 'Prevista · {{time}}',
     arrived: 'El equipo está en tu dirección',
-    delivered: 'Entregada: {{time}}',
+    delivered: 'Entregada · {{time}}',
     cancelled: 'Esta entrega no llegará',
   },
 };

@@ -15,7 +15,7 @@ export const trackingEs: typeof trackingEn = {
   browser: 'Deja esta página abierta para compartir. La pantalla no se apaga.',
   problem: {
     gps_off: 'El GPS está apagado. Activa la ubicación en este dispositivo',
-    not_asked: 'Aún no has permitido que esta aplicación use tu ubicación',
+    not_asked: 'Para compartir y registrar llegadas hace falta tu ubicación',
     denied: 'El permiso de ubicación está denegado',
     approximate: 'Solo se permite la ubicación aproximada. Activa la ubicación precisa',
     insecure: 'Esta página no usa HTTPS y el navegador oculta tu ubicación. Pide la dirección segura a tu coordinador',
