@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { gaps, useLook } from '../theme';
 
@@ -6,6 +6,7 @@ interface FlowProps extends ViewProps {
   gap?: keyof typeof gaps;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 const GROWING = { flex: 1, minWidth: 0 };

@@ -72,8 +72,6 @@ export const useBoxSheet = sheetByLook(({ paints, tones }) => ({
     // The box shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
-    // A browser that scrolls to the field then brings its error into view too.
-    ...{ scrollMarginBottom: extents.target },
   },
   alone: { marginRight: gaps.tight },
   tall: { minHeight: 96, textAlignVertical: 'top' },

@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import type { View } from 'react-native';
 import { Column } from '../Layout';
 import { Words } from '../Words';
+import { bringIntoView } from './bring-into-view';
 
 export interface BoundFieldProps<Values extends FieldValues, Output> {
   form: { control: Control<Values, unknown, Output>; submit: () => void };
@@ -22,8 +24,12 @@ interface FieldFrameProps {
 
 /** A label over a control, and its error or hint under it. */
 export function FieldFrame({ label, hint, error, grow, children }: FieldFrameProps): ReactElement {
+  const frame = useRef<View>(null);
+  useEffect(() => {
+    if (error) bringIntoView(frame.current);
+  }, [error]);
   return (
-    <Column gap="hair" grow={grow}>
+    <Column ref={frame} gap="hair" grow={grow}>
       <Words kind="label">{label}</Words>
       {children}
       {error ? (

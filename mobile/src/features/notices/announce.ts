@@ -20,7 +20,7 @@ const MOST_POP_UPS = 5;
 // The timer and the background check can overlap.
 const announcing = new Mutex();
 
-export const hearsNotices = (role: Role): boolean => role === 'customer' || role === 'dispatcher';
+const hearsNotices = (role: Role): boolean => role === 'customer' || role === 'dispatcher';
 
 function popUpsFor(notices: Notice[], role: Role): PopUp[] {
   if (notices.length > MOST_POP_UPS) {

@@ -6,7 +6,7 @@ export interface Statement {
   value: string;
 }
 
-export interface SheetContent {
+interface SheetContent {
   language: string;
   company: string;
   title: string;
