@@ -13,7 +13,6 @@ export { Icon, IconSquare, type Glyph } from './Icon';
 export { Column, Hairline, Inline } from './Layout';
 export { Notice } from './Notice';
 export { Page } from './Page';
-export { PickerBox } from './PickerBox';
 export { PickerSheet } from './PickerSheet';
 export { Pill } from './Pill';
 export { ProgressBar, ProgressPanel } from './Progress';

@@ -96,6 +96,9 @@ export interface MapSurfaceProps {
 
 export const CLOSEST_ZOOM = 19;
 
+/** What the zoom buttons cover, at the top right. */
+export const CONTROLS_CORNER = { width: 58, height: 148 };
+
 /** Room around what is fitted, for captions and the controls. */
 export const fitInsets = (mapWidth: number): Record<'top' | 'right' | 'bottom' | 'left', number> =>
   mapWidth > 560 ? { top: 84, right: 160, bottom: 56, left: 160 } : { top: 72, right: 104, bottom: 44, left: 52 };

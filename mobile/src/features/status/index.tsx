@@ -20,7 +20,7 @@ const tripGlyphs: Record<TripStatus, Glyph> = {
   stopped: 'flag-outline',
 };
 
-export const trackingGlyphs: Record<TrackingState, Glyph> = {
+const trackingGlyphs: Record<TrackingState, Glyph> = {
   online: 'radio-outline',
   stale: 'hourglass-outline',
   offline: 'cloud-offline-outline',
