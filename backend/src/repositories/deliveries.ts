@@ -1,5 +1,6 @@
 import type { DeliveryStatus } from '@fleet/domain/statuses';
 import type { Instant } from '@fleet/domain/time';
+import { MAX_STOPS } from '@fleet/domain/trip';
 import type { SelectQueryBuilder } from 'kysely';
 import type { DeliveryRow, Tables } from '../database/tables.ts';
 import { contains, sliced, type Slice } from './lists.ts';
@@ -79,12 +80,13 @@ export function listDeliveries(
 const ROUTE_COLUMNS = ['id', 'tripId', 'stopOrder', 'lat', 'lon', 'windowStart', 'status', 'proofHeld'] as const;
 export type RouteStop = Pick<DeliveryRow, (typeof ROUTE_COLUMNS)[number]>;
 
-/** As little of these trips' stops as a route needs, in order. */
-export function routeStopsOf(scope: Scope, tripIds: readonly string[]): Promise<RouteStop[]> {
+/** As little of these trips' stops as a route needs, in order, and no further than `lastOrder`. */
+export function routeStopsOf(scope: Scope, tripIds: readonly string[], lastOrder = MAX_STOPS): Promise<RouteStop[]> {
   return scope.db
     .selectFrom('deliveries')
     .select(ROUTE_COLUMNS)
     .where(isAmong(scope.db, 'tripId', tripIds))
+    .where('stopOrder', '<=', lastOrder)
     .where(belongsTo(scope, 'deliveries'))
     .orderBy('tripId')
     .orderBy('stopOrder')

@@ -16,12 +16,12 @@ import { openOnly } from './stop-changes.ts';
 
 async function etasOf(call: Call, rows: readonly DeliveryRecord[]): Promise<Map<string, Instant>> {
   const etas = new Map<string, Instant>();
-  const tripIds = [
-    ...new Set(openOnly(rows).flatMap(({ tripId, leftAt }) => (tripId !== null && leftAt === null ? [tripId] : []))),
-  ];
+  const awaited = openOnly(rows).filter(({ leftAt }) => leftAt === null);
+  const tripIds = [...new Set(awaited.flatMap(({ tripId }) => tripId ?? []))];
   if (tripIds.length === 0) return etas;
   const crews = groupBy(await livePulses(call, tripIds), ({ tripId }): string | null => tripId);
-  for (const [tripId, stops] of groupBy(await routeStopsOf(call, tripIds), ({ tripId }) => tripId)) {
+  const lastOrder = Math.max(...awaited.map(({ stopOrder }) => stopOrder ?? 0));
+  for (const [tripId, stops] of groupBy(await routeStopsOf(call, tripIds, lastOrder), ({ tripId }) => tripId)) {
     for (const leg of await legsThrough(call, stops, vanPosition(crews.get(tripId) ?? [])))
       etas.set(leg.deliveryId, leg.etaAt);
   }
