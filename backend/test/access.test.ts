@@ -17,12 +17,14 @@ beforeAll(async () => {
   ];
 });
 
-test('every route but the few open ones needs a session', async () => {
+test('every route but the few open ones needs a session, as the OpenAPI document says', async () => {
   const stranger = new Caller(fleet.server, 'not.a.token');
   const open = [];
   for (const [path, methods] of Object.entries((await stranger.get('/openapi.json')).paths)) {
-    for (const method of Object.keys(methods)) {
-      if ((await stranger.call(method.toUpperCase(), path.replace(/\{\w+\}/g, 'x'))).status !== 401) open.push(path);
+    for (const [method, { security }] of Object.entries<any>(methods)) {
+      const { status } = await stranger.call(method.toUpperCase(), path.replace(/\{\w+\}/g, 'x'));
+      expect(security.length > 0, path).toBe(status === 401);
+      if (status !== 401) open.push(path);
     }
   }
   expect(open.sort()).toEqual([

@@ -1,16 +1,16 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
 import { MINUTE } from '@fleet/domain/time';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { tooManyAttempts } from '../services/accounts/attempt-limits.ts';
 import { Refusal } from '../services/common/refusal.ts';
 import { accountRoutes } from './accounts.ts';
 import { deliveryRoutes } from './deliveries.ts';
 import { answerError, validatorOf } from './errors.ts';
 import { guardRoutes } from './guards.ts';
+import { describeRoutes } from './openapi.ts';
 import { overviewRoutes } from './overview.ts';
 import type { Api, Parts } from './parts.ts';
 import { peopleRoutes } from './people.ts';
@@ -52,14 +52,7 @@ async function serveApi(api: Api, parts: Parts): Promise<void> {
     errorResponseBuilder: (_, { ttl }) => tooManyAttempts(ttl),
   });
   await api.register(compress, { encodings: ['gzip'], zlibOptions: { level: 3 }, globalDecompression: false });
-  await api.register(swagger, {
-    transform: jsonSchemaTransform,
-    openapi: {
-      info: { title: 'Distribution Fleet Tracking', version: parts.version },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
-      security: [{ session: [] }],
-    },
-  });
+  await describeRoutes(api, parts.version);
   for (const routes of ROUTES) await routes(api, parts);
 }
 

@@ -12,12 +12,8 @@ import { CREW, DISPATCHERS, EVERY_ROLE } from './guards.ts';
 import { params, type Api } from './parts.ts';
 
 const JSON_FIELDS = new Set(['pointCount', 'lat', 'lon', 'strokes']);
-const proofForm = proofBody.extend({
-  signature: z
-    .custom<Buffer>((value) => Buffer.isBuffer(value))
-    .optional()
-    .meta({ type: 'string', format: 'binary' }),
-});
+const pngFile = z.custom<Buffer>((value) => Buffer.isBuffer(value)).meta({ type: 'string', format: 'binary' });
+const proofForm = proofBody.extend({ signature: pngFile.optional() });
 
 /** Text that is no JSON is left for the schema to refuse by name. */
 async function valueOf(part: MultipartFile | MultipartValue): Promise<unknown> {
@@ -67,8 +63,12 @@ export async function proofRoutes(api: Api): Promise<void> {
     reviewProof(call, params, 'dismissed', body.note),
   );
 
-  api.get('/files/:id', { config: EVERY_ROLE, schema: { params } }, async ({ call, params }, reply) => {
-    const png = await readSignature(call, params.id);
-    return reply.type('image/png').send(png);
-  });
+  api.get(
+    '/files/:id',
+    { config: EVERY_ROLE, schema: { params, produces: ['image/png'], response: { 200: pngFile } } },
+    async ({ call, params }, reply) => {
+      const png = await readSignature(call, params.id);
+      return reply.type('image/png').send(png);
+    },
+  );
 }

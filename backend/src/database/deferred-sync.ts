@@ -8,7 +8,7 @@ import { engineOf, type Db } from './engine.ts';
  * the disk. So these commit without a sync, and `onDisk` then syncs the log from the thread pool. Nothing that was
  * committed here may be acknowledged before a later `onDisk` resolves.
  */
-export interface DeferredSync {
+interface DeferredSync {
   commit<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
   onDisk(): Promise<void>;
   close(): void;

@@ -17,7 +17,7 @@ export async function insertNotice(
     .execute();
 }
 
-export type NoticeRecord = NoticeRow & { customerName: string; address: string };
+type NoticeRecord = NoticeRow & { customerName: string; address: string };
 
 export function listNotices(
   scope: Scope,

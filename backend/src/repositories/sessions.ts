@@ -5,7 +5,7 @@ import type { Db } from '../database/engine.ts';
 import { given, prepared } from '../database/prepared.ts';
 import type { Bit } from '../database/tables.ts';
 
-export interface SessionHolder {
+interface SessionHolder {
   sessionId: string;
   companyId: string | null;
   role: Role;

@@ -48,7 +48,7 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-export interface Calendar {
+interface Calendar {
   clockAt(at: Instant): WallClock;
   /** From the day's first instant up to the next day's. */
   bounds(date: string): { from: Instant; to: Instant };

@@ -1,7 +1,7 @@
 import type { RefusalCode } from '@fleet/domain/wording/refusals';
 import type { Phrase } from '@fleet/domain/wording/say';
 
-export interface RefusalDetails {
+interface RefusalDetails {
   /** For the sentence. */
   values?: Phrase['values'];
   fields?: Record<string, Phrase>;

@@ -122,7 +122,7 @@ async function store(db: Db, uploads: readonly ReadUpload[]): Promise<FixesAnswe
   return answers;
 }
 
-export interface FixIntake {
+interface FixIntake {
   take(upload: Upload, sent: readonly unknown[]): Promise<FixesAnswer>;
   close(): void;
 }

@@ -8,7 +8,7 @@ import type { Call } from '../common/call.ts';
 import { recordEvent } from '../common/history.ts';
 import { found, invalidField, Refusal } from '../common/refusal.ts';
 
-export type Assignment = Partial<Pick<TripBody, 'vehicleId' | 'driverId' | 'helperId'>>;
+type Assignment = Partial<Pick<TripBody, 'vehicleId' | 'driverId' | 'helperId'>>;
 
 /** Judges only what changes, so that a trip whose helper has since left the company can still be edited. */
 export async function checkAssignment(call: Call, wanted: Assignment, before: Assignment = {}): Promise<void> {
