@@ -1,6 +1,6 @@
 import { SECOND, type Instant } from './time.ts';
 
-export const DWELL_SEC = 300;
+const DWELL_SEC = 300;
 
 /** `legsSec[i]` is the drive to open stop i: from the van for the first, and from the stop before for the rest. */
 export function arrivalTimes(setOffAt: Instant, legsSec: readonly number[]): Instant[] {

@@ -2,8 +2,8 @@ import { distanceM, type Point } from './geo.ts';
 import { MINUTE, SECOND, type Instant } from './time.ts';
 
 export const FIX_EVERY_MS = 15 * SECOND;
-export const FIX_EVERY_M = 50;
-export const FIX_WORST_ACCURACY_M = 150;
+const FIX_EVERY_M = 50;
+const FIX_WORST_ACCURACY_M = 150;
 export const MAX_FIXES_A_BATCH = 500;
 const FUTURE_TOLERANCE_MS = MINUTE;
 
@@ -14,7 +14,7 @@ export interface Reading extends Point {
 }
 
 export const DROP_REASONS = ['invalid', 'inaccurate', 'future', 'off_trip'] as const;
-export type DropReason = (typeof DROP_REASONS)[number];
+type DropReason = (typeof DROP_REASONS)[number];
 
 /** 0,0 is what a receiver with no position reports. */
 export function isPlausible({ lat, lon, accuracyM }: Omit<Reading, 'recordedAt'>): boolean {

@@ -26,7 +26,7 @@ const STATE_URGENCY: Record<TrackingState, number> = {
 };
 const APART_URGENCY = 3;
 
-export const urgencyOf = (state: TrackingState, apart: boolean): number =>
+const urgencyOf = (state: TrackingState, apart: boolean): number =>
   Math.max(STATE_URGENCY[state], apart ? APART_URGENCY : 0);
 
 function watchMember(member: LiveMember, serverNow: Instant): WatchedMember {

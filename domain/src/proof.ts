@@ -3,7 +3,7 @@ import type { Instant } from './time.ts';
 import { refuseVisit, type Visit } from './trip.ts';
 import type { Phrase } from './wording/say.ts';
 
-export const MIN_SIGNATURE_POINTS = 10;
+const MIN_SIGNATURE_POINTS = 10;
 export const MAX_SIGNATURE_BYTES = 1024 * 1024;
 export const MAX_SIGNATURE_SIDE_PX = 4096;
 

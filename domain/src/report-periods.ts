@@ -14,7 +14,7 @@ export function presetRange(preset: RangePreset, today: string): ReportQuery {
 
 type Day = Report['byDay'][number];
 
-export type PeriodUnit = 'day' | 'week' | 'month';
+type PeriodUnit = 'day' | 'week' | 'month';
 
 export interface PeriodFigures extends Omit<Day, 'date'> {
   from: string;

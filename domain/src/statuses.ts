@@ -9,7 +9,7 @@ export const isCrewRole = (role: Role): role is CrewRole => role === 'driver' ||
 export const TRIP_STATUSES = ['planned', 'active', 'stopped'] as const;
 export type TripStatus = (typeof TRIP_STATUSES)[number];
 
-export const OPEN_STATUSES = ['pending', 'assigned', 'en_route', 'arrived'] as const;
+const OPEN_STATUSES = ['pending', 'assigned', 'en_route', 'arrived'] as const;
 export const DELIVERY_STATUSES = [...OPEN_STATUSES, 'delivered', 'cancelled'] as const;
 export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
 

@@ -13,7 +13,7 @@ export function nextStopOf<Stop extends OrderedStop>(stops: readonly Stop[]): St
 }
 
 /** The status that a stop must have, given its trip's status and the trip's next stop. */
-export function settledStatus(trip: TripStatus, stop: OrderedStop, next: OrderedStop | undefined): DeliveryStatus {
+function settledStatus(trip: TripStatus, stop: OrderedStop, next: OrderedStop | undefined): DeliveryStatus {
   if (isFinal(stop.status)) return stop.status;
   if (trip !== 'active') return 'assigned';
   if (stop.status === 'arrived' || (stop.proofHeld && stop.status !== 'pending')) return stop.status;

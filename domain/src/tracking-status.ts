@@ -8,11 +8,11 @@ const GRACE_AFTER_START_MS = 2 * MINUTE;
 
 export const REPORTED_STATES = ['online', 'paused', 'gps_off', 'permission_denied'] as const;
 export const TRACKING_STATES = [...REPORTED_STATES, 'stale', 'offline'] as const;
-export type ReportedState = (typeof REPORTED_STATES)[number];
+type ReportedState = (typeof REPORTED_STATES)[number];
 export type TrackingState = (typeof TRACKING_STATES)[number];
 
 export const REPORT_CAUSES = ['weak_gps', 'approximate_only', 'signed_out'] as const;
-export type ReportCause = (typeof REPORT_CAUSES)[number];
+type ReportCause = (typeof REPORT_CAUSES)[number];
 
 export const STATE_OF_CAUSE: Record<ReportCause, ReportedState> = {
   weak_gps: 'online',

@@ -60,7 +60,7 @@ export interface Visit {
   onTrip: boolean;
   tripActive: boolean;
 }
-export type VisitRefusal = 'already_final' | 'not_on_trip' | 'trip_not_active';
+type VisitRefusal = 'already_final' | 'not_on_trip' | 'trip_not_active';
 
 export function refuseVisit(visit: Visit): VisitRefusal | null {
   if (isFinal(visit.status)) return 'already_final';

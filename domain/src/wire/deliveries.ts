@@ -25,7 +25,7 @@ export const deliveryBody = deliveryFields
 export const deliveryChanges = deliveryFields.partial();
 
 /** Beside the statuses: all that are not final, those left by a stopped trip, and those that can join a trip. */
-export const DELIVERY_FILTERS = [...DELIVERY_STATUSES, 'open', 'needs_replanning', 'plannable'] as const;
+const DELIVERY_FILTERS = [...DELIVERY_STATUSES, 'open', 'needs_replanning', 'plannable'] as const;
 export type DeliveryFilter = (typeof DELIVERY_FILTERS)[number];
 
 /** The latest window comes first. `open` and `plannable` put the earliest first, and `plannable` replanning before all. */

@@ -62,7 +62,7 @@ export const cancellation = z.object({
   createdBy: z.string(),
 });
 
-export const EVENT_KINDS = [
+const EVENT_KINDS = [
   'created',
   'edited',
   'deleted',
