@@ -126,7 +126,7 @@ test('a double booking is a warning, and Retry plans the trip once', async ({ se
   await desk.open('trips/plan');
   await pick(desk, 'Vehicle', 'Van 1');
   await pick(desk, 'Driver', 'Dev Malhotra');
-  await expect(words(desk, /This vehicle is already booked.*This driver is already booked/)).toBeVisible();
+  await expect(words(desk, 'Already booked that day: the vehicle, the driver.')).toBeVisible();
   await loseNextAnswer(desk, `${server.url}/trips`);
   await button(desk, 'Save trip').click();
   await expect(words(desk, 'The server cannot be reached')).toBeVisible();

@@ -7,9 +7,7 @@ export function SideBySide({ gap, children }: { gap: keyof typeof gaps; children
   const laptop = useIsLaptop();
   return (
     <Inline gap={laptop ? gap : 'snug'} align="stretch" style={!laptop && { flexDirection: 'column' }}>
-      {Children.map(children, (child) => (
-        <Column grow={laptop}>{child}</Column>
-      ))}
+      {Children.map(children, (child) => child && <Column grow={laptop}>{child}</Column>)}
     </Inline>
   );
 }

@@ -10,21 +10,29 @@ interface LoadedProps<Data> {
   query: Reading<Data>;
   children: (data: Data) => ReactNode;
   loading?: ReactNode;
+  /** For one part of a page, whose failure should not push the other parts away. */
+  brief?: boolean;
 }
 
 /** Loading, failed with Retry, or the content. Content that was loaded stays when a refresh fails. */
-export function Loaded<Data>({ query, children, loading = <LoadingBlocks /> }: LoadedProps<Data>): ReactElement {
+export function Loaded<Data>({
+  query,
+  children,
+  brief,
+  loading = <LoadingBlocks count={brief ? 1 : 3} />,
+}: LoadedProps<Data>): ReactElement {
   const { t } = useTranslation();
   const retry = (): void => void query.refetch();
   const reason = query.error ? explainFailure(query.error) : null;
-  if (query.data === undefined) return <>{reason ? <LoadFailed message={reason} onRetry={retry} /> : loading}</>;
+  const action = { label: t('common.retry'), onPress: retry, busy: query.isFetching };
+  if (query.data === undefined) {
+    if (!reason) return <>{loading}</>;
+    if (brief) return <Notice tone="red" title={t('common.loadFailed')} message={reason} action={action} />;
+    return <LoadFailed message={reason} onRetry={retry} />;
+  }
   return (
     <>
-      <Notice
-        tone="amber"
-        message={reason && t('common.notRefreshed', { reason })}
-        action={{ label: t('common.retry'), onPress: retry, busy: query.isFetching }}
-      />
+      <Notice tone="amber" message={reason && t('common.notRefreshed', { reason })} action={action} />
       {children(query.data)}
     </>
   );

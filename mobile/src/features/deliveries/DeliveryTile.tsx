@@ -1,30 +1,27 @@
 import type { Delivery } from '@fleet/domain/wire/deliveries';
 import { memo, type ReactElement } from 'react';
-import { Card, Fact, Hairline, Inline, Words } from '../../components';
+import { Fact, RecordTile } from '../../components';
 import { useStack, type DispatcherRoutes } from '../routes';
 import { DeliveryPill } from '../status';
 import { DeliveryMarks } from './DeliveryMarks';
 import { StopNumber } from './StopNumber';
 
-/** Opens the delivery. On a trip it is `numbered`. */
-export const DeliveryTile = memo(function DeliveryTile(props: {
+interface DeliveryTileProps {
   delivery: Delivery;
+  /** As a stop of its trip. */
   numbered?: boolean;
-}): ReactElement {
-  const { delivery, numbered } = props;
+}
+
+export const DeliveryTile = memo(function DeliveryTile({ delivery, numbered }: DeliveryTileProps): ReactElement {
   const stack = useStack<DispatcherRoutes>();
   return (
-    <Card onPress={() => stack.navigate('Delivery', { id: delivery.id })}>
-      <Inline>
-        {numbered && <StopNumber order={delivery.stopOrder} />}
-        <Words kind="heading" numberOfLines={2} style={{ flex: 1 }}>
-          {delivery.customerName}
-        </Words>
-        <DeliveryPill status={delivery.status} />
-      </Inline>
-      <Fact icon="location-outline" value={delivery.address} />
-      <Hairline />
-      <DeliveryMarks delivery={delivery} />
-    </Card>
+    <RecordTile
+      leading={numbered && <StopNumber order={delivery.stopOrder} />}
+      title={delivery.customerName}
+      detail={<Fact icon="location-outline" value={delivery.address} />}
+      pill={<DeliveryPill status={delivery.status} />}
+      foot={<DeliveryMarks delivery={delivery} />}
+      onPress={() => stack.navigate('Delivery', { id: delivery.id })}
+    />
   );
 });

@@ -1,9 +1,9 @@
 import type { Paged } from '@fleet/domain/wire/fields';
 import type { Customer } from '@fleet/domain/wire/fleet';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, EmailField, Row, Section, TextField } from '../../components';
+import { Card, EmailField, Hairline, Row, Section, TextField } from '../../components';
 import { useServerQuery, useSettled } from '../data';
 import type { DeliveryFormState } from './use-delivery-form';
 
@@ -30,14 +30,11 @@ function KnownCustomers({ form }: { form: DeliveryFormState }): ReactElement | n
   if (!searching || matches.length === 0) return null;
   return (
     <Card kind="rows">
-      {matches.map((customer) => (
-        <Row
-          key={customer.id}
-          icon="storefront-outline"
-          label={customer.name}
-          hint={`${customer.address} · ${customer.email}`}
-          onPress={() => take(customer)}
-        />
+      {matches.map((customer, index) => (
+        <Fragment key={customer.id}>
+          {index > 0 && <Hairline />}
+          <Row label={customer.name} hint={`${customer.address}\n${customer.email}`} onPress={() => take(customer)} />
+        </Fragment>
       ))}
     </Card>
   );

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { explainFailure } from '../../api/failure';
 import { callServer } from '../../api/http';
 import { ask, Button, Column, Inline, Notice } from '../../components';
+import { useIsLaptop } from '../../theme';
 import { CancelDeliverySheet } from '../cancellation/CancelDeliverySheet';
 import { deliveryPath } from '../data/record-paths';
 import { useStack, type DispatcherRoutes } from '../routes';
@@ -14,6 +15,7 @@ export function DeliveryActions({ delivery }: { delivery: Delivery }): ReactElem
   const { t } = useTranslation();
   const { id, status, tripId, customerName } = delivery;
   const stack = useStack<DispatcherRoutes>();
+  const laptop = useIsLaptop();
   const [cancelling, setCancelling] = useState(false);
   const removal = useMutation({
     mutationFn: () => callServer('DELETE', deliveryPath(id)),
@@ -55,7 +57,8 @@ export function DeliveryActions({ delivery }: { delivery: Delivery }): ReactElem
         <Button
           {...plain}
           icon="copy-outline"
-          label={t('deliveryRecord.actions.copy')}
+          label={t(laptop ? 'deliveryForm.copy' : 'deliveryRecord.actions.copy')}
+          spokenLabel={t('deliveryForm.copy')}
           onPress={() => stack.navigate('DeliveryForm', { copyOf: id })}
         />
         {!isFinal(status) && (

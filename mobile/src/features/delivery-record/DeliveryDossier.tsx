@@ -2,7 +2,7 @@ import { isFinal } from '@fleet/domain/statuses';
 import type { DeliveryDetail } from '@fleet/domain/wire/deliveries';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Fact, Notice } from '../../components';
+import { Fact, Notice, SideBySide } from '../../components';
 import { useIsLaptop } from '../../theme';
 import { CancellationCard } from '../cancellation/CancellationCard';
 import { DeliveryFacts } from '../delivery-summary/DeliveryFacts';
@@ -33,8 +33,8 @@ export function DeliveryDossier({ delivery }: { delivery: DeliveryDetail }): Rea
       <DeliveryHeadline caption={t('deliveryRecord.facts.customer')} title={delivery.customerName} status={status} />
       <DeliveryActions delivery={delivery} />
       {delivery.needsReplanning && <Notice tone="amber" message={t('deliveryRecord.facts.needsReplanning')} />}
-      <Column gap={laptop ? 'wide' : 'snug'} style={laptop && { flexDirection: 'row' }}>
-        <Column grow={laptop}>
+      <SideBySide gap="wide">
+        <>
           {heldProofs('held')}
           {checkInsFirst && <CheckInSection delivery={delivery} />}
           <DeliveryProgress status={status} />
@@ -46,13 +46,13 @@ export function DeliveryDossier({ delivery }: { delivery: DeliveryDetail }): Rea
           {proof && <ProofCard delivery={delivery} proof={proof} audience="office" />}
           {heldProofs('dismissed')}
           {laptop && <SentNotices delivery={delivery} />}
-        </Column>
-        <Column grow={laptop}>
+        </>
+        <>
           {!checkInsFirst && <CheckInSection delivery={delivery} />}
           <TimelineSection events={delivery.timeline ?? []} />
           {!laptop && <SentNotices delivery={delivery} />}
-        </Column>
-      </Column>
+        </>
+      </SideBySide>
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { Paged } from '@fleet/domain/wire/fields';
 import type { Notice } from '@fleet/domain/wire/overview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Fact, History, LoadingBlocks, Section, type HistoryEntry } from '../../components';
+import { Card, Fact, History, Section, type HistoryEntry } from '../../components';
 import { Loaded, POLL_MS, useServerQuery } from '../data';
 import { useFormats } from '../format';
 import { CustomerAccess } from './CustomerAccess';
@@ -23,7 +23,7 @@ export function SentNotices({ delivery }: { delivery: Delivery }): ReactElement 
   return (
     <Section title={t('deliveryRecord.notices.heading')}>
       <CustomerAccess key={delivery.customerId} delivery={delivery} />
-      <Loaded query={notices} loading={<LoadingBlocks count={1} />}>
+      <Loaded query={notices} brief>
         {({ items }) =>
           items.length === 0 ? (
             <Fact value={t('deliveryRecord.notices.none')} />

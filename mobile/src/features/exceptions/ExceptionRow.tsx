@@ -2,8 +2,8 @@ import type { ExceptionKind } from '@fleet/domain/statuses';
 import type { FleetException } from '@fleet/domain/wire/overview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, type Glyph } from '../../components';
-import type { Tone } from '../../theme';
+import { Column, IconSquare, Inline, Tap, Words, type Glyph } from '../../components';
+import { corners, gaps, type Tone } from '../../theme';
 import { useFormats } from '../format';
 import { useStack, type DispatcherRoutes } from '../routes';
 
@@ -28,17 +28,33 @@ export function ExceptionRow({ exception }: { exception: FleetException }): Reac
   const stack = useStack<DispatcherRoutes>();
   const { kind, description, at, deliveryId, tripId } = exception;
   const { date, time } = formats.wall(at);
+  const { icon, tone } = EXCEPTION_FACES[kind];
+  const open = (): void =>
+    deliveryId === null
+      ? stack.navigate('LiveMap', { tripId: tripId ?? undefined })
+      : stack.navigate('Delivery', { id: deliveryId });
+  // The time shares the title's line, so that the description has the row's whole width.
   return (
-    <Row
-      {...EXCEPTION_FACES[kind]}
-      label={t(`home.kind.${kind}`)}
-      hint={description}
-      value={date === formats.today() ? time : formats.day(date)}
-      onPress={() =>
-        deliveryId === null
-          ? stack.navigate('LiveMap', { tripId: tripId ?? undefined })
-          : stack.navigate('Delivery', { id: deliveryId })
-      }
-    />
+    <Tap
+      onPress={open}
+      style={{ paddingHorizontal: gaps.gutter, paddingVertical: gaps.snug, borderRadius: corners.panel }}
+    >
+      <Inline gap="snug" align="flex-start">
+        <IconSquare name={icon} tone={tone} />
+        <Column grow style={{ gap: 0 }}>
+          <Inline>
+            <Words kind="strong" style={{ flex: 1 }}>
+              {t(`home.kind.${kind}`)}
+            </Words>
+            <Words kind="label" tone="soft">
+              {date === formats.today() ? time : formats.day(date)}
+            </Words>
+          </Inline>
+          <Words kind="note" tone="soft">
+            {description}
+          </Words>
+        </Column>
+      </Inline>
+    </Tap>
   );
 }

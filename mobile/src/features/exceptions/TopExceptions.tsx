@@ -2,7 +2,7 @@ import type { Paged } from '@fleet/domain/wire/fields';
 import type { FleetException } from '@fleet/domain/wire/overview';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Hairline, LoadingBlocks, Row, Section } from '../../components';
+import { Button, Card, Hairline, Row, Section } from '../../components';
 import { useIsLaptop } from '../../theme';
 import { Loaded, POLL_MS, useServerQuery } from '../data';
 import { useStack, type DispatcherRoutes } from '../routes';
@@ -15,7 +15,7 @@ export function TopExceptions(): ReactElement {
   const exceptions = useServerQuery<Paged<FleetException>>('/exceptions', { pollMs: POLL_MS, query });
   return (
     <Section title={t('home.needsAttention')}>
-      <Loaded query={exceptions} loading={<LoadingBlocks count={1} />}>
+      <Loaded query={exceptions} brief>
         {({ items, nextCursor }) => (
           <>
             <Card kind="rows">

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Icon, IconSquare, Inline, Pill, Words, type Glyph } from '../../components';
-import type { Tone } from '../../theme';
+import { gaps, type Tone } from '../../theme';
 
 interface FleetCardProps {
   name: string;
@@ -16,7 +16,7 @@ interface FleetCardProps {
 export function FleetCard({ name, detail, icon, tone, active, pills, onPress }: FleetCardProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress} style={{ paddingVertical: gaps.snug }}>
       <Inline gap="snug">
         <IconSquare name={icon} tone={active ? tone : 'grey'} />
         <Column grow gap="hair">

@@ -2,7 +2,7 @@ import { ROLES, type Role } from '@fleet/domain/statuses';
 import type { User } from '@fleet/domain/wire/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, Chips, Pill, type Glyph } from '../../components';
+import { Blank, Chips, Pill, SideBySide, type Glyph } from '../../components';
 import { useSay } from '../../locales';
 import type { Tone } from '../../theme';
 import { useAccount } from '../account/use-account';
@@ -44,10 +44,11 @@ export function PeopleRoster({ role, q, onFilter, onOpen }: PeopleRosterProps): 
 
   return (
     <PagedList
+      width="wide"
       query={people}
       keyOf={({ id }) => id}
       header={
-        <>
+        <SideBySide gap="snug">
           <SearchFilter label={t('fleet.searchPeople')} value={q} onChange={(text) => onFilter({ q: text })} />
           <Chips
             label={t('fleet.role')}
@@ -55,14 +56,14 @@ export function PeopleRoster({ role, q, onFilter, onOpen }: PeopleRosterProps): 
             value={role}
             onChange={(chosen) => onFilter({ role: chosen })}
           />
-        </>
+        </SideBySide>
       }
       empty={<Blank icon="people-outline" title={t('fleet.noMatch')} message={t('fleet.noMatchHint')} />}
       row={(person) => (
         <FleetCard
           {...ROLE_FACES[person.role]}
           name={person.name}
-          detail={[person.email, person.phone].filter(Boolean).join('\n')}
+          detail={[person.email, person.phone].filter(Boolean).join(' · ')}
           active={person.active}
           pills={pillsOf(person)}
           onPress={() => onOpen(person.id)}

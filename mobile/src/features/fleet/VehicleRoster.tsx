@@ -17,6 +17,7 @@ export function VehicleRoster({ q, onFilter, onOpen }: VehicleRosterProps): Reac
   const empty = q ? 'noMatch' : 'noVehicles';
   return (
     <PagedList
+      width="wide"
       query={usePagedQuery<Vehicle>('/vehicles', { query: { q } })}
       keyOf={({ id }) => id}
       header={<SearchFilter label={t('fleet.searchVehicles')} value={q} onChange={(text) => onFilter({ q: text })} />}

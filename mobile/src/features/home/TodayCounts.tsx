@@ -2,6 +2,7 @@ import type { Dashboard } from '@fleet/domain/wire/overview';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountTile, Inline, LoadingBlocks } from '../../components';
+import { useIsLaptop } from '../../theme';
 import { Loaded, POLL_MS, useServerQuery } from '../data';
 import { useStack, type DispatcherRoutes } from '../routes';
 
@@ -10,8 +11,9 @@ export function TodayCounts(): ReactElement {
   const stack = useStack<DispatcherRoutes>();
   return (
     <Loaded
+      brief
       query={useServerQuery<Dashboard>('/dashboard', { pollMs: POLL_MS })}
-      loading={<LoadingBlocks count={1} height={136} />}
+      loading={<LoadingBlocks count={1} height={useIsLaptop() ? 120 : 138} />}
     >
       {({ activeTrips, openDeliveries, exceptionsToday }) => (
         <Inline gap="snug" align="stretch">

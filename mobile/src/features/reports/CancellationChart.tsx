@@ -10,11 +10,13 @@ export function CancellationChart({ report: { cancellationsByReason: counts } }:
   const { t } = useTranslation();
   const say = useSay();
   const all = Object.values(counts);
+  const total = all.reduce((sum, count) => sum + count, 0);
   return (
     <ReportCard
       title={t('reports.cancellations')}
       hint={t('reports.cancellationsHint')}
-      figure={String(all.reduce((sum, count) => sum + count, 0))}
+      figure={String(total)}
+      empty={total === 0 && t('reports.noCancellations')}
     >
       {CANCEL_REASONS.map((reason) => (
         <LevelBar

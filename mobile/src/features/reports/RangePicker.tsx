@@ -21,25 +21,29 @@ export function RangePicker({ range, problem, onChange }: RangePickerProps): Rea
   });
   return (
     <Column>
-      <Chips
-        wrap
-        label={t('reports.range')}
-        choices={RANGE_PRESETS.map((value) => ({ value, label: t(`reports.preset.${value}`) }))}
-        value={current}
-        onChange={(preset) => preset && onChange(presetRange(preset, today))}
-      />
-      <Inline gap="snug" style={{ maxWidth: extents.narrowColumn }}>
-        {(['from', 'to'] as const).map((end) => (
-          <FieldFrame key={end} grow label={t(`reports.${end}`)}>
-            <WhenBox
-              mode="date"
-              label={t(`reports.${end}`)}
-              value={range[end]}
-              invalid={problem !== null}
-              onChange={(date) => onChange({ ...range, [end]: date })}
-            />
-          </FieldFrame>
-        ))}
+      <Inline wrap spread gap="snug" style={{ alignItems: 'flex-end' }}>
+        <Column style={{ flexShrink: 1 }}>
+          <Chips
+            wrap
+            label={t('reports.range')}
+            choices={RANGE_PRESETS.map((value) => ({ value, label: t(`reports.preset.${value}`) }))}
+            value={current}
+            onChange={(preset) => preset && onChange(presetRange(preset, today))}
+          />
+        </Column>
+        <Inline gap="snug" style={{ width: '100%', maxWidth: extents.dialog }}>
+          {(['from', 'to'] as const).map((end) => (
+            <FieldFrame key={end} grow label={t(`reports.${end}`)}>
+              <WhenBox
+                mode="date"
+                label={t(`reports.${end}`)}
+                value={range[end]}
+                invalid={problem !== null}
+                onChange={(date) => onChange({ ...range, [end]: date })}
+              />
+            </FieldFrame>
+          ))}
+        </Inline>
       </Inline>
       <Notice tone="red" message={problem} />
     </Column>

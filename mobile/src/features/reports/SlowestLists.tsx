@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, Inline, Pill, Tap, Words } from '../../components';
 import { LevelBar } from '../../components/chart/LevelBar';
+import { useIsLaptop } from '../../theme';
 import { useStack, type DispatcherRoutes } from '../routes';
 import { FirstFew } from './FirstFew';
 import { ReportCard } from './ReportCard';
@@ -45,6 +46,7 @@ export function SlowestStops({ report: { slowestStops, medianDwellSec } }: { rep
 export function SlowestDrivers({ report: { drivers } }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const { exact } = useFigures();
+  const laptop = useIsLaptop();
   const max = drivers[0]?.avgDwellSec ?? 0;
   return (
     <ReportCard
@@ -58,7 +60,7 @@ export function SlowestDrivers({ report: { drivers } }: { report: Report }): Rea
           <LevelBar
             key={userId}
             label={name}
-            labelWidth={120}
+            labelWidth={laptop ? 200 : 120}
             max={max}
             bar={{ value, shown: exact(value), tone: 'violet' }}
           />

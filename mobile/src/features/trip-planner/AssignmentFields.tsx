@@ -21,8 +21,9 @@ export function AssignmentFields({ form, edited, stops, clashes }: AssignmentFie
   const { today, wall } = useFormats();
   const dated = date !== '' && edited?.status !== 'active';
   const otherDays = stops.filter((stop) => date < wall(stop.windowStart).date || date > wall(stop.windowEnd).date);
+  const booked = [...new Set(clashes.map(({ field }) => t(`tripPlanner.clash.${field}`)))];
   const warnings = [
-    ...new Set(clashes.map(({ field }) => t(`tripPlanner.clash.${field}`))),
+    booked.length > 0 && t('tripPlanner.booked', { who: booked.join(', ') }),
     dated && date < today() && t('tripPlanner.pastDate'),
     dated && otherDays.length > 0 && t('tripPlanner.otherDay', { count: otherDays.length }),
   ];

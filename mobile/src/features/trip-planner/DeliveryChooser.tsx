@@ -35,13 +35,11 @@ export function DeliveryChooser({ plan, onClose }: { plan: PlannedStops; onClose
   const row = (delivery: Delivery): ReactElement => {
     const ticked = chosenIds.has(delivery.id);
     const window = formats.window(delivery.windowStart, delivery.windowEnd);
-    const when = delivery.needsReplanning ? `${t('deliveries.marks.needsReplanning')} · ${window}` : window;
+    const when = delivery.needsReplanning ? `${window}\n${t('deliveries.marks.needsReplanning')}` : window;
     return (
       <Card kind="rows" selected={ticked}>
         <OptionRow
           many
-          icon={delivery.needsReplanning ? 'warning-outline' : undefined}
-          tone="amber"
           label={delivery.customerName}
           hint={`${delivery.address}\n${when}`}
           chosen={ticked}

@@ -44,6 +44,7 @@ export function PlanEditor(source: PlanSource): ReactElement {
   return (
     <Page
       fill
+      width="wide"
       title={t(edited ? 'trips.record.edit' : 'trips.add')}
       problem={form.problem ?? unfinished}
       footer={
@@ -75,7 +76,7 @@ export function PlanEditor(source: PlanSource): ReactElement {
         ListHeaderComponent={head}
         {...SMALL_BATCHES}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={columnOf('usual')}
+        contentContainerStyle={columnOf('wide')}
       />
       {choosing && <DeliveryChooser plan={plan} onClose={() => setChoosing(false)} />}
       {moving && <PositionSheet stop={moving} plan={plan} onClose={() => setMoving(undefined)} />}

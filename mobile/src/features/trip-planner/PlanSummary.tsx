@@ -26,8 +26,8 @@ export function PlanSummary({ plan, preview }: PlanSummaryProps): ReactElement {
   ].filter(Boolean);
   return (
     <>
-      <Inline spread wrap>
-        <Words kind="label" tone="soft">
+      <Inline spread>
+        <Words kind="label" tone="soft" style={{ flex: 1 }}>
           {stops.length === 0 ? t('tripPlanner.noStops') : totals.filter(Boolean).join(' · ')}
         </Words>
         {stops.length > 1 && (
@@ -41,7 +41,9 @@ export function PlanSummary({ plan, preview }: PlanSummaryProps): ReactElement {
       )}
       <Notice
         tone="amber"
-        message={preview.error && t('tripPlanner.noEtas', { reason: explainFailure(preview.error) })}
+        message={
+          preview.error && stops.length > 0 ? t('tripPlanner.noEtas', { reason: explainFailure(preview.error) }) : null
+        }
         action={{ label: t('common.retry'), onPress: () => void preview.refetch(), busy: preview.isFetching }}
       />
     </>

@@ -2,7 +2,7 @@ import type { CrewRole } from '@fleet/domain/statuses';
 import type { Trip } from '@fleet/domain/wire/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, IconButton, Inline, ProgressBar, Row, toast, Words } from '../../components';
+import { Card, Column, IconButton, Inline, ProgressBar, Row, SideBySide, toast, Words } from '../../components';
 import { useSay } from '../../locales';
 import { openDialler } from '../../services/other-apps';
 import { useFormats } from '../format';
@@ -74,28 +74,31 @@ export function TripOverview({ trip }: { trip: Trip }): ReactElement {
         <TripPill large status={status} />
       </Inline>
       <TripTiming trip={trip} />
-      <Card kind="rows">
-        <CrewMemberRow role="driver" member={trip.driver} />
-        {trip.helper && <CrewMemberRow role="helper" member={trip.helper} />}
-      </Card>
-      {status !== 'planned' && (
+      <SideBySide gap="snug">
+        {' '}
         <Card kind="rows">
-          {status === 'active' && (
-            <Row
-              icon="map-outline"
-              tone="green"
-              label={t('common.places.LiveMap')}
-              onPress={() => stack.navigate('LiveMap', { tripId: id })}
-            />
-          )}
-          <Row
-            icon="footsteps-outline"
-            tone="blue"
-            label={t('trips.record.history')}
-            onPress={() => stack.navigate('TripTrack', { id })}
-          />
+          <CrewMemberRow role="driver" member={trip.driver} />
+          {trip.helper && <CrewMemberRow role="helper" member={trip.helper} />}
         </Card>
-      )}
+        {status !== 'planned' && (
+          <Card kind="rows">
+            {status === 'active' && (
+              <Row
+                icon="map-outline"
+                tone="green"
+                label={t('common.places.LiveMap')}
+                onPress={() => stack.navigate('LiveMap', { tripId: id })}
+              />
+            )}
+            <Row
+              icon="footsteps-outline"
+              tone="blue"
+              label={t('trips.record.history')}
+              onPress={() => stack.navigate('TripTrack', { id })}
+            />
+          </Card>
+        )}
+      </SideBySide>
     </Column>
   );
 }

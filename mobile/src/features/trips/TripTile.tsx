@@ -1,7 +1,7 @@
 import type { TripSummary } from '@fleet/domain/wire/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Fact, Hairline, Inline, Words } from '../../components';
+import { Fact, Inline, RecordTile, Words } from '../../components';
 import { useFormats } from '../format';
 import { TripPill } from '../status';
 
@@ -9,29 +9,26 @@ export function TripTile({ trip, onPress }: { trip: TripSummary; onPress: () => 
   const { t } = useTranslation();
   const formats = useFormats();
   const { vehicle, driver, helper, stopCount, closedStopCount } = trip;
+  const crew = helper ? `${driver.name}, ${helper.name}` : driver.name;
+  const foot = (
+    <Inline spread wrap>
+      <Words kind="note" tone="soft">
+        {formats.day(trip.date)}
+      </Words>
+      <Words kind="label">
+        {trip.status === 'planned'
+          ? t('trips.stops', { count: stopCount })
+          : t('trips.progress', { closed: closedStopCount, total: stopCount })}
+      </Words>
+    </Inline>
+  );
   return (
-    <Card onPress={onPress}>
-      <Inline>
-        <Words kind="heading" numberOfLines={2} style={{ flex: 1 }}>
-          {vehicle.label} · {vehicle.plate}
-        </Words>
-        <TripPill status={trip.status} />
-      </Inline>
-      <Fact
-        icon={helper ? 'people-outline' : 'person-outline'}
-        value={helper ? `${driver.name}, ${helper.name}` : driver.name}
-      />
-      <Hairline />
-      <Inline spread wrap>
-        <Words kind="note" tone="soft">
-          {formats.day(trip.date)}
-        </Words>
-        <Words kind="label">
-          {trip.status === 'planned'
-            ? t('trips.stops', { count: stopCount })
-            : t('trips.progress', { closed: closedStopCount, total: stopCount })}
-        </Words>
-      </Inline>
-    </Card>
+    <RecordTile
+      title={`${vehicle.label} · ${vehicle.plate}`}
+      detail={<Fact icon={helper ? 'people-outline' : 'person-outline'} value={crew} />}
+      pill={<TripPill status={trip.status} />}
+      foot={foot}
+      onPress={onPress}
+    />
   );
 }

@@ -14,7 +14,7 @@ export const deliveryRecordEn = {
     progress: 'Progress',
   },
   actions: {
-    copy: 'Copy as new delivery',
+    copy: 'Copy',
     cancel: 'Cancel delivery',
     plan: 'Plan a trip',
     keep: 'Keep it',

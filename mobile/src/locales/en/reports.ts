@@ -33,6 +33,7 @@ export const reportsEn = {
   driversHint: 'Average time from check-in to signature',
   noDeliveries: 'Nothing was delivered in this range.',
   noDwell: 'No stop in this range has both a check-in and a signature.',
+  noCancellations: 'Nothing was cancelled in this range.',
   noTrips: 'No trip in this range has been stopped yet.',
   showAll: 'Show all {{count}}',
   showFewer: 'Show fewer',

@@ -5,11 +5,8 @@ export const tripPlannerEn = {
   noneYet: 'There are none yet. Add them in Fleet & Staff.',
   notJoined: 'Has not used their invitation yet',
   choose: { vehicleId: 'Choose a vehicle', driverId: 'Choose a driver' },
-  clash: {
-    vehicleId: 'This vehicle is already booked that day.',
-    driverId: 'This driver is already booked that day.',
-    helperId: 'This helper is already booked that day.',
-  },
+  booked: 'Already booked that day: {{who}}.',
+  clash: { vehicleId: 'the vehicle', driverId: 'the driver', helperId: 'the helper' },
   driverFixed: 'The driver cannot be changed while the trip is active.',
   pastDate: 'This date has passed, so the crew will not see the trip.',
   otherDay_one: '{{count}} stop has its window on another day.',

@@ -2,11 +2,11 @@ import type { deliveriesEn } from '../en/deliveries';
 
 export const deliveriesEs: typeof deliveriesEn = {
   add: 'Nueva entrega',
-  search: 'Busca por cliente o dirección',
+  search: 'Buscar por cliente o dirección',
   open: 'Abiertas',
   emptyTitle: 'Aún no hay entregas',
   emptyBody: 'Añade la primera y después planifica su viaje.',
-  eta: 'Llegada {{time}}',
+  eta: 'Prevista {{time}}',
   deliveredAt: 'Entregada {{time}}',
   arrivedAt: 'Llegó {{time}}',
   marks: {

@@ -16,7 +16,7 @@ export const deliveryRecordEs: typeof deliveryRecordEn = {
     progress: 'Progreso',
   },
   actions: {
-    copy: 'Copiar como nueva entrega',
+    copy: 'Copiar',
     cancel: 'Cancelar entrega',
     plan: 'Planificar un viaje',
     keep: 'Conservarla',

@@ -35,6 +35,7 @@ export const reportsEs: typeof reportsEn = {
   driversHint: 'Tiempo medio de la llegada a la firma',
   noDeliveries: 'No se entregó nada en este periodo.',
   noDwell: 'Ninguna parada de este periodo tiene llegada y firma.',
+  noCancellations: 'No se canceló nada en este periodo.',
   noTrips: 'Aún no ha terminado ningún viaje de este periodo.',
   showAll: 'Mostrar todo ({{count}})',
   showFewer: 'Mostrar menos',

@@ -7,11 +7,8 @@ export const tripPlannerEs: typeof tripPlannerEn = {
   noneYet: 'Aún no hay ninguno. Añádelos en Flota y personal.',
   notJoined: 'Aún no ha usado su invitación',
   choose: { vehicleId: 'Elige un vehículo', driverId: 'Elige un conductor' },
-  clash: {
-    vehicleId: 'Este vehículo ya tiene otro viaje ese día.',
-    driverId: 'Este conductor ya tiene otro viaje ese día.',
-    helperId: 'Este ayudante ya tiene otro viaje ese día.',
-  },
+  booked: 'Con otro viaje ese día: {{who}}.',
+  clash: { vehicleId: 'el vehículo', driverId: 'el conductor', helperId: 'el ayudante' },
   driverFixed: 'No se puede cambiar de conductor mientras el viaje está activo.',
   pastDate: 'Esta fecha ya pasó, así que el equipo no verá el viaje.',
   otherDay_one: '{{count}} parada tiene su franja en otro día.',

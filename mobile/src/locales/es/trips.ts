@@ -24,7 +24,7 @@ export const tripsEs: typeof tripsEn = {
     delete: 'Eliminar viaje',
     deleteTitle: '¿Eliminar este viaje?',
     deleteBody: 'Sus entregas vuelven a quedar pendientes, listas para otro viaje.',
-    keep: 'Conservar viaje',
+    keep: 'Conservar',
     stop: 'Terminar viaje',
     stopTitle: '¿Terminar este viaje?',
     stopBody: 'Se deja de compartir la ubicación y el viaje no se puede reanudar.',

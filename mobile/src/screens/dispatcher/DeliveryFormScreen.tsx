@@ -35,9 +35,7 @@ function DeliverySheet(source: DeliverySource): ReactElement {
       <SideBySide gap="vast">
         <>
           <CustomerFields form={form} />
-          <PlaceFields form={form} />
-        </>
-        <>
+          {!laptop && <PlaceFields form={form} />}
           <WindowFields form={form} />
           <Section title={t('deliveryForm.items')}>
             <TextField
@@ -48,6 +46,7 @@ function DeliverySheet(source: DeliverySource): ReactElement {
             />
           </Section>
         </>
+        {laptop && <PlaceFields form={form} />}
       </SideBySide>
     </Page>
   );

@@ -1,7 +1,7 @@
 import { DELIVERY_STATUSES } from '@fleet/domain/statuses';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, Button, Chips, Page } from '../../components';
+import { Blank, Chips, ListPage, SideBySide } from '../../components';
 import { PagedList } from '../../features/data';
 import { DeliveryTile } from '../../features/deliveries/DeliveryTile';
 import { useDeliveryList } from '../../features/deliveries/use-delivery-list';
@@ -27,22 +27,25 @@ export function DeliveryListScreen({ navigation, route }: DispatcherProps<'Deliv
   const showAll = (): void => navigation.setParams({ status: undefined, date: undefined, q: undefined });
 
   return (
-    <Page
-      fill
+    <ListPage
       title={t('common.places.Deliveries')}
-      footer={<Button icon="add" label={t('deliveries.add')} onPress={() => navigation.navigate('DeliveryForm')} />}
+      add={{ icon: 'add', label: t('deliveries.add'), onPress: () => navigation.navigate('DeliveryForm') }}
     >
       <PagedList
+        width="wide"
         query={deliveries}
         keyOf={({ id }) => id}
         row={(delivery) => <DeliveryTile delivery={delivery} />}
         header={
           <>
-            <SearchFilter
-              label={t('deliveries.search')}
-              value={q}
-              onChange={(text) => navigation.setParams({ q: text })}
-            />
+            <SideBySide gap="snug">
+              <SearchFilter
+                label={t('deliveries.search')}
+                value={q}
+                onChange={(text) => navigation.setParams({ q: text })}
+              />
+              <DayFilter date={date} onChange={(chosen) => navigation.setParams({ date: chosen })} />
+            </SideBySide>
             <Chips
               wrap={laptop}
               label={t('filters.status')}
@@ -50,7 +53,6 @@ export function DeliveryListScreen({ navigation, route }: DispatcherProps<'Deliv
               value={status}
               onChange={(chosen) => navigation.setParams({ status: chosen })}
             />
-            <DayFilter date={date} onChange={(chosen) => navigation.setParams({ date: chosen })} />
           </>
         }
         empty={
@@ -61,6 +63,6 @@ export function DeliveryListScreen({ navigation, route }: DispatcherProps<'Deliv
           )
         }
       />
-    </Page>
+    </ListPage>
   );
 }

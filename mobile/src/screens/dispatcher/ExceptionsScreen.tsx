@@ -10,6 +10,7 @@ export function ExceptionsScreen(): ReactElement {
   return (
     <Page fill title={t('common.places.Exceptions')}>
       <PagedList
+        width="wide"
         query={usePagedQuery<FleetException>('/exceptions', { pollMs: POLL_MS })}
         keyOf={exceptionKey}
         empty={

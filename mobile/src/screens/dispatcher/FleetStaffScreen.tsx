@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Page } from '../../components';
+import { ListPage } from '../../components';
 import { columnOf } from '../../components/page-frame';
 import { Segments } from '../../components/Segments';
 import { PeopleRoster } from '../../features/fleet/PeopleRoster';
@@ -14,18 +14,19 @@ export function FleetStaffScreen({ navigation, route }: DispatcherProps<'Fleet'>
   const { t } = useTranslation();
   const { tab, role, q } = route.params ?? {};
   const people = tab === 'people';
-  const footer = people ? (
-    <Button
-      icon="person-add-outline"
-      label={t('fleet.invitePerson')}
-      onPress={() => navigation.navigate('PersonForm', role && { role })}
-    />
-  ) : (
-    <Button icon="add" label={t('fleet.addVehicle')} onPress={() => navigation.navigate('VehicleForm')} />
-  );
+  const invite = {
+    icon: 'person-add-outline',
+    label: t('fleet.invitePerson'),
+    onPress: () => navigation.navigate('PersonForm', role && { role }),
+  } as const;
+  const addVehicle = {
+    icon: 'add',
+    label: t('fleet.addVehicle'),
+    onPress: () => navigation.navigate('VehicleForm'),
+  } as const;
   return (
-    <Page fill title={t('common.places.Fleet')} footer={footer}>
-      <View style={[columnOf('usual'), { paddingBottom: 0 }]}>
+    <ListPage title={t('common.places.Fleet')} add={people ? invite : addVehicle}>
+      <View style={[columnOf('wide'), { paddingBottom: 0 }]}>
         <Segments
           label={t('fleet.show')}
           choices={FLEET_TABS.map((value) => ({ value, label: t(`fleet.${value}`) }))}
@@ -47,6 +48,6 @@ export function FleetStaffScreen({ navigation, route }: DispatcherProps<'Fleet'>
           onOpen={(id) => navigation.navigate('VehicleForm', { id })}
         />
       )}
-    </Page>
+    </ListPage>
   );
 }

@@ -1,7 +1,7 @@
 import { TRIP_STATUSES } from '@fleet/domain/statuses';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, Button, Chips, Page } from '../../components';
+import { Blank, Chips, ListPage, SideBySide } from '../../components';
 import { PagedList } from '../../features/data';
 import { DayFilter } from '../../features/filters/DayFilter';
 import { NoMatch } from '../../features/filters/NoMatch';
@@ -21,17 +21,17 @@ export function TripListScreen({ navigation, route }: DispatcherProps<'Trips'>):
   ];
 
   return (
-    <Page
-      fill
+    <ListPage
       title={t('common.places.Trips')}
-      footer={<Button icon="add" label={t('trips.add')} onPress={() => navigation.navigate('TripPlanner')} />}
+      add={{ icon: 'add', label: t('trips.add'), onPress: () => navigation.navigate('TripPlanner') }}
     >
       <PagedList
+        width="wide"
         query={trips}
         keyOf={({ id }) => id}
         row={(trip) => <TripTile trip={trip} onPress={() => navigation.navigate('Trip', { id: trip.id })} />}
         header={
-          <>
+          <SideBySide gap="snug">
             <Chips
               label={t('filters.status')}
               choices={statuses}
@@ -39,7 +39,7 @@ export function TripListScreen({ navigation, route }: DispatcherProps<'Trips'>):
               onChange={(chosen) => navigation.setParams({ status: chosen })}
             />
             <DayFilter date={date} onChange={(chosen) => navigation.setParams({ date: chosen })} />
-          </>
+          </SideBySide>
         }
         empty={
           status || date ? (
@@ -49,6 +49,6 @@ export function TripListScreen({ navigation, route }: DispatcherProps<'Trips'>):
           )
         }
       />
-    </Page>
+    </ListPage>
   );
 }

@@ -32,6 +32,7 @@ export function TripRecordScreen({ route }: DispatcherProps<'Trip'>): ReactEleme
   return (
     <Page
       fill
+      width="wide"
       title={t('trips.record.title')}
       footer={query.data && hasTripActions(query.data) && <TripActions trip={query.data} />}
     >
@@ -42,7 +43,7 @@ export function TripRecordScreen({ route }: DispatcherProps<'Trip'>): ReactEleme
         ListHeaderComponent={head}
         refreshControl={refreshControl}
         {...SMALL_BATCHES}
-        contentContainerStyle={columnOf('usual')}
+        contentContainerStyle={columnOf('wide')}
       />
     </Page>
   );
