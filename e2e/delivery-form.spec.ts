@@ -2,7 +2,7 @@ import { DAY, toIso } from '../domain/src/time.ts';
 import { foundCompany } from '../testing/company.ts';
 import { button, words } from './support/crew-steps.ts';
 import { expect, test } from './support/fixtures.ts';
-import { BAKERY, field, fillIn, loseNextAnswer, saveDelivery, tile } from './support/planning-steps.ts';
+import { BAKERY, field, fillIn, loseNextAnswer, saveDelivery, tile } from './support/dispatcher-steps.ts';
 
 const nextYear = new Date().getUTCFullYear() + 1;
 

@@ -2,7 +2,7 @@ import { Caller } from '../testing/caller.ts';
 import { button, words } from './support/crew-steps.ts';
 import type { Device } from './support/device.ts';
 import { expect, test } from './support/fixtures.ts';
-import { chip, field, tile } from './support/planning-steps.ts';
+import { chip, field, tile } from './support/dispatcher-steps.ts';
 
 async function deactivate(desk: Device) {
   await button(desk, 'Deactivate').click();

@@ -12,7 +12,7 @@ import {
   saveTrip,
   scrollTo,
   tile,
-} from './support/planning-steps.ts';
+} from './support/dispatcher-steps.ts';
 
 async function stopNames({ dispatcher }: TestCompany, tripId: string): Promise<string[]> {
   const { stops } = await dispatcher.get(`/trips/${tripId}`);

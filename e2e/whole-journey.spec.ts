@@ -1,7 +1,7 @@
 import { button, cancelStop, checkIn, deliver, openStop, startTrip, words } from './support/crew-steps.ts';
 import { LAPTOP_SIZE } from './support/device.ts';
 import { expect, test } from './support/fixtures.ts';
-import { addStops, BAKERY, fillIn, pick, saveDelivery, saveTrip, tile } from './support/planning-steps.ts';
+import { addStops, BAKERY, fillIn, pick, saveDelivery, saveTrip, tile } from './support/dispatcher-steps.ts';
 
 test.use({ serverEnv: { SIGN_UP: 'first' } });
 

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useContext, useDeferredValue, useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { gaps, sheetByLook } from '../theme';
@@ -37,6 +37,8 @@ export function Page({
   const focused = useIsFocused();
   const { banner } = useContext(PageFrameContext);
   const refreshControl = usePullToRefresh(onRefresh);
+  // The bars appear at once. What is between them follows in slices, between which taps are heard.
+  const body = useDeferredValue(true, false) && children;
   const column = columnOf(width);
   useEffect(() => navigation.setOptions({ title: bar.title }), [navigation, bar.title]);
 
@@ -51,7 +53,7 @@ export function Page({
           </View>
         ) : null}
         {fill ? (
-          <View style={sheet.rest}>{children}</View>
+          <View style={sheet.rest}>{body}</View>
         ) : (
           <ScrollView
             tabIndex={0}
@@ -59,7 +61,7 @@ export function Page({
             refreshControl={refreshControl}
             contentContainerStyle={[column, sheet.content]}
           >
-            {children}
+            {body}
           </ScrollView>
         )}
         {footer ? (

@@ -2,7 +2,7 @@ import { useNavigation, useNavigationState, useRoute } from '@react-navigation/n
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { extents, gaps, sheetByLook } from '../theme';
+import { extents, gaps, sheetByLook, useIsLaptop } from '../theme';
 import { IconButton } from './Button';
 import { PageFrameContext } from './page-frame';
 import { Words } from './Words';
@@ -22,14 +22,16 @@ export function TopBar({ title, actions, leading }: TopBarProps): ReactElement {
   const route = useRoute();
   const first = useNavigationState((state) => state.routes[0]?.key === route.key);
   const inSidebar = useContext(PageFrameContext).sidebarScreens?.includes(route.name);
+  // Equal sides keep the title centred beside a wide button. A phone has no room for that.
+  const side = [sheet.side, useIsLaptop() && sheet.equal];
   const back = <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />;
   return (
     <View style={sheet.bar}>
-      <View style={sheet.side}>{first || inSidebar ? leading : back}</View>
+      <View style={side}>{first || inSidebar ? leading : back}</View>
       <Words kind="heading" role="heading" aria-level={1} numberOfLines={2} centred style={sheet.title}>
         {title}
       </Words>
-      <View style={[sheet.side, sheet.end]}>{actions}</View>
+      <View style={[side, sheet.end]}>{actions}</View>
     </View>
   );
 }
@@ -45,6 +47,7 @@ const useSheet = sheetByLook(({ paints }) => ({
     borderColor: paints.hairline,
   },
   side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 'auto', minWidth: extents.target },
+  equal: { flexBasis: 0, paddingHorizontal: gaps.tight },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 }));

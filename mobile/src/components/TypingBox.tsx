@@ -60,9 +60,9 @@ export const useBoxSheet = sheetByLook(({ paints, tones }) => ({
     borderColor: paints.fieldEdge,
     backgroundColor: paints.panel,
   },
-  focused: { borderColor: paints.fill, boxShadow: `0 0 0 1px ${paints.fill}` },
+  focused: { borderColor: paints.fill, boxShadow: `inset 0 0 0 1px ${paints.fill}` },
   invalid: { borderColor: tones.red.ink },
-  focusedInvalid: { boxShadow: `0 0 0 1px ${tones.red.ink}` },
+  focusedInvalid: { boxShadow: `inset 0 0 0 1px ${tones.red.ink}` },
   input: {
     ...lettering.typed,
     flex: 1,

@@ -1,13 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
-import {
-  useDeferredValue,
-  useMemo,
-  type ComponentProps,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useMemo, type ComponentProps, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { PageFrameContext, type PageFrame } from '../components/page-frame';
@@ -28,11 +21,6 @@ interface ScreenStackProps<Routes extends ParamListBase> extends PageFrame {
   layout?: ComponentProps<typeof NativeStack.Navigator>['layout'];
   /** Parts that run for as long as the stack does, whichever screen is in front. */
   children?: ReactNode;
-}
-
-/** Has React draw a new screen in slices, between which it hears taps. */
-function Unhurried({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) ? children : null;
 }
 
 export function ScreenStack<Routes extends ParamListBase>(props: ScreenStackProps<Routes>): ReactElement {
@@ -58,7 +46,7 @@ export function ScreenStack<Routes extends ParamListBase>(props: ScreenStackProp
                 <Crashed {...crash} onBack={navigation.canGoBack() ? navigation.goBack : undefined} />
               )}
             >
-              <Unhurried>{screen}</Unhurried>
+              {screen}
             </ErrorBoundary>
           )}
         >

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useLook } from '../../theme';
 import { Column, Inline } from '../Layout';
@@ -14,7 +14,7 @@ export interface SeriesBar extends Bar {
 const PLOT_HEIGHT = 120;
 const COLUMN_WIDTH = 26;
 /** What a value such as "12 min" needs above its column. */
-const NARROWEST_SLOT = 44;
+const NARROWEST_SLOT = 42;
 
 function Upright({ bar, max }: { bar: SeriesBar; max: number }): ReactElement {
   const { paints, tones } = useLook();
@@ -42,29 +42,31 @@ function Upright({ bar, max }: { bar: SeriesBar; max: number }): ReactElement {
   );
 }
 
+interface SeriesBarsProps {
+  bars: readonly SeriesBar[];
+  max?: number;
+  /** The room that it has. Measuring that here would show the wrong form for a frame. */
+  width: number;
+}
+
 /** Columns while every value has room, and otherwise one line for each bar, so that no value is ever hidden. */
-export function SeriesBars({ bars, max = tallest(bars) }: { bars: readonly SeriesBar[]; max?: number }): ReactElement {
+export function SeriesBars({ bars, max = tallest(bars), width }: SeriesBarsProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(0);
   const upright =
     bars.length > 1 &&
     width / bars.length >= NARROWEST_SLOT * fontScale &&
     bars.every(({ shown }) => shown.length <= 6);
-  return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      {upright ? (
-        <Inline align="flex-start" style={{ gap: 0 }}>
-          {bars.map((bar, index) => (
-            <Upright key={index} bar={bar} max={max} />
-          ))}
-        </Inline>
-      ) : (
-        <Column gap="tight">
-          {bars.map((bar, index) => (
-            <LevelBar key={index} label={bar.label} bar={bar} max={max} labelWidth={64} valueWidth={48} />
-          ))}
-        </Column>
-      )}
-    </View>
+  return upright ? (
+    <Inline align="flex-start" style={{ gap: 0 }}>
+      {bars.map((bar, index) => (
+        <Upright key={index} bar={bar} max={max} />
+      ))}
+    </Inline>
+  ) : (
+    <Column gap="tight">
+      {bars.map((bar, index) => (
+        <LevelBar key={index} label={bar.label} bar={bar} max={max} labelWidth={64} valueWidth={48} />
+      ))}
+    </Column>
   );
 }

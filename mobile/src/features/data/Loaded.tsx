@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { explainFailure } from '../../api/failure';
 import { LoadFailed, LoadingBlocks, Notice } from '../../components';
@@ -22,10 +22,12 @@ export function Loaded<Data>({
   loading = <LoadingBlocks count={brief ? 1 : 3} />,
 }: LoadedProps<Data>): ReactElement {
   const { t } = useTranslation();
+  // An answer is otherwise drawn in one go, during which no tap is heard.
+  const data = useDeferredValue(query.data);
   const retry = (): void => void query.refetch();
   const reason = query.error ? explainFailure(query.error) : null;
   const action = { label: t('common.retry'), onPress: retry, busy: query.isFetching };
-  if (query.data === undefined) {
+  if (data === undefined) {
     if (!reason) return <>{loading}</>;
     if (brief) return <Notice tone="red" title={t('common.loadFailed')} message={reason} action={action} />;
     return <LoadFailed message={reason} onRetry={retry} />;
@@ -33,7 +35,7 @@ export function Loaded<Data>({
   return (
     <>
       <Notice tone="amber" message={reason && t('common.notRefreshed', { reason })} action={action} />
-      {children(query.data)}
+      {children(data)}
     </>
   );
 }

@@ -1,11 +1,15 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { Column } from '../../components';
+import { Column, LoadingBlocks } from '../../components';
 import { columnOf, SMALL_BATCHES, type PageWidth } from '../../components/page-frame';
 import { usePullToRefresh } from '../../components/use-pull-to-refresh';
+import { useIsLaptop } from '../../theme';
 import { Loaded } from './Loaded';
 import { NextPage } from './NextPage';
 import type { PagedQuery } from './use-server-query';
+
+/** A screenful, so that the first rows appear together. */
+const [PHONE_ROWS, LAPTOP_ROWS] = [7, 12];
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -15,6 +19,11 @@ interface PagedListProps<Item> {
   /** Search and filters, which scroll with the rows. */
   header?: ReactNode;
   width?: PageWidth;
+}
+
+/** Keeps the rows that are drawn from being drawn again with each new batch. */
+function Cell<Item>({ item, row }: Pick<PagedListProps<Item>, 'row'> & { item: Item }): ReactElement {
+  return useMemo(() => row(item), [item, row]);
 }
 
 /** Draws only the rows in view, and loads more near the end. It goes in `<Page fill>` or `<Sheet fill>`. */
@@ -27,10 +36,12 @@ export function PagedList<Item>({
   width = 'usual',
 }: PagedListProps<Item>): ReactElement {
   const rows = useDeferredValue(query.data);
+  // Until a new filter's rows are drawn, an empty list is still the old filter's.
+  const nothing = query.isPlaceholderData || query.data?.length ? <LoadingBlocks /> : empty;
   const head = (
     <Column>
       {header}
-      {!query.isFetchNextPageError && <Loaded query={query}>{(items) => items.length === 0 && empty}</Loaded>}
+      {!query.isFetchNextPageError && <Loaded query={query}>{(items) => items.length === 0 && nothing}</Loaded>}
     </Column>
   );
   return (
@@ -39,13 +50,14 @@ export function PagedList<Item>({
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
         <Column>
-          {row(item)}
-          {index + 1 === query.data?.length && <NextPage query={query} />}
+          <Cell item={item} row={row} />
+          {index + 1 === rows?.length && <NextPage query={query} />}
         </Column>
       )}
-      ListHeaderComponent={header || query.isError || !query.data?.length ? head : null}
+      ListHeaderComponent={header || query.isError || !rows?.length ? head : null}
       refreshControl={usePullToRefresh(query.refetch)}
       {...SMALL_BATCHES}
+      initialNumToRender={useIsLaptop() ? LAPTOP_ROWS : PHONE_ROWS}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={columnOf(width)}
     />

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Card, Column, Inline, Words } from '../../components';
-import { gaps } from '../../theme';
+import { extents, gaps, useIsLaptop } from '../../theme';
 
 interface ReportCardProps {
   title: string;
@@ -10,6 +11,14 @@ interface ReportCardProps {
   /** Shown in place of the hint and the children. */
   empty?: string | false;
   children: ReactNode;
+}
+
+/** The room inside a card, of which a laptop has two side by side. */
+export function useChartWidth(): number {
+  const laptop = useIsLaptop();
+  const page = Math.min(extents.wideColumn, useWindowDimensions().width - (laptop ? extents.sidebar : 0));
+  const cards = page - 2 * gaps.gutter;
+  return (laptop ? (cards - gaps.snug) / 2 : cards) - 2 * gaps.gutter;
 }
 
 export function ReportCard({ title, hint, figure, empty, children }: ReportCardProps): ReactElement {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SeriesBars } from '../../components/chart/SeriesBars';
 import { useSpokenLanguage } from '../../locales';
 import { formatCalendarDate } from '../../locales/calendar';
-import { ReportCard } from './ReportCard';
+import { ReportCard, useChartWidth } from './ReportCard';
 import { useFigures } from './use-figures';
 
 function usePeriods({ byDay }: Report): { per: string; periods: (PeriodFigures & { label: string })[] } {
@@ -26,6 +26,7 @@ export function OnTimeChart({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const { percent } = useFigures();
   const { per, periods } = usePeriods(report);
+  const width = useChartWidth();
   return (
     <ReportCard
       title={t('reports.onTime')}
@@ -34,6 +35,7 @@ export function OnTimeChart({ report }: { report: Report }): ReactElement {
       empty={report.onTimeRate === null && t('reports.noDeliveries')}
     >
       <SeriesBars
+        width={width}
         max={1}
         bars={periods.map(({ label, onTimeRate: value }) => ({ label, value, shown: percent(value), tone: 'green' }))}
       />
@@ -45,6 +47,7 @@ export function DwellChart({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const { rounded, exact } = useFigures();
   const { per, periods } = usePeriods(report);
+  const width = useChartWidth();
   return (
     <ReportCard
       title={t('reports.dwell')}
@@ -53,6 +56,7 @@ export function DwellChart({ report }: { report: Report }): ReactElement {
       empty={report.avgDwellSec === null && t('reports.noDwell')}
     >
       <SeriesBars
+        width={width}
         bars={periods.map(({ label, avgDwellSec: value }) => ({ label, value, shown: rounded(value), tone: 'violet' }))}
       />
     </ReportCard>

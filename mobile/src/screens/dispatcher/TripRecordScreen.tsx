@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Column, Page, Section, Words } from '../../components';
@@ -14,6 +14,7 @@ import { useWatchedTrip } from '../../features/trips/use-trips';
 export function TripRecordScreen({ route }: DispatcherProps<'Trip'>): ReactElement {
   const { t } = useTranslation();
   const query = useWatchedTrip(route.params.id);
+  const shown = useDeferredValue(query.data);
   const refreshControl = usePullToRefresh(query.refetch);
   const head = (
     <Column>
@@ -34,10 +35,10 @@ export function TripRecordScreen({ route }: DispatcherProps<'Trip'>): ReactEleme
       fill
       width="wide"
       title={t('trips.record.title')}
-      footer={query.data && hasTripActions(query.data) && <TripActions trip={query.data} />}
+      footer={shown && hasTripActions(shown) && <TripActions trip={shown} />}
     >
       <FlatList
-        data={query.data?.stops}
+        data={shown?.stops}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DeliveryTile numbered delivery={item} />}
         ListHeaderComponent={head}

@@ -1,8 +1,9 @@
+import type { Route } from '@playwright/test';
 import { DAY, HOUR, toIso } from '../domain/src/time.ts';
 import { button, words } from './support/crew-steps.ts';
 import { LAPTOP_SIZE } from './support/device.ts';
 import { expect, test } from './support/fixtures.ts';
-import { chip, field, heading, scrollTo, tile } from './support/planning-steps.ts';
+import { chip, field, heading, scrollTo, tile } from './support/dispatcher-steps.ts';
 
 test('deliveries are filtered and searched, and both survive a reload', async ({ server, company, openDevice }) => {
   await company.planTrip({ stops: 1 });
@@ -29,6 +30,32 @@ test('deliveries are filtered and searched, and both survive a reload', async ({
   await desk.page.reload();
   await expect(chip(desk, 'Pending')).toBeChecked();
   await expect(rows).toHaveText([/Shop 3/]);
+});
+
+test('a list that is loading does not claim to be empty', async ({ company, openDevice }) => {
+  await company.addDelivery();
+  const desk = await openDevice(company.dispatcher);
+  await desk.open('deliveries?status=cancelled');
+  const unanswered = new Promise<Route>((held) => void desk.page.route(/\/deliveries\?limit=\d+$/, held, { times: 1 }));
+  await button(desk, 'Show all').click();
+  await expect(desk.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(words(desk, 'No deliveries yet')).toBeHidden();
+  await (await unanswered).continue();
+  await expect(tile(desk, 'Shop 1')).toBeVisible();
+});
+
+test('a new screen has its title in every frame', async ({ company, openDevice }) => {
+  const desk = await openDevice(company.dispatcher);
+  await expect(heading(desk, 'Home')).toBeVisible();
+  const titles = await desk.page.evaluateHandle(() => {
+    const seen = new Set<string | undefined>();
+    const note = () => seen.add([...document.querySelectorAll('h1')].find((title) => title.offsetWidth)?.innerText);
+    new MutationObserver(note).observe(document.body, { subtree: true, childList: true });
+    return seen;
+  });
+  await button(desk, /^Reports/).click();
+  await expect(words(desk, 'Nothing was delivered')).toBeVisible();
+  expect(await titles.evaluate((seen) => seen.has(undefined))).toBe(false);
 });
 
 test('a long list loads by pages and draws only what is near', async ({ company, openDevice }) => {
