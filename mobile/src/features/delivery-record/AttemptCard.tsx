@@ -1,3 +1,4 @@
+import { describeAttempt } from '@fleet/domain/check-in';
 import { describeTestimony, type WitnessVerdict } from '@fleet/domain/check-in-evidence';
 import type { CheckIn } from '@fleet/domain/wire/evidence';
 import type { ReactElement, ReactNode } from 'react';
@@ -6,7 +7,7 @@ import { Card, Column, Icon, Inline, Pill, Words, type Glyph } from '../../compo
 import { useSay } from '../../locales';
 import type { Tone } from '../../theme';
 import { useFormats } from '../format';
-import { attemptTone, attemptVerdict } from './attempt-look';
+import { attemptTone } from './attempt-tone';
 
 const WITNESS_TONES: Record<WitnessVerdict, Tone> = { confirmed: 'green', apart: 'amber', unknown: 'grey' };
 
@@ -43,7 +44,7 @@ export function AttemptCard({ attempt, number, children }: AttemptCardProps): Re
           {useFormats().stamp(attempt.at)}
         </Words>
       </Inline>
-      <Words kind="strong">{say(attemptVerdict(attempt))}</Words>
+      <Words kind="strong">{say(describeAttempt(attempt))}</Words>
       <Words kind="note" tone="soft">{`${who} · ${accuracy}`}</Words>
       <Finding
         icon="people-outline"

@@ -1,11 +1,11 @@
-import { CHECK_IN_RADIUS_M } from '@fleet/domain/check-in';
+import { CHECK_IN_RADIUS_M, describeAttempt } from '@fleet/domain/check-in';
 import type { DeliveryDetail } from '@fleet/domain/wire/deliveries';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MapMark, MapRing } from '../../components/map/map-model';
 import { useSay } from '../../locales';
 import { FleetMap } from '../map/FleetMap';
-import { attemptTone, attemptVerdict } from './attempt-look';
+import { attemptTone } from './attempt-tone';
 
 export function AttemptMap({ delivery }: { delivery: DeliveryDetail }): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function AttemptMap({ delivery }: { delivery: DeliveryDetail }): ReactEle
       glyph: String(index + 1),
       // The pin would hide a check-in made at the door.
       selected: index === all.length - 1,
-      label: `${t('deliveryRecord.attempts.numbered', { number: index + 1 })}. ${say(attemptVerdict(attempt))}`,
+      label: `${t('deliveryRecord.attempts.numbered', { number: index + 1 })}. ${say(describeAttempt(attempt))}`,
     }));
     const marks: MapMark[] = [
       { id: 'pin', at: pin, shape: 'pin', tone: 'violet', label: t('deliveryRecord.facts.pin') },

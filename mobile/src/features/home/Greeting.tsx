@@ -21,7 +21,7 @@ export function Greeting(): ReactElement {
     return () => clearInterval(timer);
   }, []);
   const { date, time } = wall(now());
-  const longDate = formatCalendarDate(date, 'PPP', useSpokenLanguage());
+  const longDate = formatCalendarDate(date, t('home.datePattern'), useSpokenLanguage());
   return (
     <Column gap="hair">
       <Words kind="headline">{t(`home.${partOfDay(time)}`, { name: user.name.split(' ')[0] })}</Words>

@@ -2,6 +2,7 @@ export const homeEn = {
   morning: 'Good morning, {{name}}',
   afternoon: 'Good afternoon, {{name}}',
   evening: 'Good evening, {{name}}',
+  datePattern: 'EEEE, MMM d',
   activeTrips: 'Active trips',
   openDeliveries: 'Open deliveries',
   exceptionsToday: 'Exceptions today',

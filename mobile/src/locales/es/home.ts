@@ -4,6 +4,7 @@ export const homeEs: typeof homeEn = {
   morning: 'Buenos días, {{name}}',
   afternoon: 'Buenas tardes, {{name}}',
   evening: 'Buenas noches, {{name}}',
+  datePattern: "EEEE, d 'de' MMMM",
   activeTrips: 'Viajes activos',
   openDeliveries: 'Entregas abiertas',
   exceptionsToday: 'Incidencias de hoy',

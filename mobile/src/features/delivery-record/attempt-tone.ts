@@ -1,14 +1,8 @@
 import { doubtsOf } from '@fleet/domain/check-in-evidence';
 import type { CheckIn } from '@fleet/domain/wire/evidence';
-import type { Phrase } from '@fleet/domain/wording/say';
 import type { Tone } from '../../theme';
 
 export function attemptTone(attempt: CheckIn): Tone {
   if (attempt.result !== 'accepted') return 'red';
   return doubtsOf(attempt).length > 0 ? 'amber' : 'green';
 }
-
-export const attemptVerdict = ({ result, distanceM, accuracyM }: CheckIn): Phrase => ({
-  key: `attempt.${result}`,
-  values: { distanceM, accuracyM: Math.ceil(accuracyM) },
-});
