@@ -106,7 +106,7 @@ test("a colleague's changes show in the plan, where they can be overruled", asyn
   expect(await stopNames(company, trip.id)).toEqual(['Shop 2', 'Shop 1', 'Shop 3']);
 });
 
-test('a picker loads its next page, also after that has failed', async ({ company, openDevice }) => {
+test('a picker scrolls and loads its next page, also after that has failed', async ({ company, openDevice }) => {
   for (let count = 0; count < 60; count++) await company.addVehicle({ label: `Van ${100 + count}` });
   const desk = await openDevice(company.dispatcher);
   await desk.open('trips/plan');

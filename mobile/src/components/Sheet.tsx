@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, extents, gaps, sheetByLook, useIsLaptop } from '../theme';
 import { IconButton } from './Button';
 import { Column, Inline } from './Layout';
+import { OwnListScope } from './OwnListScope';
 import { Words } from './Words';
 
 interface OverlayProps {
@@ -63,7 +64,9 @@ export function Sheet({ children, footer, fill, ...overlay }: SheetProps): React
           <IconButton icon="close" label={t('common.close')} onPress={overlay.onClose} />
         </Inline>
         {fill ? (
-          <Column grow>{children}</Column>
+          <Column grow>
+            <OwnListScope>{children}</OwnListScope>
+          </Column>
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={sheet.body}>
             {children}
