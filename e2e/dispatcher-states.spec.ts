@@ -146,7 +146,9 @@ forEachLook(({ options, t }) => {
     await button(desk, t('tripPlanner.moveTo', { customer: pending.customerName })).click();
     await inspectDialog(desk, 'positions');
 
-    await desk.open(`fleet/person?id=${driver.id}`);
+    await openUntil(desk, 'fleet?tab=people', driver.name);
+    await inspect(desk, 'people');
+    await tile(desk, driver.name).click();
     await button(desk, t('fleet.deactivate')).click();
     await inspectDialog(desk, 'deactivate');
   });

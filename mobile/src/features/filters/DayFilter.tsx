@@ -2,6 +2,7 @@ import { shiftDate } from '@fleet/domain/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, Column, WhenBox } from '../../components';
+import { useIsLaptop } from '../../theme';
 import { useFormats } from '../format';
 
 const PICKED = 'picked';
@@ -14,6 +15,7 @@ interface DayFilterProps {
 export function DayFilter({ date, onChange }: DayFilterProps): ReactElement {
   const { t } = useTranslation();
   const today = useFormats().today();
+  const laptop = useIsLaptop();
   const [picking, setPicking] = useState(false);
   const usual = [
     { value: undefined, label: t('filters.dates.any') },
@@ -29,6 +31,7 @@ export function DayFilter({ date, onChange }: DayFilterProps): ReactElement {
   return (
     <Column gap="tight">
       <Chips
+        wrap={laptop}
         label={label}
         choices={[...usual, { value: PICKED, label: t('filters.dates.pick') }]}
         value={chosen}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank, Chips, Pill, SideBySide, type Glyph } from '../../components';
 import { useSay } from '../../locales';
-import type { Tone } from '../../theme';
+import { useIsLaptop, type Tone } from '../../theme';
 import { useAccount } from '../account/use-account';
 import { PagedList, usePagedQuery } from '../data';
 import { SearchFilter } from '../filters/SearchFilter';
@@ -27,6 +27,7 @@ interface PeopleRosterProps {
 export function PeopleRoster({ role, q, onFilter, onOpen }: PeopleRosterProps): ReactElement {
   const { t } = useTranslation();
   const say = useSay();
+  const laptop = useIsLaptop();
   const selfId = useAccount().user.id;
   const people = usePagedQuery<User>('/users', { query: { q, role } });
   const choices = [undefined, ...ROLES].map((value) => ({
@@ -51,6 +52,7 @@ export function PeopleRoster({ role, q, onFilter, onOpen }: PeopleRosterProps): 
         <SideBySide gap="snug">
           <SearchFilter label={t('fleet.searchPeople')} value={q} onChange={(text) => onFilter({ q: text })} />
           <Chips
+            wrap={laptop}
             label={t('fleet.role')}
             choices={choices}
             value={role}

@@ -75,7 +75,6 @@ export function TripOverview({ trip }: { trip: Trip }): ReactElement {
       </Inline>
       <TripTiming trip={trip} />
       <SideBySide gap="snug">
-        {' '}
         <Card kind="rows">
           <CrewMemberRow role="driver" member={trip.driver} />
           {trip.helper && <CrewMemberRow role="helper" member={trip.helper} />}
