@@ -17,6 +17,8 @@ export function postgresDialect(connectionString: string): Dialect {
     connectionString,
     types,
     connectionTimeoutMillis: 5000,
+    // A new connection costs a process and a password check, which a check-in should seldom wait for.
+    idleTimeoutMillis: 300_000,
     keepAlive: true,
     onConnect: (client) => client.query(PLAIN_PLANS),
   });
