@@ -156,6 +156,9 @@ forEachLook(({ options, t }) => {
   test('nothing is wrong with a failed load or a failed save', async ({ company, openDevice }) => {
     const delivery = await company.addDelivery();
     const desk = await openDevice(company.dispatcher, options);
+    await desk.page.route('**/trips/preview', (route) => route.abort());
+    await openUntil(desk, `trips/plan?deliveryId=${delivery.id}`, t('common.retry'));
+    await inspect(desk, 'failed-etas');
     await openUntil(desk, `deliveries/${delivery.id}`, t('deliveryRecord.notices.none'));
     await desk.page.route(/:\d+\/(?!app\/)/, (route) => route.abort());
     await button(desk, t('deliveryRecord.notices.invite')).click();
@@ -166,8 +169,7 @@ forEachLook(({ options, t }) => {
       await openUntil(desk, path, t('common.loadFailed'));
       await inspect(desk, `failed-load-${path.split('/')[0] || 'home'}`);
     }
-    await openUntil(desk, 'trips/plan', t('common.retry'));
-    await inspect(desk, 'failed-etas');
+    await desk.open('trips/plan');
     await button(desk, new RegExp(`^${t('tripPlanner.helper')}`)).click();
     await expect(words(desk, t('common.loadFailed'))).toBeVisible();
     await inspectDialog(desk, 'failed-picker');

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { gaps, useIsLaptop } from '../theme';
 import { Card } from './Card';
 import { Column, Hairline, Inline } from './Layout';
+import { TaggedTitle } from './TaggedTitle';
 import { Words } from './Words';
 
 interface RecordTileProps {
@@ -17,11 +18,6 @@ interface RecordTileProps {
 /** A record in a list. On a laptop it is one low row, whose parts line up with those of the next. */
 export function RecordTile({ title, leading, detail, pill, foot, onPress }: RecordTileProps): ReactElement {
   const laptop = useIsLaptop();
-  const name = (
-    <Words kind="heading" numberOfLines={2} style={!laptop && { flex: 1 }}>
-      {title}
-    </Words>
-  );
   if (laptop)
     return (
       <Card
@@ -30,7 +26,9 @@ export function RecordTile({ title, leading, detail, pill, foot, onPress }: Reco
       >
         {leading}
         <Column grow gap="hair">
-          {name}
+          <Words kind="heading" numberOfLines={2}>
+            {title}
+          </Words>
           {detail}
         </Column>
         <View style={{ width: 116 }}>{pill}</View>
@@ -41,8 +39,11 @@ export function RecordTile({ title, leading, detail, pill, foot, onPress }: Reco
     <Card onPress={onPress}>
       <Inline>
         {leading}
-        {name}
-        {pill}
+        <Column grow>
+          <TaggedTitle kind="heading" tag={pill}>
+            {title}
+          </TaggedTitle>
+        </Column>
       </Inline>
       {detail}
       <Hairline />

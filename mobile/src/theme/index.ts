@@ -2,4 +2,4 @@ export { lettering, typefaceFiles, type Lettering } from './lettering';
 export { sheetByLook, useIsLaptop, useLook, type Look } from './look';
 export { corners, extents, gaps } from './measures';
 export type { Tone } from './paints';
-export { deliveryTones, trackingTones, tripTones } from './status-tones';
+export { deliveryTones, eventTones, trackingTones, tripTones } from './status-tones';

@@ -1,5 +1,6 @@
 import type { DeliveryStatus, TripStatus } from '@fleet/domain/statuses';
 import type { TrackingState } from '@fleet/domain/tracking-status';
+import type { EventKind } from '@fleet/domain/wire/evidence';
 import type { Tone } from './paints';
 
 export const deliveryTones: Record<DeliveryStatus, Tone> = {
@@ -20,4 +21,16 @@ export const trackingTones: Record<TrackingState, Tone> = {
   paused: 'grey',
   gps_off: 'red',
   permission_denied: 'red',
+};
+
+export const eventTones: Partial<Record<EventKind, Tone>> = {
+  en_route: 'blue',
+  delivered: 'green',
+  proof_accepted: 'green',
+  check_in_refused: 'red',
+  cancelled: 'red',
+  proof_held: 'amber',
+  returned: 'amber',
+  tracking: 'amber',
+  trip_stopped: 'grey',
 };

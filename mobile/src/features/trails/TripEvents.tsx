@@ -1,21 +1,9 @@
-import type { EventKind, HistoryEvent } from '@fleet/domain/wire/evidence';
+import type { HistoryEvent } from '@fleet/domain/wire/evidence';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, History, Words } from '../../components';
-import type { Tone } from '../../theme';
+import { eventTones } from '../../theme';
 import { useFormats } from '../format';
-
-const KIND_TONES: Partial<Record<EventKind, Tone>> = {
-  en_route: 'blue',
-  delivered: 'green',
-  proof_accepted: 'green',
-  check_in_refused: 'red',
-  cancelled: 'red',
-  proof_held: 'amber',
-  returned: 'amber',
-  tracking: 'amber',
-  trip_stopped: 'grey',
-};
 
 /** `date` is the trip's, whose events need only their time. */
 export function TripEvents({ events, date }: { events: HistoryEvent[]; date: string }): ReactElement {
@@ -23,7 +11,7 @@ export function TripEvents({ events, date }: { events: HistoryEvent[]; date: str
   const formats = useFormats();
   const entries = events.map(({ kind, at, description, userName, customerName }) => ({
     title: description,
-    tone: KIND_TONES[kind],
+    tone: eventTones[kind],
     detail: [formats.wall(at).date === date ? formats.time(at) : formats.stamp(at), customerName, userName]
       .filter(Boolean)
       .join(' · '),

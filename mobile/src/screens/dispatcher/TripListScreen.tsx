@@ -32,13 +32,13 @@ export function TripListScreen({ navigation, route }: DispatcherProps<'Trips'>):
         row={(trip) => <TripTile trip={trip} onPress={() => navigation.navigate('Trip', { id: trip.id })} />}
         header={
           <SideBySide gap="snug">
+            <DayFilter date={date} onChange={(chosen) => navigation.setParams({ date: chosen })} />
             <Chips
               label={t('filters.status')}
               choices={statuses}
               value={status}
               onChange={(chosen) => navigation.setParams({ status: chosen })}
             />
-            <DayFilter date={date} onChange={(chosen) => navigation.setParams({ date: chosen })} />
           </SideBySide>
         }
         empty={
