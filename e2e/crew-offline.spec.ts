@@ -9,7 +9,6 @@ import {
   drawSignature,
   field,
   openFirstStop,
-  openStop,
   readerOf,
   startTrip,
   stopTrip,

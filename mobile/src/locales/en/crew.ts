@@ -49,7 +49,7 @@ export const crewEn = {
   },
   stop: {
     title: 'Stop {{number}} of {{count}}',
-    window: 'Window',
+    window: 'Time window',
     eta: 'ETA {{time}}',
     items: 'Items',
     navigate: 'Navigate',
