@@ -1,9 +1,12 @@
 import { TEST_PASSWORD } from '../testing/person.ts';
 import { button } from './support/crew-steps.ts';
+import { printWith } from './support/delivery-steps.ts';
 import { expect, test } from './support/fixtures.ts';
 import { forEachLook, inspect } from './support/inspection.ts';
 import { longNamedDay } from './support/long-named-day.ts';
 import { stepsIn } from './support/look-steps.ts';
+
+const A4_SIZE = { width: 794, height: 1123 };
 
 forEachLook((look) => {
   const { options, t } = look;
@@ -61,6 +64,10 @@ forEachLook((look) => {
     }
     await button(phone, t('proof.print')).scrollIntoViewIfNeeded();
     await inspect(phone, 'customer-proof');
+    const paper = await openDevice(null, { viewport: A4_SIZE });
+    await paper.page.goto('about:blank');
+    await paper.page.setContent((await printWith(phone, t('proof.print'))).html);
+    await inspect(paper, 'proof-sheet');
     await tap('common.back');
     await phone.goOffline();
     await tap('notices.title');

@@ -119,6 +119,7 @@ forEachLook((look) => {
     await tap('queue.dismiss');
     await see('erase-question', 'queue.eraseTitle');
     await tap('queue.erase');
+    await expect(button(phone, t('queue.dismiss'))).toBeHidden();
 
     await phone.open('queue');
     await see('queue-empty', 'queue.emptyTitle');

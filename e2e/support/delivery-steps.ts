@@ -15,6 +15,7 @@ export async function confirmWithNote({ page }: Device, action: string, note: st
 }
 
 export interface Printout {
+  html: string;
   text: string;
   /** The widths of the images that loaded; 0 for one that did not. */
   imageWidths: number[];
@@ -26,7 +27,7 @@ export interface Printout {
 /** Stands in for the print dialog, and reports the page as it stood, under the server's policy, when that opened. */
 export async function printWith(device: Device, buttonName: string): Promise<Printout> {
   const dialog = await device.page.evaluateHandle(() => ({
-    opened: new Promise<Omit<Printout, 'pageCount'> & { html: string }>((opened) => {
+    opened: new Promise<Omit<Printout, 'pageCount'>>((opened) => {
       const watch = ({ target }: Event) => {
         if (!(target instanceof HTMLIFrameElement)) return;
         const [frame, sheet] = [target.contentWindow!, target.contentDocument!];
@@ -42,10 +43,10 @@ export async function printWith(device: Device, buttonName: string): Promise<Pri
     }),
   }));
   await button(device, buttonName).click();
-  const { html, ...seen } = await dialog.evaluate(({ opened }) => opened);
+  const seen = await dialog.evaluate(({ opened }) => opened);
 
   const paper = await device.context.newPage();
-  await paper.setContent(html);
+  await paper.setContent(seen.html);
   const counts: number[] = [];
   for (const format of ['A4', 'Letter'])
     counts.push((await paper.pdf({ format })).toString('latin1').match(/\/Type\s*\/Page\b/g)!.length);
