@@ -27,6 +27,13 @@ test('each count opens its list, and each exception opens what it is about', asy
   await expect(page.getByText('Shutters down, no answer').first()).toBeVisible();
 });
 
+test("an exception's description has most of a small phone's width", async ({ company, openDevice }) => {
+  await company.dispatcher.cancel(await company.addDelivery());
+  const { page } = await openDevice(company.dispatcher, { viewport: { width: 360, height: 740 } });
+  const { width } = await page.getByText(/^Shop 1\b/).boundingBox();
+  expect(width).toBeGreaterThan(230);
+});
+
 test('Home keeps itself fresh', async ({ company, openDevice, passTime }) => {
   const { page } = await openDevice(company.dispatcher, { clock: true });
   await expect(page.getByRole('button', { name: 'Exceptions today: 0' })).toBeVisible();
