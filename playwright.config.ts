@@ -3,6 +3,7 @@ import { chromiumLaunchOptions } from './scripts/lib/chromium.mjs';
 
 export default defineConfig({
   testDir: 'e2e',
+  fullyParallel: true,
   globalSetup: './e2e/support/build-first.ts',
   // Each test runs a server and several pages, which is work enough for two cores.
   workers: '50%',
