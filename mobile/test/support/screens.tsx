@@ -55,6 +55,9 @@ export function openApp(depot: ReturnType<typeof openDepot>) {
   beforeAll(() => {
     app.phone = new Phone(depot.server, launchForScreens);
     require('../../src/navigation/FleetApp');
+    // The cache's five-minute timers would keep Jest from ending.
+    const { queries, mutations } = require('../../src/features/data').serverCache.getDefaultOptions();
+    queries.gcTime = mutations.gcTime = Infinity;
   });
   afterEach(async () => {
     await app.phone.app.endSession();
