@@ -33,7 +33,7 @@ export const user = z.object({
   ...preferences,
 });
 
-export const company = z.object({
+const company = z.object({
   id: z.string(),
   name: z.string(),
   timeZone: z.string(),

@@ -1,2 +1,1 @@
 export { useCheckedForm, type CheckedForm } from './use-checked-form';
-export { useLeaveGuard } from './use-leave-guard';
