@@ -107,6 +107,26 @@ test("each of a dispatcher's screens draws its data", async () => {
   }
 });
 
+test("a language that the server missed is still sent after a change of one's own name", async () => {
+  const dispatcher = await depot.company.addPerson('dispatcher');
+  await app.signIn(dispatcher);
+  await see(/Harbour Foods/);
+  app.phone.mishap = ({ method }) => (method === 'PATCH' ? 'lost_request' : null);
+  openLink('settings');
+  fireEvent.press(await screen.findByRole('radio', { name: 'English' }));
+  await waitFor(() =>
+    expect(app.phone.requests).toContainEqual({ method: 'PATCH', path: '/me', body: { language: 'en' } }),
+  );
+  app.phone.mishap = () => null;
+
+  openLink(`fleet/person?id=${dispatcher.id}`);
+  await type('Name', 'Marisol Reyes');
+  await tap('Save');
+  await waitFor(async () =>
+    expect((await dispatcher.get('/me')).user).toMatchObject({ name: 'Marisol Reyes', language: 'en' }),
+  );
+});
+
 async function pick(label: RegExp, chosen: Date) {
   const timestamp = chosen.getTime();
   const action = /date/.test(label.source) ? 'dateSetAction' : 'timeSetAction';

@@ -4,7 +4,7 @@ import { userBody, type Invitation } from '@fleet/domain/wire/fleet';
 import { useState } from 'react';
 import type * as z from 'zod';
 import { callServer } from '../../api/http';
-import { keepProfile } from '../../store/session';
+import { refreshProfile } from '../account/refresh-profile';
 import { useAccount } from '../account/use-account';
 import { personPath } from '../data/record-paths';
 import { useCheckedForm, type CheckedForm } from '../forms';
@@ -21,7 +21,7 @@ export function usePersonForm(
   onSaved: (saved: User & Partial<Invitation>) => void,
 ): CheckedForm<z.input<typeof personEntry>> {
   const create = useCreateOnce<User & Partial<Invitation>>('/users');
-  const { user: self, company } = useAccount();
+  const selfId = useAccount().user.id;
   const [defaults] = useState(() => ({
     name: person?.name ?? '',
     email: person?.email ?? '',
@@ -42,7 +42,7 @@ export function usePersonForm(
       const saved = await callServer<User>('PATCH', personPath(person.id), {
         body: changesFrom(personEntry, defaults, body),
       });
-      if (saved.id === self.id) await keepProfile({ user: { ...self, name: saved.name, email: saved.email }, company });
+      if (saved.id === selfId) void refreshProfile();
       return saved;
     },
     onSaved,
