@@ -1,15 +1,7 @@
 // Preloaded into a test's server with --import, so that the product needs no way to set its clock.
-import { ServerResponse } from 'node:http';
-
 const realNow = Date.now;
 let aheadMs = Number(process.env.CLOCK_AHEAD_MS);
 Date.now = () => realNow() + aheadMs;
-
-// Node dates its answers by a clock of its own.
-const { writeHead } = ServerResponse.prototype;
-ServerResponse.prototype.writeHead = function (...given) {
-  return writeHead.apply(this.setHeader('Date', new Date(Date.now()).toUTCString()), given);
-};
 
 // Worker threads have no channel to the test.
 if (process.channel) {

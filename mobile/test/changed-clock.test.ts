@@ -92,6 +92,30 @@ test("nothing is sent after a leap until the server's time has been read", async
   expectNear((await depot.delivery(stops[0])).deliveredAt, signedAt);
 });
 
+test('the Date header, which a proxy writes by its own clock, makes no phone seem wrong', async () => {
+  // Node goes on dating its answers by the real clock.
+  await depot.server.advanceClock(HOUR);
+  const { stops, driver } = await depot.company.activeTrip();
+  const phone = await depot.phoneOf(driver);
+  expect(phone.shown.skewMs).toBe(0);
+  await phone.deliver(stops[0]);
+  await phone.settle();
+  expect((await depot.delivery(stops[0])).status).toBe('delivered');
+});
+
+test('a phone that has slept uploads behind a load balancer that answers /health itself', async () => {
+  const { stops, driver } = await depot.company.activeTrip();
+  const phone = await depot.phoneOf(driver);
+  phone.online = false;
+  await phone.checkIn(stops[0]);
+  await phone.sleep(HOUR);
+  await phone.settle();
+  phone.mishap = ({ path }) => (path === '/health' ? 'portal' : null);
+  phone.online = true;
+  await phone.engine.uploader.now();
+  expect((await depot.delivery(stops[0])).status).toBe('arrived');
+});
+
 test('a phone too full to note its clock still uploads after a sleep', async () => {
   const { stops, driver } = await depot.company.activeTrip();
   const phone = await depot.phoneOf(driver);

@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import { MINUTE } from '@fleet/domain/time';
+import { MINUTE, toIso } from '@fleet/domain/time';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { tooManyAttempts } from '../services/accounts/attempt-limits.ts';
@@ -38,7 +38,8 @@ const API_HEADERS = { 'x-fleet-api': '1', 'cache-control': 'no-store', 'x-conten
 
 async function serveApi(api: Api, parts: Parts): Promise<void> {
   api.addHook('onRequest', (_, reply, done) => {
-    void reply.headers(API_HEADERS);
+    // Beside `Date`, which a proxy may write again by its own clock.
+    void reply.headers(API_HEADERS).header('x-server-time', toIso(Date.now()));
     done();
   });
   guardRoutes(api, parts);
@@ -76,7 +77,7 @@ export async function buildServer(parts: Parts): Promise<FastifyInstance> {
     await server.register(cors, {
       origin: parts.appOrigin,
       methods: ['GET', 'POST', 'PATCH', 'DELETE'],
-      exposedHeaders: ['x-fleet-api', 'date', 'retry-after'],
+      exposedHeaders: ['x-fleet-api', 'x-server-time', 'retry-after'],
     });
   }
   if (parts.webRoot) await serveWebApp(server, parts.webRoot, parts.mapTileUrl);

@@ -80,7 +80,7 @@ export async function exchange<Body>(verb: Verb, path: string, options: CallOpti
   const { status } = response;
   const headers = { ...response.headers } as Record<string, string>;
   if (headers['x-fleet-api'] === undefined) throw new CallFailure('not_ours', { status, headers });
-  const skewMs = measureSkew(askedAt, headers.date);
+  const skewMs = measureSkew(askedAt, headers['x-server-time']);
   if (status < 400) return { status, headers, skewMs, body: response.data as Body };
   if (status === 401 && token !== null) announceExpiry(token);
   throw new CallFailure('refused', { status, headers, body: refusalIn(response) });

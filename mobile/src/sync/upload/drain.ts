@@ -42,7 +42,8 @@ async function nextUp({ owner }: CrewContext, heldBack: Set<string>): Promise<St
 async function settledSpells({ owner }: CrewContext): Promise<ClockSpell[]> {
   const { spells } = await withStorageLock(() => lookAtClock(owner));
   if (!isInDoubt(spells)) return spells;
-  const { skewMs } = await callAsOwner(owner, 'GET', '/health');
+  // Not /health, which a load balancer may keep to itself.
+  const { skewMs } = await callAsOwner(owner, 'GET', '/server');
   if (skewMs === null) throw new CallFailure('offline');
   return (await withStorageLock(() => lookAtClock(owner, skewMs))).spells;
 }
