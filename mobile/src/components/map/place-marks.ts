@@ -1,11 +1,13 @@
 import { layerOf, type MapMark, type MapWindow, type PlacedMark, type Stance } from './map-model';
 import { bodyOf, overlap, project } from './mark-geometry';
-import { footprintOfWords, withWords } from './mark-words';
+import { footprintOfWords, hasWords, placesForWords } from './mark-words';
 
 /** Partners swap sides only past this many points, so that GPS noise does not shuffle them. */
 const SWAP_BEYOND = 8;
 /** Partners this far apart face each other, which keeps their words inside a view fitted to them. */
 const FACE_BEYOND = 140;
+
+const briefly = (mark: PlacedMark): PlacedMark => (mark.selected ? mark : { ...mark, caption: undefined });
 
 function stancesOf(marks: readonly MapMark[], zoom: number): Map<string, Stance> {
   const stances = new Map<string, Stance>();
@@ -22,19 +24,28 @@ function stancesOf(marks: readonly MapMark[], zoom: number): Map<string, Stance>
   return stances;
 }
 
-/** Gives each mark its stance. One that is not selected loses a caption that would cover a neighbour or a group. */
+/**
+ * Gives each mark its stance, and keeps words off its neighbours. A caption that would cover one is dropped, unless
+ * its mark is selected. A badge moves to a free place, and stays even if there is none.
+ */
 export function placeMarks(marks: readonly MapMark[], window: MapWindow): PlacedMark[] {
   const { zoom } = window;
   const stances = stancesOf(marks, zoom);
-  const placed = marks.map((mark) =>
-    withWords(mark, stances.get(mark.id) ?? (mark.shape === 'pin' ? 'above' : 'centre'), window),
-  );
-  const taken = placed.filter(({ shape }) => shape !== 'dot').map((mark) => bodyOf(mark, zoom));
-  for (const mark of [...placed].sort((a, b) => layerOf(b) - layerOf(a))) {
-    if (!mark.caption) continue;
+  const choices = marks.map((mark) => {
+    const places = placesForWords(mark, stances.get(mark.id) ?? (mark.shape === 'pin' ? 'above' : 'centre'), window);
+    return { placed: places[0], places };
+  });
+  const taken = choices.filter(({ placed }) => placed.shape !== 'dot').map(({ placed }) => bodyOf(placed, zoom));
+  const isFree = (mark: PlacedMark): boolean => {
     const words = footprintOfWords(mark, zoom);
-    if (!mark.selected && taken.some((other) => overlap(words, other))) mark.caption = undefined;
-    else taken.push(words);
+    return !taken.some((other) => overlap(words, other));
+  };
+  const worded = choices.filter(({ placed }) => hasWords(placed));
+  for (const choice of worded.sort((a, b) => layerOf(b.placed) - layerOf(a.placed))) {
+    const { placed: best, places } = choice;
+    const tried = best.badge ? [...places, ...places.map(briefly)] : [best];
+    choice.placed = tried.find(isFree) ?? briefly(best);
+    if (hasWords(choice.placed)) taken.push(footprintOfWords(choice.placed, zoom));
   }
-  return placed;
+  return choices.map(({ placed }) => placed);
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Inline } from '../../components';
+import { CONTROLS_CORNER } from '../../components/map/map-model';
 import { canDrawMap } from '../../components/map/map-support';
 import { corners, gaps, sheetByLook, useIsLaptop } from '../../theme';
 
@@ -55,7 +56,7 @@ export function MapWithPanel({ map, heading, children, raised }: MapWithPanelPro
 const useSheet = sheetByLook(({ paints }) => ({
   whole: { flex: 1, backgroundColor: paints.quiet },
   sideBySide: { flexDirection: 'row' },
-  map: { flex: 1 },
+  map: { flex: 1, minHeight: CONTROLS_CORNER.height + gaps.snug },
   beside: { width: PANEL_WIDTH, borderLeftWidth: 1, borderColor: paints.hairline, backgroundColor: paints.page },
   foot: {
     borderTopLeftRadius: corners.dialog,
