@@ -6,6 +6,7 @@ import { REPORT_CAUSES, REPORTED_STATES } from '../src/tracking-status.ts';
 import { signUpBody } from '../src/wire/accounts.ts';
 import { english } from '../src/wording/english.ts';
 import { wordProblems } from '../src/wording/field-problems.ts';
+import { say } from '../src/wording/say.ts';
 import { spanish } from '../src/wording/spanish.ts';
 
 const placeholdersOf = (sentences) =>
@@ -24,6 +25,14 @@ test('every refusal, flag and reported state has its sentence', () => {
     ...[...REPORTED_STATES, ...REPORT_CAUSES].map((state) => `tracking.${state}`),
   ];
   expect(keys.filter((key) => !english[key] || !spanish[key])).toEqual([]);
+});
+
+test('a date in a sentence is written out', () => {
+  const phrase = { key: 'event.assigned', values: { vehicle: 'Van 1', date: '2027-01-01' } };
+  expect([say('en', phrase), say('es', phrase)]).toEqual([
+    'Added to the trip of Van 1 (Jan 1, 2027)',
+    'Añadida al viaje de Van 1 (1 ene 2027)',
+  ]);
 });
 
 test('refused fields are worded in the language asked for', () => {
