@@ -1,4 +1,5 @@
 import { isFinal } from '@fleet/domain/statuses';
+import { isStillToVisit } from '@fleet/domain/stop-order';
 import type { Trip } from '@fleet/domain/wire/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +17,11 @@ export function StopTripButton({ trip, work, early }: StopTripButtonProps): Reac
   const { t } = useTranslation();
   async function confirmStop(): Promise<void> {
     const open = trip.stops.filter((stop) => !isFinal(stop.status));
-    const [count, signed] = [open.length, open.filter((stop) => stop.proofHeld).length];
-    const ofThem = signed > 0 ? ` ${t('crew.stopWarning.signed', { count: signed })}` : '';
+    const [count, signed] = [open.filter(isStillToVisit).length, open.filter((stop) => stop.proofHeld).length];
+    const kept = signed > 0 ? ` ${t('crew.stopWarning.signed', { count: signed })}` : '';
     const sure = await ask({
       title: t('crew.stopWarning.title'),
-      message: t('crew.stopWarning.open', { count }) + ofThem,
+      message: t('crew.stopWarning.open', { count }) + kept,
       yes: t('crew.trip.stop'),
       no: t('crew.stopWarning.keep'),
       alarm: count > 0,
