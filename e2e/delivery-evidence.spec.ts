@@ -70,7 +70,7 @@ test('a held proof is viewed, and accepted with a note', async ({ company, openD
   expect(await read()).toMatchObject({ status: 'delivered', proof: { locationVerified: false } });
 });
 
-test('a signature for a cancelled delivery can only be dismissed, and stays as evidence', async ({
+test('a signature for a cancelled delivery can only be rejected, and stays as evidence', async ({
   company,
   openDevice,
 }) => {
@@ -81,12 +81,12 @@ test('a signature for a cancelled delivery can only be dismissed, and stays as e
   const desk = await openDevice(company.dispatcher);
   await openDelivery(desk, stop);
   await expect(button(desk, 'Accept')).toBeHidden();
-  await button(desk, 'Dismiss').click();
-  await confirmWithNote(desk, 'Dismiss', 'Goods were collected again');
+  await button(desk, 'Reject').click();
+  await confirmWithNote(desk, 'Reject', 'Goods were collected again');
 
-  await expect(words(desk, 'Dismissed signature')).toBeVisible();
+  await expect(words(desk, 'Rejected signature')).toBeVisible();
   await expect(desk.page.getByRole('img', { name: 'Signature of Rosa Vidal' })).toBeAttached();
-  await expect(button(desk, 'Dismiss')).toBeHidden();
+  await expect(button(desk, 'Reject')).toBeHidden();
 });
 
 test('flags and the second witness are told in words', async ({ company, openDevice }) => {

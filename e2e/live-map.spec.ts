@@ -96,7 +96,7 @@ test('on a phone, problems come first, and a crew is found, shown and explained'
 
   const detail = desk.page.getByTestId('crew-detail');
   await expect(detail).toContainText('Driver and helper are 1.5 km apart');
-  await expect(detail.getByTestId('member-helper')).toContainText(/Battery 9%.*Last fix \d\d:\d\d/);
+  await expect(detail.getByTestId('member-helper')).toContainText(/Battery 9%.*Last position \d\d:\d\d/);
   await expect(detail.getByRole('button', { name: 'Call José <b>Núñez</b>' })).toBeAttached();
   await expect(detail).toContainText(`1. ${left.stops[0].customerName}`);
   await expect(mark(desk, 'Driver Dev Malhotra, <img')).toContainText('<img src=x');

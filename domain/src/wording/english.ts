@@ -154,7 +154,7 @@ export const english = {
   'event.delivered': 'Signed for by {receiver}',
   'event.proof_held': 'Signature of {receiver} held for review: {why}',
   'event.proof_accepted': 'Held signature accepted: {note}',
-  'event.proof_dismissed': 'Held signature dismissed: {note}',
+  'event.proof_dismissed': 'Held signature rejected: {note}',
   'event.cancelled': 'Cancelled ({reason}): {note}',
   'event.trip_started': 'Trip started',
   'event.trip_stopped': 'Trip stopped',

@@ -27,6 +27,7 @@ export function CustomerAccess({ delivery }: { delivery: Delivery }): ReactEleme
   const invite = { onPress: () => invitation.mutate(), busy: invitation.isPending };
   return (
     <>
+      <Notice tone="red" message={invitation.error && explainFailure(invitation.error)} />
       {id === null && (
         <Notice
           icon="person-add-outline"
@@ -41,7 +42,6 @@ export function CustomerAccess({ delivery }: { delivery: Delivery }): ReactEleme
           action={{ ...invite, label: t('fleet.newCode') }}
         />
       )}
-      <Notice tone="red" message={invitation.error && explainFailure(invitation.error)} />
       {invitation.data && <InviteCodeDialog name={name} code={invitation.data.inviteCode} onClose={invitation.reset} />}
     </>
   );

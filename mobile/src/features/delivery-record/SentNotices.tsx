@@ -8,6 +8,8 @@ import { Loaded, POLL_MS, useServerQuery } from '../data';
 import { useFormats } from '../format';
 import { CustomerAccess } from './CustomerAccess';
 
+const RESULT_TONES = { sent: 'green', recorded: 'grey', failed: 'red' } as const;
+
 export function SentNotices({ delivery }: { delivery: Delivery }): ReactElement {
   const { t } = useTranslation();
   const { stamp } = useFormats();
@@ -15,11 +17,15 @@ export function SentNotices({ delivery }: { delivery: Delivery }): ReactElement 
     query: { deliveryId: delivery.id },
     pollMs: POLL_MS,
   });
-  const entryOf = ({ description, sentAt, result }: Notice): HistoryEntry => ({
-    title: description,
-    detail: `${stamp(sentAt)} · ${t(`deliveryRecord.notices.${result}`)}`,
-    tone: result === 'sent' ? 'green' : 'red',
-  });
+  const entryOf = ({ description, sentAt, result }: Notice): HistoryEntry => {
+    // Without an account, the customer has nowhere to read it.
+    const shown = result === 'sent' && delivery.customerUserId === null ? 'recorded' : result;
+    return {
+      title: description,
+      detail: `${stamp(sentAt)} · ${t(`deliveryRecord.notices.${shown}`)}`,
+      tone: RESULT_TONES[shown],
+    };
+  };
   return (
     <Section title={t('deliveryRecord.notices.heading')}>
       <CustomerAccess key={delivery.customerId} delivery={delivery} />

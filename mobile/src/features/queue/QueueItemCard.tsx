@@ -43,6 +43,7 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
   const skewMs = useCrew((state) => state.skewMs);
   const { kind, progress, refusal, clientId } = item;
   const tone = PROGRESS_TONES[progress];
+  const onlyCopy = kind === 'proof' && progress === 'rejected';
 
   async function offerReview(): Promise<void> {
     const sure = await ask({
@@ -55,7 +56,6 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
   }
 
   async function dismiss(): Promise<void> {
-    const onlyCopy = kind === 'proof' && progress === 'rejected';
     const question = {
       title: t('queue.eraseTitle'),
       message: t('queue.eraseBody'),
@@ -86,7 +86,13 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
         <Button small kind="tinted" label={t('queue.giveUp')} busy={busy} onPress={() => void offerReview()} />
       )}
       {!isUnsent(item) && (
-        <Button small kind="outline" label={t('queue.dismiss')} busy={busy} onPress={() => void dismiss()} />
+        <Button
+          small
+          kind="outline"
+          label={t(onlyCopy ? 'queue.erase' : 'queue.dismiss')}
+          busy={busy}
+          onPress={() => void dismiss()}
+        />
       )}
     </Card>
   );

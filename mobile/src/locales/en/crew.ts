@@ -15,6 +15,7 @@ export const crewEn = {
   },
   trip: {
     title: 'Trip',
+    progress_zero: 'No stops',
     progress_one: '{{done}} of {{count}} stop done',
     progress_other: '{{done}} of {{count}} stops done',
     alone: 'No helper',
@@ -27,7 +28,7 @@ export const crewEn = {
     joinBlocked: 'Joining needs your location',
     stop: 'Stop Trip',
     join: 'Join trip',
-    joinHint: 'Join, and this phone starts sharing when the driver starts the trip.',
+    joinHint: 'Join, and this phone starts sharing your location when the driver starts the trip.',
     leave: 'Undo join',
     waiting: 'Waiting for the driver',
     waitingBody: 'Sharing begins when the trip starts. Until then nothing is stored or sent.',

@@ -48,6 +48,7 @@ export const deliveryRecordEn = {
     heading: 'Customer notices',
     none: 'No notices yet. The first goes out when the delivery joins a trip.',
     sent: 'Sent',
+    recorded: 'Recorded',
     failed: 'Failed',
     noAccount: '{{name}} has no account, and cannot see these notices or the proof.',
     notJoined: '{{name}} is invited, but has not used the code yet.',

@@ -44,7 +44,7 @@ export const mapEn = {
     shrink: 'Make the list smaller',
     backToCrews: 'All crews',
     started: '{{plate}} · started {{time}}',
-    lastFix: 'Last fix {{time}} ({{age}}) · ±{{metres}} m',
+    lastFix: 'Last position {{time}} ({{age}}) · ±{{metres}} m',
     justNow: 'just now',
     ago: '{{duration}} ago',
     battery: 'Battery {{percent}}%',
@@ -59,7 +59,7 @@ export const mapEn = {
     stop: 'Stop {{number}}, {{customer}}: {{status}}',
     openTrip: 'Open trip',
     history: 'Trip history',
-    ended: 'That trip is not active now.',
+    ended: 'The trip that you were following is not active now.',
   },
   history: {
     title: 'Trip history',

@@ -11,7 +11,7 @@ export const queueEn = {
   blocked: 'A trip’s start is waiting on another trip',
   storageFailing: 'This phone cannot save. Free some storage',
   notSaved: 'Not saved: this phone’s storage is full or failing. Free some space and try again',
-  safe: 'These are saved on this phone, and upload in order when there is a signal.',
+  safe: 'Your work is saved on this phone, and uploads in order when there is a signal.',
   sendNow: 'Send now',
   stillWaiting: 'The server did not take them yet. The app keeps trying',
   emptyTitle: 'Everything is uploaded',

@@ -50,6 +50,7 @@ export const deliveryRecordEs: typeof deliveryRecordEn = {
     heading: 'Avisos al cliente',
     none: 'Aún no hay avisos. El primero sale cuando la entrega entra en un viaje.',
     sent: 'Enviado',
+    recorded: 'Registrado',
     failed: 'Falló',
     noAccount: '{{name}} no tiene cuenta, y no puede ver estos avisos ni el comprobante.',
     notJoined: '{{name}} tiene una invitación, pero aún no ha usado el código.',

@@ -11,7 +11,7 @@ export const settingsEs: typeof settingsEn = {
   signOut: {
     label: 'Cerrar sesión',
     question: '¿Cerrar la sesión ahora?',
-    anyway: 'Cerrarla igual',
+    anyway: 'Salir de todos modos',
     stay: 'Seguir aquí',
     items_one: 'Falta enviar {{count}} elemento.',
     items_other: 'Falta enviar {{count}} elementos.',

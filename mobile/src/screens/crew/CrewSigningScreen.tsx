@@ -33,7 +33,7 @@ export default function CrewSigningScreen({ route, navigation }: CrewProps<'Sign
         footer={<Button icon="checkmark" label={t('crew.signature.confirm')} busy={form.busy} onPress={form.submit} />}
       >
         <Column gap="hair">
-          <Words kind="headline" numberOfLines={1}>
+          <Words kind="headline" numberOfLines={2}>
             {stop?.customerName}
           </Words>
           <Fact icon="cube-outline" value={stop?.itemsNote} />
