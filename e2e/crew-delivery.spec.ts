@@ -113,6 +113,18 @@ test('acceptance check 10: stopping with an open stop warns, and the stop return
     .toMatchObject({ status: 'stopped', stops: [{ status: 'delivered' }, { status: 'assigned' }] });
 });
 
+test('a stop whose signature waits for review is not counted as open', async ({ company, openDevice }) => {
+  const { driver, stops } = await company.activeTrip();
+  await driver.sendProof(stops[0]);
+  const phone = await openDevice(driver, { at: stops[0] });
+  await openTrip(phone);
+
+  await button(phone, 'Stop Trip').click();
+  await expect(phone.page.getByRole('dialog')).toContainText(
+    /1 stop is still open.*The signature that waits for review is kept/,
+  );
+});
+
 test('a finger draws without scrolling a small screen, and leaving asks first', async ({ company, openDevice }) => {
   const {
     driver,

@@ -56,7 +56,7 @@ export function MapWithPanel({ map, heading, children, raised }: MapWithPanelPro
 const useSheet = sheetByLook(({ paints }) => ({
   whole: { flex: 1, backgroundColor: paints.quiet },
   sideBySide: { flexDirection: 'row' },
-  map: { flex: 1, minHeight: CONTROLS_CORNER.height + gaps.snug },
+  map: { flex: 1, minHeight: CONTROLS_CORNER.height + gaps.wide },
   beside: { width: PANEL_WIDTH, borderLeftWidth: 1, borderColor: paints.hairline, backgroundColor: paints.page },
   foot: {
     borderTopLeftRadius: corners.dialog,
