@@ -23,30 +23,39 @@ const widthOfWords = ({ caption = '', badge = '' }: MapMark): number =>
 
 /**
  * Where a mark's words could stand, best first: beside it, above it, or on its other side.
- * Near the edge of the map they are cut short, and a place with too little room is left out.
+ * Near the edge of the map they are cut short, and a place with too little room is only a last resort.
  */
 export function placesForWords(mark: MapMark, stance: Stance, window: MapWindow): [PlacedMark, ...PlacedMark[]] {
   const { west, north, east, zoom } = window;
   const { x, y } = bodyOf({ at: mark.at, stance }, zoom);
   const [corner, right] = [project({ lat: north, lon: west }, zoom), project({ lat: north, lon: east }, zoom).x];
-  const bare = { ...mark, stance, ...NO_WORDS };
   const offScreen = x + extents.target < corner.x || x > right;
-  if (offScreen || !hasWords(mark)) return [bare];
+  if (offScreen || !hasWords(mark)) return [{ ...mark, stance, ...NO_WORDS }];
 
-  const place = (leftward: boolean, above: boolean): PlacedMark[] => {
-    const depth = y - corner.y - (above ? extents.target : 0);
-    const covered = depth < CONTROLS_CORNER.height ? CONTROLS_CORNER.width : 0;
-    const room = (leftward ? x - corner.x : right - covered - x - extents.target) + (above ? extents.target : 0);
-    if (room < Math.min(widthOfWords(mark), NARROWEST_WORDS) || (above && depth < 0)) return [];
+  const place = (leftward: boolean, above: boolean): PlacedMark => {
+    const lift = above ? extents.target : 0;
+    const depth = y - corner.y - lift;
+    const edge = right - (depth < CONTROLS_CORNER.height ? CONTROLS_CORNER.width : 0);
+    const outOfSight = above && (depth < 0 || (leftward && edge < right && x + lift > edge));
+    const room = outOfSight ? 0 : Math.max(0, (leftward ? x - corner.x : edge - x - extents.target) + lift);
     // In steps, so that a small drag draws nothing again.
     const wordsWidth = Math.min(WIDEST_WORDS, Math.floor(room / 4) * 4);
     const reachOverMark = above ? extents.target : 2;
     const wordsLeft = leftward ? reachOverMark - wordsWidth : extents.target - reachOverMark;
-    const [wordsTop, wordsHug] = [above ? -extents.target : 0, leftward ? 'right' : 'left'] as const;
-    return [{ ...mark, stance, wordsLeft, wordsTop, wordsWidth, wordsHug }];
+    return {
+      ...mark,
+      stance,
+      wordsLeft,
+      wordsTop: above ? -lift : 0,
+      wordsWidth,
+      wordsHug: leftward ? 'right' : 'left',
+    };
   };
   const own = stance === 'left';
-  const [best = bare, ...others] = [place(own, false), place(own, true), place(!own, true), place(!own, false)].flat();
+  const places = [place(own, false), place(own, true), place(!own, true), place(!own, false)];
+  const roomiest = places.reduce((a, b) => (b.wordsWidth > a.wordsWidth ? b : a));
+  const needed = Math.min(widthOfWords(mark), NARROWEST_WORDS);
+  const [best = roomiest, ...others] = places.filter(({ wordsWidth }) => wordsWidth >= needed);
   return [best, ...others];
 }
 
