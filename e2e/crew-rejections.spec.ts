@@ -65,11 +65,11 @@ test('a rejected signature is erased only after a question', async ({ company, o
   await sign(phone);
   await button(phone, /1 item rejected/).click();
 
-  await button(phone, 'Erase').click();
+  await button(phone, 'Erase signature').click();
   await expect(question).toContainText('this is its only copy');
   await button(phone, 'Keep it').click();
   await phone.page.reload();
-  await button(phone, 'Erase').click();
+  await button(phone, 'Erase signature').click();
   await question.getByRole('button', { name: 'Erase' }).click();
   await expect(words(phone, 'Everything is uploaded')).toBeVisible();
 });

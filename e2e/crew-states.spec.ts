@@ -116,13 +116,10 @@ forEachLook((look) => {
     await drawSignature(phone);
     await type('crew.signature.receiver', 'Rosa Vidal');
     await tap('crew.signature.confirm');
-    await tap('queue.erase');
+    await tap('queue.eraseSignature');
     await see('erase-question', 'queue.eraseTitle');
-    await phone.page
-      .getByRole('dialog')
-      .getByRole('button', { name: t('queue.erase') })
-      .click();
-    await expect(button(phone, t('queue.erase'))).toBeHidden();
+    await tap('queue.erase');
+    await expect(button(phone, t('queue.eraseSignature'))).toBeHidden();
 
     await phone.open('queue');
     await see('queue-empty', 'queue.emptyTitle');

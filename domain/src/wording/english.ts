@@ -51,7 +51,7 @@ export const english = {
   'refusal.sign_up_closed': 'This server already has a company. Ask its dispatcher for an invitation',
   'refusal.last_dispatcher': 'A company needs at least one active dispatcher',
   'refusal.not_pending': 'Only a pending delivery can be deleted',
-  'refusal.proof_waiting': 'A signature for this delivery waits for review. Accept or dismiss it first',
+  'refusal.proof_waiting': 'A signature for this delivery waits for review. Accept or reject it first',
   'refusal.delivery_unavailable': 'The delivery to {customer} is closed or on another trip',
   'refusal.trip_stopped': 'A stopped trip cannot be changed',
   'refusal.trip_under_way': 'The driver cannot be changed while the trip is active',

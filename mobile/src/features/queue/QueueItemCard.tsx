@@ -89,7 +89,7 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
         <Button
           small
           kind="outline"
-          label={t(onlyCopy ? 'queue.erase' : 'queue.dismiss')}
+          label={t(onlyCopy ? 'queue.eraseSignature' : 'queue.dismiss')}
           busy={busy}
           onPress={() => void dismiss()}
         />

@@ -28,6 +28,7 @@ export const queueEn = {
   heldBody: 'Your dispatcher has this signature, and will review it.',
   blockedBody: 'This trip’s work uploads as soon as that trip is stopped.',
   dismiss: 'Dismiss',
+  eraseSignature: 'Erase signature',
   eraseTitle: 'Erase this signature?',
   eraseBody: 'The server did not take it, so this is its only copy.',
   erase: 'Erase',

@@ -36,6 +36,7 @@ export const queueEs: typeof queueEn = {
   heldBody: 'Tu coordinador tiene esta firma y la revisará.',
   blockedBody: 'El trabajo de este viaje se enviará en cuanto termine aquel.',
   dismiss: 'Quitar de la lista',
+  eraseSignature: 'Borrar la firma',
   eraseTitle: '¿Borrar esta firma?',
   eraseBody: 'El servidor no la aceptó, así que esta es la única copia.',
   erase: 'Borrar',
