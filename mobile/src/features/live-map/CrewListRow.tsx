@@ -34,7 +34,12 @@ export const CrewListRow = memo(
           <Words kind="heading" numberOfLines={1} style={{ flexShrink: 1 }}>
             {trip.vehicle.label}
           </Words>
-          <Words kind="note" tone="soft" numberOfLines={1} style={{ flexShrink: 0, maxWidth: '40%', marginRight: 'auto' }}>
+          <Words
+            kind="note"
+            tone="soft"
+            numberOfLines={1}
+            style={{ flexShrink: 0, maxWidth: '40%', marginRight: 'auto' }}
+          >
             {trip.vehicle.plate}
           </Words>
           {trip.crewApart && <Pill tone="red" icon="git-compare-outline" label={t('map.live.apart')} />}
