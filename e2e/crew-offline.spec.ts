@@ -1,4 +1,4 @@
-import { DAY, MINUTE, SECOND } from '../domain/src/time.ts';
+import { DAY, HOUR, MINUTE, SECOND } from '../domain/src/time.ts';
 import { Caller } from '../testing/caller.ts';
 import { DEPOT } from '../testing/company.ts';
 import {
@@ -59,6 +59,8 @@ test('a whole day offline: cold start, Start, 40 stops and Stop upload in order,
   passTime,
 }) => {
   test.setTimeout(10 * MINUTE);
+  // From 08:00 tomorrow, since a stopped trip leaves the phone's list at midnight.
+  await passTime(DAY - (server.now() % DAY) + 8 * HOUR);
   const { driver, trip, stops } = await company.planTrip({ stops: 40 });
   const phone = await openDevice(driver, { at: DEPOT, serviceWorkers: 'allow', clock: true });
   await expect(button(phone, 'Open trip')).toBeVisible();

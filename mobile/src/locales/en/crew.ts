@@ -36,7 +36,7 @@ export const crewEn = {
     stopped: 'Trip stopped at {{time}}. Sharing has ended.',
     home: 'Back to Home',
     goneTitle: 'This trip is not on your list',
-    goneBody: 'Your dispatcher has changed it. Anything that you queued for it is still sent.',
+    goneBody: 'Its day is over, or your dispatcher has changed it. Anything that you queued for it is still sent.',
   },
   stopWarning: {
     title: 'Stop this trip?',
@@ -67,7 +67,7 @@ export const crewEn = {
     notStarted: 'Check-in opens when the trip starts',
     tripOver: 'The trip has stopped. This stop is back with your dispatcher',
     goneTitle: 'This stop is no longer on your trip',
-    goneBody: 'Your dispatcher has moved it. Anything that you queued for it is still sent.',
+    goneBody: 'Its trip is over, or your dispatcher has moved it. Anything that you queued for it is still sent.',
   },
   cancel: { confirm: 'Confirm cancellation', final: 'This cannot be undone, and the customer is told.' },
   signature: {

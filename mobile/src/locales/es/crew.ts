@@ -39,7 +39,7 @@ export const crewEs: typeof crewEn = {
     stopped: 'Viaje terminado a las {{time}}. Ya no compartes tu ubicación.',
     home: 'Volver al inicio',
     goneTitle: 'Este viaje no está en tu lista',
-    goneBody: 'Tu coordinador lo ha cambiado. Lo que tengas en cola se envía igualmente.',
+    goneBody: 'Su día ya pasó, o tu coordinador lo ha cambiado. Lo que tengas en cola se envía igualmente.',
   },
   stopWarning: {
     title: '¿Terminar este viaje?',
@@ -69,7 +69,7 @@ export const crewEs: typeof crewEn = {
     notStarted: 'Podrás registrar la llegada cuando empiece el viaje',
     tripOver: 'El viaje ha terminado. Esta parada ha vuelto a tu coordinador',
     goneTitle: 'Esta parada ya no está en tu viaje',
-    goneBody: 'Tu coordinador la ha movido. Lo que tengas en cola se envía igualmente.',
+    goneBody: 'Su viaje ya terminó, o tu coordinador la ha movido. Lo que tengas en cola se envía igualmente.',
   },
   cancel: { confirm: 'Confirmar cancelación', final: 'No se puede deshacer, y se avisa al cliente.' },
   signature: {
