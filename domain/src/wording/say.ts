@@ -1,4 +1,5 @@
 import type { Language } from '../statuses.ts';
+import { formatCalendarDate } from './calendar.ts';
 import { english } from './english.ts';
 import { spanish } from './spanish.ts';
 
@@ -12,14 +13,12 @@ export interface Phrase {
 
 const SENTENCES: Record<Language, Record<PhraseKey, string>> = { en: english, es: spanish };
 
-const sayDate = (language: Language, date: string): string =>
-  new Date(date).toLocaleDateString(language, { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' });
-
 /** A value named `date` is a `YYYY-MM-DD`, and is written out. */
 export function say(language: Language, { key, values }: Phrase): string {
   return SENTENCES[language][key].replace(/\{(\w+)\}/g, (_, name: string) => {
     const value = values?.[name] ?? '';
-    if (typeof value !== 'object') return name === 'date' ? sayDate(language, String(value)) : String(value);
+    if (typeof value !== 'object')
+      return name === 'date' ? formatCalendarDate(String(value), 'PP', language) : String(value);
     return [value]
       .flat()
       .map((phrase) => say(language, phrase))

@@ -1,10 +1,10 @@
+import { formatCalendarDate } from '@fleet/domain/wording/calendar';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useSpokenLanguage } from '../locales';
-import { formatCalendarDate } from '../locales/calendar';
 import { Button } from './Button';
 import { PickerBox } from './PickerBox';
 import { Sheet } from './Sheet';

@@ -1,8 +1,8 @@
 import type { Language } from '@fleet/domain/statuses';
 import { shiftDate, toIso, type Instant } from '@fleet/domain/time';
+import { formatCalendarDate } from '@fleet/domain/wording/calendar';
 import { fromWallClock, toWallClock, type WallClock, type ZoneOffset } from '@fleet/domain/zone';
 import { translator } from '../../locales';
-import { formatCalendarDate } from '../../locales/calendar';
 
 type Moment = Instant | string;
 

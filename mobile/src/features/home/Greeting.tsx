@@ -1,9 +1,9 @@
 import { MINUTE } from '@fleet/domain/time';
+import { formatCalendarDate } from '@fleet/domain/wording/calendar';
 import { useEffect, useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Words } from '../../components';
 import { useSpokenLanguage } from '../../locales';
-import { formatCalendarDate } from '../../locales/calendar';
 import { useAccount } from '../account/use-account';
 import { useFormats } from '../format';
 

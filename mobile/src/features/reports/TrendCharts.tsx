@@ -1,10 +1,10 @@
 import { groupIntoPeriods, periodUnitFor, type PeriodFigures } from '@fleet/domain/report-periods';
 import type { Report } from '@fleet/domain/wire/reports';
+import { formatCalendarDate } from '@fleet/domain/wording/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SeriesBars } from '../../components/chart/SeriesBars';
 import { useSpokenLanguage } from '../../locales';
-import { formatCalendarDate } from '../../locales/calendar';
 import { ReportCard, useChartWidth } from './ReportCard';
 import { useFigures } from './use-figures';
 

@@ -1,7 +1,7 @@
-import type { Language } from '@fleet/domain/statuses';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
+import type { Language } from '../statuses.ts';
 
 const CALENDARS = { en: enUS, es };
 
