@@ -43,6 +43,11 @@ export class Person extends Caller {
     return { lat, lon, accuracyM: 8, recordedAt: toIso(at) };
   }
 
+  /** After a change of role, which ends the session. */
+  async signInAgain(): Promise<void> {
+    ({ token: this.token } = await this.post<Session>('/auth/sign-in', { email: this.email, password: this.password }));
+  }
+
   startTrip(trip: Named, action: Action = {}): Promise<Answer<Trip>> {
     return this.act(`/trips/${trip.id}/start`, action);
   }

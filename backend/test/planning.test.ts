@@ -1,4 +1,4 @@
-import { HOUR, toIso } from '@fleet/domain/time';
+import { HOUR, MINUTE, toIso } from '@fleet/domain/time';
 import { expect, test } from 'vitest';
 import { DEPOT, foundCompany } from '../../testing/company.ts';
 import { legsThrough } from '../src/services/trips/etas.ts';
@@ -141,10 +141,11 @@ test('an edit is in the timeline, and the customer remembers the place', async (
 });
 
 test('a search is a literal part of a name or address, in any case', async () => {
-  await fleet.company.addDelivery({ customerName: 'CAFÉ ÑANDÚ', address: '50%_off! Lane' });
+  await fleet.company.addDelivery({ customerName: 'CAFÉ ÑANDÚ ΚΩΣΤΑΣ', address: '50%_off! Lane' });
   const count = async (q) =>
     (await fleet.company.dispatcher.get(`/deliveries?q=${encodeURIComponent(q)}`)).items.length;
   expect([await count('é ñan'), await count('%_OFF!'), await count('5_%')]).toEqual([1, 1, 0]);
+  expect([await count('ΚΩΣ'), await count('κωστας')]).toEqual([1, 1]);
 });
 
 test('a trip starts without a helper who has left the company', async () => {
@@ -152,4 +153,18 @@ test('a trip starts without a helper who has left the company', async () => {
   await fleet.company.dispatcher.patch(`/users/${helper.id}`, { active: false });
   expect((await driver.startTrip(trip)).body).toMatchObject({ status: 'active', helperId: null });
   expect((await driver.get('/map/live')).trips[0].crew).toHaveLength(1);
+});
+
+test('a helper who is made the driver of their own trip is tracked and can check in', async () => {
+  const { trip, stops, helper } = await fleet.company.planTrip();
+  await fleet.company.dispatcher.patch(`/users/${helper.id}`, { role: 'driver' });
+  const inBothSeats = await fleet.company.dispatcher.call('PATCH', `/trips/${trip.id}`, { driverId: helper.id });
+  expect(inBothSeats.body.fields).toHaveProperty('helperId');
+
+  await edit(trip, { driverId: helper.id, helperId: null });
+  await helper.signInAgain();
+  await helper.startTrip(trip);
+  await fleet.server.advanceClock(MINUTE);
+  expect((await helper.sendFixes(trip, [DEPOT])).body).toMatchObject({ accepted: 1 });
+  expect(verdictOf(await helper.checkIn(stops[0]))).toBe('200');
 });

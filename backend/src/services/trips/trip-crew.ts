@@ -22,6 +22,7 @@ export async function checkAssignment(call: Call, wanted: Assignment, before: As
     const user = found(await findRecord(call, 'users', userId));
     if (user.role !== role || !user.active) throw invalidField(`${role}Id`, { key: `field.not_a_${role}` });
   }
+  if (wanted.helperId === wanted.driverId) throw invalidField('helperId', { key: 'field.not_a_helper' });
 }
 
 export async function refuseIfBusy(call: Call, userId: string): Promise<void> {
@@ -48,7 +49,8 @@ export async function seat(
     const { name } = found(await findRecord(call, 'users', id));
     if (active) await recordEvent(call, { kind: 'helper_changed', phrase: { key, values: { name } }, tripId: trip.id });
   };
-  const leaver = trails.find((trail) => trail.userId === leaverId);
+  // A helper who has just been given the driver's seat stays aboard.
+  const leaver = trails.find((trail) => trail.userId === leaverId && trail.role === role);
   if (leaver) {
     // Time on a planned trip ends now too: its Start may be waiting on the driver's phone.
     await updateTrail(call, leaver.id, {
