@@ -113,3 +113,11 @@ test('a Stop that uploads late deletes the fixes after it, and ends the coverage
   expect([fixes.length, gaps.length, Math.round(coveragePct)]).toEqual([60, 1, 49]);
   expect((await send(run.helper)).activeTripId).toBeNull();
 });
+
+test('a phone whose clock is 20 s fast is still heard when it reports GPS off', async () => {
+  await send(run.helper, east(0, -15 * SECOND));
+  await run.helper.reportStatus(run.trip, { state: 'gps_off', at: now + 20 * SECOND });
+  expect(await helperMarker()).toMatchObject({ state: 'gps_off' });
+  await send(run.helper, east(0, -25 * SECOND));
+  expect(await helperMarker()).toMatchObject({ state: 'online' });
+});

@@ -23,3 +23,9 @@ export const corrected = (phoneTime: Instant, arrival: Arrival): Instant => phon
 export function actionTime(phoneTime: Instant | null, arrival: Arrival): Instant {
   return phoneTime === null ? arrival.receivedAt : Math.min(corrected(phoneTime, arrival), arrival.receivedAt);
 }
+
+/** A status report is ranked among the phone's fixes, so like them it keeps a lead too small to be corrected. */
+export function reportTime(phoneTime: Instant | null, arrival: Arrival): Instant {
+  const at = phoneTime === null ? Infinity : corrected(phoneTime, arrival);
+  return at < arrival.receivedAt + CLOCK_TOLERANCE_MS ? at : arrival.receivedAt;
+}

@@ -1,4 +1,4 @@
-import { actionTime } from '@fleet/domain/clock';
+import { reportTime } from '@fleet/domain/clock';
 import { fromIso, toIso } from '@fleet/domain/time';
 import { describeReport, trackingStatus } from '@fleet/domain/tracking-status';
 import { wasAboardAt } from '@fleet/domain/trip';
@@ -20,7 +20,7 @@ export async function reportStatus(call: Call, tripId: string, body: StatusRepor
       state: body.state,
       cause: body.cause ?? null,
       description: body.description ?? null,
-      at: actionTime(fromIso(body.at ?? null), tx.arrival),
+      at: reportTime(fromIso(body.at ?? null), tx.arrival),
     };
     if (!wasAboardAt(trip, spells, report.at)) return report.at;
     if (report.at >= (last?.at ?? 0)) await updateTrail(tx, id, { report });
