@@ -120,3 +120,12 @@ test('a crew no longer reads a stop that has moved to another van', async () => 
   for (const path of [`/deliveries/${proof.deliveryId}`, `/files/${proof.id}`])
     expect((await first.driver.call('GET', path)).status).toBe(404);
 });
+
+test('a driver who becomes a customer no longer reads the signatures that they took', async () => {
+  const { stops, driver } = await fleet.company.activeTrip();
+  const { signatureFileId } = (await driver.deliver(stops[0])).proof;
+  await driver.stopTrip({ id: stops[0].tripId! });
+  await fleet.company.dispatcher.patch(`/users/${driver.id}`, { role: 'customer' });
+  await driver.signInAgain();
+  expect(verdictOf(await driver.call('GET', `/files/${signatureFileId}`))).toBe('404 not_found');
+});

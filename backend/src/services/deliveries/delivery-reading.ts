@@ -64,7 +64,8 @@ export async function readDelivery(call: Call, id: string): Promise<DeliveryDeta
 export async function readSignature(call: Call, fileId: string): Promise<Buffer> {
   const proof = found(await findRecord(call, 'proofs', fileId));
   if (call.role === 'customer' && proof.state !== 'applied') throw new Refusal('not_found');
+  const tookIt = isCrewRole(call.role) && proof.capturedBy === call.userId;
   // A dismissed proof stays as evidence, even of a delivery that is deleted afterwards.
-  if (call.role !== 'dispatcher' && proof.capturedBy !== call.userId) await reachDelivery(call, proof.deliveryId);
+  if (call.role !== 'dispatcher' && !tookIt) await reachDelivery(call, proof.deliveryId);
   return signatureOf(call, proof);
 }
