@@ -1,4 +1,4 @@
-import { MINUTE, toIso } from '@fleet/domain/time';
+import { DAY, MINUTE, toIso } from '@fleet/domain/time';
 import { expect, test } from 'vitest';
 import { sharedFleet, verdictOf } from './support/fleet.ts';
 
@@ -61,6 +61,12 @@ test('rates, dwell, bottlenecks, cancellations and trips against plan', async ()
     [{ userId: driver.id, avgDwellSec: 480 }],
     [{ plannedDurationSec: 1800, actualDurationSec: 9000 }],
   ]);
+});
+
+test('a check-in dated a century ago still takes its proof', async () => {
+  const century = 36_500 * DAY;
+  const { stops, driver } = await fleet.company.activeTrip({ at: fleet.server.now() - century - DAY });
+  expect((await driver.deliver(stops[0], { dwellMs: century })).delivery.status).toBe('delivered');
 });
 
 test('a range has at most 366 days', async () => {

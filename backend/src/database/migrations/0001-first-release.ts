@@ -114,7 +114,7 @@ export async function up(db: Db, engine: Engine): Promise<void> {
 
     create table outcomes (
       "companyId" ${key} not null, day ${key} not null, "deliveryId" ${key} not null, "driverId" ${key}, "reasonCode" text,
-      "onTime" smallint not null, "dwellSec" integer, "troubleAt" bigint,
+      "onTime" smallint not null, "dwellSec" bigint, "troubleAt" bigint,
       primary key ("companyId", day, "deliveryId")) ${clustered};
     create index outcomes_in_trouble on outcomes ("companyId", "troubleAt") where "troubleAt" is not null;
 
