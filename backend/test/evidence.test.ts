@@ -33,6 +33,18 @@ test('a refusal says how far, is kept with its pin, and is an exception until on
   expect(await exceptionKinds(fleet.company, stop.id)).toEqual(['check_in_flagged']);
 });
 
+test('a check-in outlasts a nudge of the pin, but not a move to another place', async () => {
+  const movePin = (metres) => fleet.company.dispatcher.patch(`/deliveries/${stop.id}`, travel(stop, 0, metres));
+  await driver.checkIn(stop, { at: now - 30 * MINUTE });
+  expect(await movePin(150)).toMatchObject({ status: 'arrived', checkInAt: toIso(now - 30 * MINUTE) });
+  const moved = await movePin(11_000);
+  expect(moved).toMatchObject({ status: 'en_route', checkInAt: null });
+  expect(verdictOf(await helper.sendProof(stop, { at: now - 25 * MINUTE }))).toBe('409 not_checked_in');
+
+  await driver.deliver(moved, { at: now, dwellMs: MINUTE });
+  expect(await read()).toMatchObject({ checkInAt: toIso(now - MINUTE), proof: { lat: moved.lat } });
+});
+
 test('the witness changes as nearer fixes upload', async () => {
   await driver.checkIn(stop, { at: now - 5 * MINUTE });
   await helper.sendFixes(trip, [{ ...travel(stop, 0, 600), at: now - 5 * MINUTE - 50_000 }]);

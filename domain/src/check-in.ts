@@ -41,12 +41,15 @@ export function isClearlyTooFar(pin: Point, fix: Position): boolean {
 export const isBadPosition = ({ result }: { result: CheckInResult }): boolean =>
   result === 'too_far' || result === 'weak_gps';
 
-/** The earliest accepted attempt on this trip. `attempts` are oldest first. */
-export function standingCheckIn<Attempt extends { tripId: string; result: CheckInResult }>(
+/** The earliest accepted attempt on this trip that the pin has not since left behind. `attempts` are oldest first. */
+export function standingCheckIn<Attempt extends Position & { tripId: string; result: CheckInResult }>(
   attempts: readonly Attempt[],
-  tripId: string,
+  tripId: string | null,
+  pin: Point,
 ): Attempt | undefined {
-  return attempts.find((attempt) => attempt.tripId === tripId && attempt.result === 'accepted');
+  return attempts.find(
+    (attempt) => attempt.tripId === tripId && attempt.result === 'accepted' && !isClearlyTooFar(pin, attempt),
+  );
 }
 
 export const figuresOf = (attempt: CheckInVerdict): Omit<CheckInVerdict, 'result'> => ({

@@ -18,6 +18,13 @@ export const countPoints = ({ lines }: Pick<Strokes, 'lines'>): number =>
 
 export const hasEnoughPoints = (pointCount: number): boolean => pointCount >= MIN_SIGNATURE_POINTS;
 
+/** Keeps evenly spaced points, and at most `most` of them. */
+export function thinned(lines: Strokes['lines'], most: number): Strokes['lines'] {
+  const step = Math.ceil(countPoints({ lines }) / most);
+  let seen = 0;
+  return lines.map((line) => line.filter(() => seen++ % step === 0));
+}
+
 /** An SVG path through one stroke, curved at the midpoints. The pad and the server draw the same line. */
 export function strokePath(line: Strokes['lines'][number]): string {
   return line

@@ -1,5 +1,14 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { countPoints, deliveryTime, hasEnoughPoints, holdReason, releasesProof, strokePath } from '../src/proof.ts';
+import {
+  countPoints,
+  deliveryTime,
+  hasEnoughPoints,
+  holdReason,
+  releasesProof,
+  strokePath,
+  thinned,
+} from '../src/proof.ts';
 import { receiverName } from '../src/wire/crew-actions.ts';
 import { NOON } from './support/places.ts';
 
@@ -17,6 +26,18 @@ test('a stroke runs from its first point to its last, and a dot is drawn too', (
     ]),
   ).toBe('M0 0Q0 0 5 10Q10 20 10 20');
   expect(strokePath([[3, 4]])).toBe('M3 4Q3 4 3 4');
+});
+
+test('thinning leaves strokes within the limit alone, and of others between half of it and all', () => {
+  const anyLines = fc.array(fc.array(fc.tuple(fc.nat(300), fc.nat(120))));
+  fc.assert(
+    fc.property(anyLines, fc.integer({ min: 1, max: 40 }), (lines, most) => {
+      const kept = thinned(lines, most);
+      expect(countPoints({ lines: kept })).toBeLessThanOrEqual(most);
+      if (countPoints({ lines }) <= most) expect(kept).toEqual(lines);
+      else expect(countPoints({ lines: kept })).toBeGreaterThan(most / 2);
+    }),
+  );
 });
 
 test("a receiver's name has 2 to 60 code points once trimmed", () => {

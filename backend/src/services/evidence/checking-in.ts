@@ -57,7 +57,7 @@ async function keepAttempt(
 
 async function applyAttempt(call: Call, { stop, trip }: CrewVisit, attempt: CheckInRow): Promise<void> {
   const attempts = await checkInsOf(call, stop.id);
-  const standing = standingCheckIn(attempts, trip.id);
+  const standing = standingCheckIn(attempts, trip.id, stop);
   if (attempt.result !== 'accepted') {
     // Once either phone has checked in on this trip, the other's trouble keeps nobody waiting.
     if (isBadPosition(attempt) && !standing)

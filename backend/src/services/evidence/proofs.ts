@@ -34,7 +34,7 @@ export async function submitProof(
     const capturedAt = fromIso(body.capturedAt);
     const signedAt = actionTime(capturedAt, tx.arrival);
     const { stop, trip, visit } = await reachVisit(tx, id, tripId, signedAt);
-    const checkIn = standingCheckIn(await checkInsOf(tx, id), tripId);
+    const checkIn = standingCheckIn(await checkInsOf(tx, id), tripId, stop);
     const reason = holdReason(visit, checkIn?.at ?? null);
     const proof = await insertRecord(tx, 'proofs', {
       ...{ id: newId(), deliveryId: id, tripId, receiverName, lat, lon, capturedAt, signedAt, capturedBy: tx.userId },

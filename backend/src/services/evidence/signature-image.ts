@@ -1,9 +1,11 @@
-import { MAX_SIGNATURE_SIDE_PX, strokePath, type Strokes } from '@fleet/domain/proof';
+import { MAX_SIGNATURE_SIDE_PX, strokePath, thinned, type Strokes } from '@fleet/domain/proof';
 import sharp from 'sharp';
 import { invalidField, Refusal } from '../common/refusal.ts';
 
 const INK_CONTRAST = 48;
 const MIN_INK_PIXELS = 20;
+/** Lines that cross take time by the square of their number, on threads that sign-ins and positions need too. */
+const MOST_POINTS_DRAWN = 1000;
 
 sharp.cache(false);
 // An upload reaches no decoder but PNG's. SVG is only ever our own drawing of the strokes.
@@ -32,7 +34,8 @@ function draw({ width, height, lines }: Strokes): Promise<Buffer> {
   const scale = Math.min(2, 1200 / Math.max(width, height));
   const size = `width="${Math.ceil(width * scale)}" height="${Math.ceil(height * scale)}" viewBox="0 0 ${width} ${height}"`;
   const pen = `fill="none" stroke="#111827" stroke-width="${Math.max(3, 2 / scale)}" stroke-linecap="round" stroke-linejoin="round"`;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${size}><path ${pen} d="${lines.map(strokePath).join('')}"/></svg>`;
+  const path = thinned(lines, MOST_POINTS_DRAWN).map(strokePath).join('');
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${size}><path ${pen} d="${path}"/></svg>`;
   return sharp(Buffer.from(svg)).flatten({ background: 'white' }).png().toBuffer();
 }
 
