@@ -51,16 +51,17 @@ describe.skipIf(onPostgres)('the command, on the embedded database', () => {
     const { port } = new URL((await ownServer()).url);
     const failures = [
       await runCommand([], { SIGN_UP: 'maybe' }),
+      await runCommand([], { TRUST_PROXY: '0.0.0.0/0' }),
       await runCommand(['restore']),
       await runCommand([], { PORT: port, DATABASE_URL: 'memory:' }),
     ];
     expect(failures).toMatchObject(
-      [/SIGN_UP must be first or open/, /no command "restore"/, /in use/].map((pattern) => ({
+      [/SIGN_UP must be first or open/, /TRUST_PROXY must be/, /no command "restore"/, /in use/].map((pattern) => ({
         code: 1,
         output: expect.stringMatching(pattern),
       })),
     );
-    expect(failures.map(({ output }) => output.trim().split('\n').length)).toEqual([1, 1, 1]);
+    expect(failures.map(({ output }) => output.trim().split('\n').length)).toEqual([1, 1, 1, 1]);
     expect((await runCommand(['--version'])).output).toMatch(/^\d+\.\d+\.\d+\n$/);
     expect((await runCommand(['--help'])).output).toContain('move-to URL');
   });

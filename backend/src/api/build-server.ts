@@ -64,7 +64,7 @@ export async function buildServer(parts: Parts): Promise<FastifyInstance> {
     childLoggerFactory: (logger) => logger,
     trustProxy: parts.trustProxy,
     requestTimeout: 2 * MINUTE,
-    frameworkErrors: answerError,
+    frameworkErrors: (error, request, reply) => answerError(error, request, reply.headers(API_HEADERS)),
   });
   server.setValidatorCompiler(validatorOf);
   // Answers are typed by their schemas when compiled, so they are not checked again at run time.

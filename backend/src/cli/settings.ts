@@ -5,7 +5,7 @@ import type { DatabaseAddress } from '../database/connect.ts';
 export const POSTGRES_URL = /^postgres(ql)?:\/\//;
 const isProxy = (entry: string): boolean =>
   ['loopback', 'linklocal', 'uniquelocal'].includes(entry) ||
-  z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(entry).success;
+  (!entry.endsWith('/0') && z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(entry).success);
 const decimal = z.string().transform((typed) => Number(typed.replace(/^(\d+),(\d\d?)$/, '$1.$2')));
 
 /** Each description finishes "NAME must be …", and is the setting's line in `--help`. */
@@ -47,7 +47,7 @@ const SETTINGS = z.object({
     .string()
     .refine((list) => list.split(',').every((entry) => isProxy(entry.trim())))
     .default('loopback')
-    .describe('addresses or ranges of your proxies, with commas (default loopback)'),
+    .describe('addresses or ranges (not /0) of your proxies, with commas (default loopback)'),
   APP_ORIGIN: z
     .url({ protocol: /^https?$/ })
     .transform((url) => new URL(url).origin)
