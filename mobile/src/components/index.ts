@@ -1,6 +1,8 @@
 export { Blank, LoadFailed, LoadingBlocks } from './Blank';
 export { Button, IconButton } from './Button';
+export { CallButton } from './CallButton';
 export { Card } from './Card';
+export { CardList } from './CardList';
 export { Chips, type Choice } from './Chips';
 export { CountTile } from './CountTile';
 export { Fact } from './Fact';

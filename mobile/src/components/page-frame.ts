@@ -22,6 +22,3 @@ export const columnOf = (width: PageWidth): ViewStyle => ({
   padding: gaps.gutter,
   gap: gaps.snug,
 });
-
-/** For lists of cards: a few at a time, so that drawing them never holds up a tap on a slow phone. */
-export const SMALL_BATCHES = { initialNumToRender: 5, maxToRenderPerBatch: 3, windowSize: 5 };

@@ -2,9 +2,7 @@ import { isStillToVisit } from '@fleet/domain/stop-order';
 import type { Trip } from '@fleet/domain/wire/trips';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
-import { Column, Section, Words } from '../../components';
-import { columnOf, SMALL_BATCHES } from '../../components/page-frame';
+import { CardList, Column, Section, Words } from '../../components';
 import { usePullToRefresh } from '../../components/use-pull-to-refresh';
 import { CrewStopRow } from './CrewStopRow';
 import { useScheduleRefresh } from './use-schedule';
@@ -15,8 +13,7 @@ export function CrewStopList({ trip, children }: { trip: Trip; children: ReactNo
   const toVisit = trip.stops.filter(isStillToVisit);
   const done = trip.stops.filter((stop) => !isStillToVisit(stop));
   return (
-    <FlatList
-      keyboardShouldPersistTaps="handled"
+    <CardList
       data={[...toVisit, ...done]}
       keyExtractor={(stop) => stop.id}
       renderItem={({ item: stop }) => (
@@ -29,8 +26,6 @@ export function CrewStopList({ trip, children }: { trip: Trip; children: ReactNo
       ListHeaderComponent={<Column>{children}</Column>}
       ListEmptyComponent={<Words tone="soft">{t('crew.trip.noStops')}</Words>}
       refreshControl={usePullToRefresh(useScheduleRefresh())}
-      {...SMALL_BATCHES}
-      contentContainerStyle={columnOf('usual')}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
-import { Column, LoadingBlocks } from '../../components';
-import { columnOf, SMALL_BATCHES, type PageWidth } from '../../components/page-frame';
+import { CardList, Column, LoadingBlocks } from '../../components';
+import type { PageWidth } from '../../components/page-frame';
 import { usePullToRefresh } from '../../components/use-pull-to-refresh';
 import { useIsLaptop } from '../../theme';
 import { Loaded } from './Loaded';
@@ -26,15 +25,8 @@ function Cell<Item>({ item, row }: Pick<PagedListProps<Item>, 'row'> & { item: I
   return useMemo(() => row(item), [item, row]);
 }
 
-/** Draws only the rows in view, and loads more near the end. It goes in `<Page fill>` or `<Sheet fill>`. */
-export function PagedList<Item>({
-  query,
-  keyOf,
-  row,
-  empty,
-  header,
-  width = 'usual',
-}: PagedListProps<Item>): ReactElement {
+/** A card list that loads more near its end. */
+export function PagedList<Item>({ query, keyOf, row, empty, header, width }: PagedListProps<Item>): ReactElement {
   const rows = useDeferredValue(query.data);
   // Until a new filter's rows are drawn, an empty list is still the old filter's.
   const nothing = query.isPlaceholderData || query.data?.length ? <LoadingBlocks /> : empty;
@@ -45,7 +37,8 @@ export function PagedList<Item>({
     </Column>
   );
   return (
-    <FlatList
+    <CardList
+      width={width}
       data={rows}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
@@ -56,10 +49,7 @@ export function PagedList<Item>({
       )}
       ListHeaderComponent={header || query.isError || !rows?.length ? head : null}
       refreshControl={usePullToRefresh(query.refetch)}
-      {...SMALL_BATCHES}
       initialNumToRender={useIsLaptop() ? LAPTOP_ROWS : PHONE_ROWS}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={columnOf(width)}
     />
   );
 }

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
-import { Blank, Column, Notice } from '../../components';
-import { columnOf } from '../../components/page-frame';
+import { Blank, CardList, Column, Notice } from '../../components';
 import { useCrew } from '../../store/crew';
 import { QueueItemCard } from './QueueItemCard';
 
@@ -16,7 +14,7 @@ export function QueueList(): ReactElement {
   ].filter(Boolean);
   const waiting = items.filter(({ progress }) => progress === 'waiting');
   return (
-    <FlatList
+    <CardList
       data={[...items.filter(({ progress }) => progress !== 'waiting'), ...waiting]}
       keyExtractor={(item) => item.clientId}
       renderItem={({ item }) => <QueueItemCard item={item} />}
@@ -35,7 +33,6 @@ export function QueueList(): ReactElement {
           <Blank icon="cloud-done-outline" tone="green" title={t('queue.emptyTitle')} message={t('queue.emptyBody')} />
         )
       }
-      contentContainerStyle={columnOf('usual')}
     />
   );
 }

@@ -1,9 +1,7 @@
 import type { Delivery } from '@fleet/domain/wire/deliveries';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
-import { Button, Column, Page, Section } from '../../components';
-import { columnOf, SMALL_BATCHES } from '../../components/page-frame';
+import { Button, CardList, Column, Page, Section } from '../../components';
 import { useStack, type DispatcherRoutes } from '../routes';
 import { AssignmentFields } from './AssignmentFields';
 import { DeliveryChooser } from './DeliveryChooser';
@@ -58,7 +56,8 @@ export function PlanEditor(source: PlanSource): ReactElement {
         </>
       }
     >
-      <FlatList
+      <CardList
+        width="wide"
         data={plan.stops}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
@@ -74,9 +73,6 @@ export function PlanEditor(source: PlanSource): ReactElement {
           />
         )}
         ListHeaderComponent={head}
-        {...SMALL_BATCHES}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={columnOf('wide')}
       />
       {choosing && <DeliveryChooser plan={plan} onClose={() => setChoosing(false)} />}
       {moving && <PositionSheet stop={moving} plan={plan} onClose={() => setMoving(undefined)} />}

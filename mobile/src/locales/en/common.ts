@@ -2,6 +2,8 @@ export const commonEn = {
   appName: 'Fleet Tracking',
   back: 'Back',
   close: 'Close',
+  call: 'Call {{name}}',
+  cannotCall: 'This device cannot make calls. The number is {{phone}}',
   cancel: 'Cancel',
   save: 'Save',
   done: 'Done',

@@ -4,6 +4,8 @@ export const commonEs: typeof commonEn = {
   appName: 'Fleet Tracking',
   back: 'Atrás',
   close: 'Cerrar',
+  call: 'Llamar a {{name}}',
+  cannotCall: 'Este dispositivo no puede llamar. El número es {{phone}}',
   cancel: 'Cancelar',
   save: 'Guardar',
   done: 'Listo',

@@ -1,8 +1,6 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
-import { Column, Page, Section, Words } from '../../components';
-import { columnOf, SMALL_BATCHES } from '../../components/page-frame';
+import { CardList, Column, Page, Section, Words } from '../../components';
 import { usePullToRefresh } from '../../components/use-pull-to-refresh';
 import { Loaded } from '../../features/data';
 import { DeliveryTile } from '../../features/deliveries/DeliveryTile';
@@ -37,14 +35,13 @@ export function TripRecordScreen({ route }: DispatcherProps<'Trip'>): ReactEleme
       title={t('trips.record.title')}
       footer={shown && hasTripActions(shown) && <TripActions trip={shown} />}
     >
-      <FlatList
+      <CardList
+        width="wide"
         data={shown?.stops}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DeliveryTile numbered delivery={item} />}
         ListHeaderComponent={head}
         refreshControl={refreshControl}
-        {...SMALL_BATCHES}
-        contentContainerStyle={columnOf('wide')}
       />
     </Page>
   );
