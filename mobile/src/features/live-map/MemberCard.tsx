@@ -2,8 +2,7 @@ import type { WatchedMember } from '@fleet/domain/live-view';
 import { fromIso, SECOND, type Instant } from '@fleet/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Icon, IconButton, Inline, toast, Words } from '../../components';
-import { openDialler } from '../../services/other-apps';
+import { CallButton, Card, Column, Icon, Inline, Words } from '../../components';
 import { gaps, trackingTones } from '../../theme';
 import { useFormats } from '../format';
 import { TrackingPill } from '../status';
@@ -26,8 +25,6 @@ export function MemberCard({ member, serverNow, wording }: MemberCardProps): Rea
     const seconds = (serverNow - fromIso(recordedAt)) / SECOND;
     return seconds < 5 ? t('map.live.justNow') : t('map.live.ago', { duration: formats.duration(seconds) });
   };
-  const call = (number: string): void =>
-    void openDialler(number).catch(() => toast(t('map.live.callFailed', { phone: number }), 'red'));
   const batteryLow = batteryPct !== null && batteryPct <= LOW_BATTERY_PCT;
   return (
     <Card testID={`member-${role}`} style={{ padding: gaps.snug }}>
@@ -39,14 +36,7 @@ export function MemberCard({ member, serverNow, wording }: MemberCardProps): Rea
             {[wording.role(member), phone].filter(Boolean).join(' · ')}
           </Words>
         </Column>
-        {phone && (
-          <IconButton
-            icon="call-outline"
-            tone="violet"
-            label={t('map.live.call', { name })}
-            onPress={() => call(phone)}
-          />
-        )}
+        <CallButton name={name} phone={phone} />
       </Inline>
       <Inline wrap>
         <TrackingPill state={state} />

@@ -2,9 +2,8 @@ import type { LiveTrip } from '@fleet/domain/wire/tracking';
 import type { Trip } from '@fleet/domain/wire/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Row, toast } from '../../components';
+import { CallButton, Row } from '../../components';
 import { useSay } from '../../locales';
-import { openDialler } from '../../services/other-apps';
 import { trackingTones } from '../../theme';
 import { useCrewmate, useDrives } from '../crew-trips/use-schedule';
 import { useFormats } from '../format';
@@ -26,19 +25,13 @@ export function CrewmateRow({ trip, live }: { trip: Trip; live: LiveTrip | undef
   else if (typeof live?.crewDistanceM === 'number')
     facts.push(t('tracking.mate.distance', { distance: distance(live.crewDistanceM) }));
 
-  const call = (number: string): void =>
-    void openDialler(number).catch(() => toast(t('tracking.mate.noDialler', { phone: number }), 'red'));
   return (
     <Row
       icon="person-outline"
       tone={seen ? trackingTones[seen.state] : 'grey'}
       label={name}
       hint={facts.join(' · ')}
-      trailing={
-        phone ? (
-          <IconButton icon="call" tone="violet" label={t('tracking.mate.call', { name })} onPress={() => call(phone)} />
-        ) : null
-      }
+      trailing={<CallButton name={name} phone={phone} />}
     />
   );
 }

@@ -2,34 +2,21 @@ import type { CrewRole } from '@fleet/domain/statuses';
 import type { Trip } from '@fleet/domain/wire/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, IconButton, Inline, ProgressBar, Row, SideBySide, toast, Words } from '../../components';
+import { CallButton, Card, Column, Inline, ProgressBar, Row, SideBySide, Words } from '../../components';
 import { useSay } from '../../locales';
-import { openDialler } from '../../services/other-apps';
 import { useFormats } from '../format';
 import { useStack, type DispatcherRoutes } from '../routes';
 import { TripPill } from '../status';
 
 function CrewMemberRow({ role, member }: { role: CrewRole; member: Trip['driver'] }): ReactElement {
-  const { t } = useTranslation();
   const roleName = useSay()({ key: `role.${role}` });
   const { name, phone } = member;
-  const call = (number: string): void =>
-    void openDialler(number).catch(() => toast(t('trips.record.noDialler'), 'red'));
   return (
     <Row
       icon={role === 'driver' ? 'person-outline' : 'people-outline'}
       label={name}
       hint={phone ? `${roleName} · ${phone}` : roleName}
-      trailing={
-        phone ? (
-          <IconButton
-            icon="call-outline"
-            tone="violet"
-            label={t('trips.record.call', { name })}
-            onPress={() => call(phone)}
-          />
-        ) : null
-      }
+      trailing={<CallButton name={name} phone={phone} />}
     />
   );
 }

@@ -48,8 +48,6 @@ export const mapEn = {
     justNow: 'just now',
     ago: '{{duration}} ago',
     battery: 'Battery {{percent}}%',
-    call: 'Call {{name}}',
-    callFailed: 'This device cannot make calls. The number is {{phone}}',
     apart: 'Apart',
     apartBy: 'Driver and helper are {{distance}} apart',
     nextStop: 'Next stop',

@@ -38,8 +38,6 @@ export const trackingEn = {
     battery: 'Battery saving can cut sharing off. Turn it off for this app, and keep the phone charging.',
   },
   mate: {
-    call: 'Call {{name}}',
-    noDialler: 'No phone app could be opened. The number is {{phone}}',
     distance: '{{distance}} from you',
     apart: 'You and {{name}} are {{distance}} apart',
     unknown: 'Position not known yet',

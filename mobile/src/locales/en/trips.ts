@@ -10,8 +10,6 @@ export const tripsEn = {
     title: 'Trip',
     edit: 'Edit trip',
     noHelper: 'No helper',
-    noDialler: 'This device cannot place calls',
-    call: 'Call {{name}}',
     stops: 'Stops',
     noStops: 'This trip has no stops.',
     startedAt: 'Started: {{time}}',

@@ -50,8 +50,6 @@ export const mapEs: typeof mapEn = {
     justNow: 'ahora mismo',
     ago: 'hace {{duration}}',
     battery: 'Batería {{percent}}%',
-    call: 'Llamar a {{name}}',
-    callFailed: 'Este dispositivo no puede llamar. El número es {{phone}}',
     apart: 'Separados',
     apartBy: 'El conductor y el ayudante están a {{distance}} uno del otro',
     nextStop: 'Próxima parada',

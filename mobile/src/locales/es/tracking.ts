@@ -40,8 +40,6 @@ export const trackingEs: typeof trackingEn = {
       'El ahorro de batería puede cortar la ubicación. Desactívalo para esta aplicación y mantén el teléfono cargando.',
   },
   mate: {
-    call: 'Llamar a {{name}}',
-    noDialler: 'No se pudo abrir el teléfono. El número es {{phone}}',
     distance: 'A {{distance}} de ti',
     apart: 'Estás a {{distance}} de {{name}}',
     unknown: 'Posición aún desconocida',

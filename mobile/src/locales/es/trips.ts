@@ -12,8 +12,6 @@ export const tripsEs: typeof tripsEn = {
     title: 'Viaje',
     edit: 'Editar viaje',
     noHelper: 'Sin ayudante',
-    noDialler: 'Este dispositivo no puede hacer llamadas',
-    call: 'Llamar a {{name}}',
     stops: 'Paradas',
     noStops: 'Este viaje no tiene paradas.',
     startedAt: 'Iniciado: {{time}}',
