@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
-import { Linking, Platform } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 import { openDepot } from './support/depot';
 import { CAPTURED_PNG, nativeDialog, nativePrint } from './support/native-views';
 import { button, openApp, openLink, see, tap, type } from './support/screens';
@@ -148,6 +148,22 @@ test("the system's pickers change a delivery's window", async () => {
   await button('End time: 23:45');
   await tap(/^Save/);
   await waitFor(async () => expect((await depot.delivery(delivery)).windowStart).toBe('2031-03-09T00:05:00.000Z'));
+});
+
+test('on iOS, which shows one modal at a time, the question of an ended session waits for an open sheet', async () => {
+  const dispatcher = await depot.company.addPerson('dispatcher');
+  await app.signIn(dispatcher);
+  await see(/Harbour Foods/);
+  openLink('deliveries/form');
+  await type('Customer name', 'Oak Bakery');
+  if (!isAndroid) await tap(/^Start date/);
+  void require('../src/features/account/expire-session').waitForWorkInHand();
+  if (!isAndroid) {
+    await new Promise(setImmediate);
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+    await tap('Done');
+  }
+  await see(/session has ended/i);
 });
 
 test('a customer prints their proof, and is led to settings when notifications are denied', async () => {

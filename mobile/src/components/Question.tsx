@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
 import { Dialog } from './Sheet';
@@ -16,7 +17,7 @@ interface Question {
 
 const useOpenQuestion = create<(Question & { answer: (yes: boolean) => void }) | null>(() => null);
 
-/** Resolves to true on a yes. iOS shows one modal at a time, so close a Sheet before asking. */
+/** Resolves to true on a yes. */
 export function ask(question: Question): Promise<boolean> {
   dropQuestion();
   return new Promise((resolve) => {
@@ -45,8 +46,9 @@ export function QuestionHost(): ReactElement | null {
       />
     </>
   );
+  // iOS shows one modal at a time.
   return (
-    <Dialog open title={question.title} onClose={dropQuestion} footer={footer}>
+    <Dialog open waitsItsTurn={Platform.OS === 'ios'} title={question.title} onClose={dropQuestion} footer={footer}>
       <Words tone="soft">{question.message}</Words>
     </Dialog>
   );

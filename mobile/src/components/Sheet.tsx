@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { corners, extents, gaps, sheetByLook, useIsLaptop } from '../theme';
 import { IconButton } from './Button';
 import { Column, Inline } from './Layout';
@@ -15,12 +16,23 @@ interface OverlayProps {
   children?: ReactNode;
   /** Its buttons. With them, a stray tap outside closes only the keyboard, so that nothing typed or chosen is lost. */
   footer?: ReactNode;
+  /** It stays closed while another is open. */
+  waitsItsTurn?: boolean;
+}
+
+const useOverlays = create(() => ({ openCount: 0 }));
+
+function countAsOpen(): () => void {
+  useOverlays.setState(({ openCount }) => ({ openCount: openCount + 1 }));
+  return () => useOverlays.setState(({ openCount }) => ({ openCount: openCount - 1 }));
 }
 
 function Overlay(props: OverlayProps & { centred: boolean }): ReactElement | null {
-  const { open, title, onClose, children, footer, centred } = props;
+  const { open, title, onClose, children, footer, centred, waitsItsTurn = false } = props;
   const sheet = useSheet();
-  if (!open) return null;
+  const waiting = useOverlays(({ openCount }) => waitsItsTurn && openCount > 0);
+  useEffect(() => (open && !waitsItsTurn ? countAsOpen() : undefined), [open, waitsItsTurn]);
+  if (!open || waiting) return null;
   const onTapOutside = footer ? Keyboard.dismiss : onClose;
   return (
     <Modal
