@@ -112,9 +112,14 @@ test.each([
 });
 
 test('a helper who was never asked is prompted, and then shares', async () => {
-  const { phone, live } = await helperOnTheRoad({ permission: 'unasked' });
+  const { phone, live } = await helperOnTheRoad({ permission: 'denied' });
+  phone.permission = 'unasked';
+  phone.popUps.granted = false;
+  await phone.coldStart();
   await phone.settle();
   expect((await live()).state).toBe('online');
+  // Android hides its note that sharing is on, unless notifications are allowed.
+  expect(phone.popUps.granted).toBe(Platform.OS === 'android');
 });
 
 test('rough readings are dropped and reported as weak GPS, until a good one comes', async () => {
@@ -151,6 +156,16 @@ test('a trip stopped elsewhere ends tracking in a pocket', async () => {
   expect(phone.shown).toMatchObject({ sharing: { state: 'off' }, waitingPositions: 0, lastFix: null });
   await phone.wakeUp();
   expect(phone.laterTasks.size).toBe(0);
+});
+
+test('with GPS off, the next wake-up ends the tracking of a trip stopped elsewhere', async () => {
+  const { phone, trip, driver } = await helperOnTheRoad();
+  phone.pocket();
+  phone.gpsOn = false;
+  await phone.wakeUp();
+  await driver.stopTrip(trip);
+  await phone.wakeUp();
+  expect([phone.trail, phone.laterTasks.size]).toEqual([null, 0]);
 });
 
 test.each([

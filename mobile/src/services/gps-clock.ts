@@ -16,17 +16,22 @@ export async function learnGpsClock(fresh: LocationObject): Promise<void> {
   await writeValue(OFFSET_KEY, offsetMs).catch(() => undefined);
 }
 
+const knownOffset = async (): Promise<number> => (offsetMs ??= (await readValue<number>(OFFSET_KEY)) ?? 0);
+
+/** Either the position is old, or the phone's clock has been changed. */
+export const seemsMistimed = async ({ timestamp }: LocationObject): Promise<boolean> =>
+  Platform.OS === 'android' && arrivalOf(Date.now(), timestamp + (await knownOffset())).skewMs !== 0;
+
 export async function toDeviceReading(position: LocationObject): Promise<DeviceReading> {
   const { coords, timestamp, mocked } = position;
-  offsetMs ??= (await readValue<number>(OFFSET_KEY)) ?? 0;
   // The clock has been mended, perhaps by itself in a pocket.
-  if (offsetMs !== 0 && arrivalOf(Date.now(), timestamp).skewMs === 0) await learnGpsClock(position);
+  if ((await knownOffset()) !== 0 && arrivalOf(Date.now(), timestamp).skewMs === 0) await learnGpsClock(position);
   return {
     lat: coords.latitude,
     lon: coords.longitude,
     accuracyM: coords.accuracy ?? -1,
     speedMps: coords.speed !== null && coords.speed >= 0 ? coords.speed : null,
     mocked: mocked ?? false,
-    recordedAt: Math.min(Math.round(timestamp) + offsetMs, Date.now()),
+    recordedAt: Math.min(Math.round(timestamp) + (await knownOffset()), Date.now()),
   };
 }

@@ -1,11 +1,12 @@
 import { isPlausible } from '@fleet/domain/fixes';
 import { SECOND } from '@fleet/domain/time';
 import * as Location from 'expo-location';
-import { learnGpsClock, toDeviceReading } from './gps-clock';
+import { learnGpsClock, seemsMistimed, toDeviceReading } from './gps-clock';
 import type { DeviceReading, ReadingListener } from './location-types';
 import { within } from './time-limit';
 
 const FRESH_READING_PATIENCE_MS = 15 * SECOND;
+const BACKGROUND_PATIENCE_MS = 3 * SECOND;
 const PRECISE = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
 
 /** Null when none comes in time, or location is off or denied. `readLocationAccess` says which. */
@@ -14,6 +15,13 @@ export async function takeFreshReading(): Promise<DeviceReading | null> {
   if (position === null) return null;
   await learnGpsClock(position);
   return toDeviceReading(position);
+}
+
+/** The trail's positions, on the phone's clock even if that was changed in a pocket. */
+export async function toTrailReadings(positions: readonly Location.LocationObject[]): Promise<DeviceReading[]> {
+  const newest = positions.at(-1);
+  if (newest && (await seemsMistimed(newest))) await within(BACKGROUND_PATIENCE_MS, takeFreshReading());
+  return Promise.all(positions.map(toDeviceReading));
 }
 
 /** About one reading a second, while on screen. Nothing is stored or sent. */

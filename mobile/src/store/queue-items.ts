@@ -36,8 +36,8 @@ export type QueueItem = CrewAction & {
   clientId: string;
   /** On the phone's clock. */
   at: Instant;
-  /** Which spell of that clock. Earlier versions stored none. */
-  spell?: number;
+  /** Which spell of that clock. */
+  spell: number;
   /** The customer, or for a Start or Stop the vehicle. */
   subject: string;
   /** Uploads outside the banner, and is dropped if refused. */

@@ -2,7 +2,7 @@ import { isCrewRole } from '@fleet/domain/statuses';
 import { SECOND } from '@fleet/domain/time';
 import type { LocationObject } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { toDeviceReading } from '../services/gps-clock';
+import { toTrailReadings } from '../services/readings';
 import { within } from '../services/time-limit';
 import { isTrailRunning, stopTrail, TRAIL_TASK } from '../services/trail';
 import { onWakeUp, wantWakeUps } from '../services/wake-ups';
@@ -25,16 +25,23 @@ defineTask<{ locations?: LocationObject[] } | null>(TRAIL_TASK, async ({ data })
   const engine = await signedInCrew();
   // The registration outlives a session.
   if (engine === null) return stopTrail();
-  const readings = await Promise.all((data?.locations ?? []).map(toDeviceReading));
+  const readings = await toTrailReadings(data?.locations ?? []);
   await within(TASK_BUDGET_MS, engine.takeReadings(readings));
   // With its session ended, the phone could never learn that the trip is over.
   if (engine.state.getState().upload === 'expired') await stopTrail();
 });
 
+async function catchUp(engine: CrewEngine): Promise<void> {
+  await engine.reload();
+  await engine.uploader.now();
+  // A trail that gives no readings hears nothing of its trip's end.
+  if (await isTrailRunning()) await engine.refresh();
+}
+
 // For what still waits after the trail has ended, and for Android, which tells the trail nothing of GPS going off.
 onWakeUp('crew', async () => {
   const engine = await signedInCrew();
-  if (engine) await within(TASK_BUDGET_MS, engine.reload().then(engine.uploader.now));
+  if (engine) await within(TASK_BUDGET_MS, catchUp(engine));
   const { waitingCount = 0, waitingPositions = 0 } = engine?.state.getState() ?? {};
   if (waitingCount + waitingPositions === 0 && !(await isTrailRunning())) await wantWakeUps('crew', false);
 });

@@ -3,7 +3,7 @@ import { CLOCK_TOLERANCE_MS } from '@fleet/domain/clock';
 /**
  * A stretch of time in which the phone's clock ran steadily. A leap ends it: the clock moved, and the monotonic timer
  * did not move with it. That timer stands still in sleep, so a leap back is a change of the clock, while a leap
- * forward counts as a sleep until the server's time shows otherwise.
+ * forward counts as a sleep, unless it puts the clock right or the server's time shows otherwise.
  */
 export interface ClockSpell {
   /** Its number. Spells that turn out alike are merged, under the first one's. */
@@ -18,14 +18,16 @@ export const presentSkew = (spells: readonly ClockSpell[]): number => spells.at(
 
 export const isInDoubt = (spells: readonly ClockSpell[]): boolean => spells.some(({ leapMs }) => leapMs !== null);
 
-/** How far the clock has been moved since a spell. An entry that names none is taken to be on the present clock. */
-export function movedSince(spells: readonly ClockSpell[], spell: number | null | undefined): number {
-  const then = spells.filter(({ from }) => from <= (spell ?? Infinity));
+/** How far the clock has been moved since a spell. */
+export function movedSince(spells: readonly ClockSpell[], spell: number): number {
+  const then = spells.filter(({ from }) => from <= spell);
   return presentSkew(spells) - presentSkew(then);
 }
 
 export function afterLeap(spells: readonly ClockSpell[], from: number, leapMs: number): ClockSpell[] {
-  return [...spells, { from, skewMs: presentSkew(spells) + Math.min(leapMs, 0), leapMs }];
+  const skewMs = presentSkew(spells);
+  const mends = Math.abs(skewMs + leapMs) < CLOCK_TOLERANCE_MS;
+  return [...spells, { from, skewMs: skewMs + (mends ? leapMs : Math.min(leapMs, 0)), leapMs }];
 }
 
 /** Where an unexplained change began: at the smallest leap that could hide it, or else at the last measurement. */

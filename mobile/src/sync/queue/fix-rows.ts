@@ -14,8 +14,8 @@ export type FixRow = [
   speedMps: number | null,
   mocked: 0 | 1,
   batteryPct: number | null,
-  /** Which spell of the phone's clock. Earlier versions stored none. */
-  spell?: number,
+  /** Which spell of the phone's clock. */
+  spell: number,
 ];
 
 export const rounded = (value: number, decimals: number): number => Number(value.toFixed(decimals));
