@@ -10,10 +10,12 @@ import { PickerBox } from './PickerBox';
 import { Sheet } from './Sheet';
 import type { WhenBoxProps } from './when-box-props';
 
+/** No zone changes its clocks then, so every time exists. It is this year's, since a zone's offset may once have differed. */
+const onSteadyDay = (time: string): string => `${new Date().getFullYear()}-01-15T${time}`;
+
 const WHEN_MODES = {
   date: { pattern: 'yyyy-MM-dd', icon: 'calendar-outline', display: 'inline', read: (date: string) => `${date}T12:00` },
-  // On a day when no zone changes its clocks, so that every time exists.
-  time: { pattern: 'HH:mm', icon: 'time-outline', display: 'spinner', read: (time: string) => `2001-01-15T${time}` },
+  time: { pattern: 'HH:mm', icon: 'time-outline', display: 'spinner', read: onSteadyDay },
 } as const;
 
 /** The system's own picker: a dialog on Android, a calendar or wheel in a sheet on iOS. */

@@ -4,6 +4,7 @@ import { useMemo, type ComponentProps, type ComponentType, type ReactElement, ty
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { PageFrameContext, type PageFrame } from '../components/page-frame';
+import { reloadPage } from '../services/browser-tab';
 import { useLook } from '../theme';
 import type { Addresses } from './addresses';
 import { Crashed } from './Crashed';
@@ -42,6 +43,7 @@ export function ScreenStack<Routes extends ParamListBase>(props: ScreenStackProp
           screenOptions={{ headerShown: false }}
           screenLayout={({ children: screen, navigation }) => (
             <ErrorBoundary
+              onReset={reloadPage}
               fallbackRender={(crash) => (
                 <Crashed {...crash} onBack={navigation.canGoBack() ? navigation.goBack : undefined} />
               )}

@@ -1,3 +1,4 @@
+import { MINUTE } from '@fleet/domain/time';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { onTokenExpired } from '../../api/expiry';
@@ -38,8 +39,10 @@ export function followSession(): () => void {
     focusManager.setFocused(state === 'active');
     if (state === 'active') void (useSession.getState().account ? refreshProfile() : resume());
   });
+  const languageRetry = setInterval(() => useSession.getState().account?.languageUnsent && refreshProfile(), MINUTE);
   const stops = [
     () => appState.remove(),
+    () => clearInterval(languageRetry),
     useSession.subscribe(clearBetweenAccounts),
     onTokenExpired((token) => void expireSession(token)),
     onConnectionChange((connected) => connected && void refreshProfile()),
