@@ -26,16 +26,13 @@ export interface CallOptions {
   timeoutMs?: number;
   signal?: AbortSignal;
   /** For a file. The default is JSON. */
-  responseType?: 'arraybuffer' | 'blob';
+  responseType?: 'arraybuffer';
   /** How far the clock has been moved since the body's times were taken. The server corrects them by the old one. */
   clockMovedMs?: number;
 }
 
 export interface Answer<Body> {
-  status: number;
   body: Body;
-  /** With lower-case names. */
-  headers: Record<string, string>;
   /** How far this device's clock runs ahead of the server's, if the answer tells. */
   skewMs: number | null;
 }
@@ -53,7 +50,7 @@ function refusalIn({ data, status }: AxiosResponse): ErrorAnswer {
   return { code, message: say(spokenLanguage(), { key: `refusal.${code}` }) };
 }
 
-/** The whole answer. Rejects with a CallFailure unless our server accepted the request. */
+/** Rejects with a CallFailure unless our server accepted the request. */
 export async function exchange<Body>(verb: Verb, path: string, options: CallOptions = {}): Promise<Answer<Body>> {
   const { server, token } = options.as ?? (await usualCaller());
   const askedAt = Date.now();
@@ -81,7 +78,7 @@ export async function exchange<Body>(verb: Verb, path: string, options: CallOpti
   const headers = { ...response.headers } as Record<string, string>;
   if (headers['x-fleet-api'] === undefined) throw new CallFailure('not_ours', { status, headers });
   const skewMs = measureSkew(askedAt, headers['x-server-time']);
-  if (status < 400) return { status, headers, skewMs, body: response.data as Body };
+  if (status < 400) return { skewMs, body: response.data as Body };
   if (status === 401 && token !== null) announceExpiry(token);
   throw new CallFailure('refused', { status, headers, body: refusalIn(response) });
 }

@@ -29,22 +29,16 @@ function RowLead({ label, hint, icon, tone }: RowFace): ReactElement {
 }
 
 interface RowProps extends RowFace {
-  value?: string | number;
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
 /** Goes inside `<Card kind="rows">`. */
-export function Row({ value, trailing, onPress, ...face }: RowProps): ReactElement {
+export function Row({ trailing, onPress, ...face }: RowProps): ReactElement {
   const sheet = useSheet();
   const content = (
     <>
       <RowLead {...face} />
-      {value !== undefined && (
-        <Words kind="label" tone="soft" style={sheet.value}>
-          {value}
-        </Words>
-      )}
       {trailing}
     </>
   );
@@ -60,14 +54,13 @@ export function Row({ value, trailing, onPress, ...face }: RowProps): ReactEleme
 interface SwitchRowProps extends RowFace {
   on: boolean;
   onChange: (on: boolean) => void;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch, since the switch alone is too small for a thumb. */
-export function SwitchRow({ on, onChange, disabled, ...face }: SwitchRowProps): ReactElement {
+export function SwitchRow({ on, onChange, ...face }: SwitchRowProps): ReactElement {
   const sheet = useSheet();
   return (
-    <Tap role="switch" aria-checked={on} disabled={disabled} onPress={() => onChange(!on)} style={sheet.row}>
+    <Tap role="switch" aria-checked={on} onPress={() => onChange(!on)} style={sheet.row}>
       <RowLead {...face} />
       <View style={[sheet.track, on && sheet.trackOn]}>
         <View style={sheet.thumb} />
@@ -113,7 +106,6 @@ const useSheet = sheetByLook(({ paints }) => ({
   },
   option: { minHeight: extents.field },
   words: { flex: 1, minWidth: 0 },
-  value: { maxWidth: '45%', textAlign: 'right' },
   track: { width: 48, padding: 3, borderRadius: corners.round, backgroundColor: paints.fieldEdge },
   trackOn: { backgroundColor: paints.fill, alignItems: 'flex-end' },
   thumb: { width: 22, height: 22, borderRadius: corners.round, backgroundColor: paints.onFill },

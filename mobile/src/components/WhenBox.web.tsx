@@ -3,14 +3,13 @@ import { corners, extents, lettering, useLook } from '../theme';
 import type { WhenBoxProps } from './when-box-props';
 
 /** The browser's own picker, which also takes typing. */
-export function WhenBox({ mode, label, value, onChange, invalid, disabled }: WhenBoxProps): ReactElement {
+export function WhenBox({ mode, label, value, onChange, invalid }: WhenBoxProps): ReactElement {
   const { night, paints, tones } = useLook();
   return (
     <input
       type={mode}
       aria-label={label}
       aria-invalid={invalid}
-      disabled={disabled}
       value={value}
       max={mode === 'date' ? '9999-12-31' : undefined}
       onChange={(event) => onChange(event.target.value)}

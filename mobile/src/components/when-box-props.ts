@@ -5,5 +5,4 @@ export interface WhenBoxProps {
   value: string;
   onChange: (value: string) => void;
   invalid?: boolean;
-  disabled?: boolean;
 }

@@ -1,8 +1,7 @@
 import { refuseCancel } from '@fleet/domain/cancellation';
 import { judgeCheckIn, type CheckInVerdict } from '@fleet/domain/check-in';
 import type { Point } from '@fleet/domain/geo';
-import { countPoints, hasEnoughPoints, holdReason, type Strokes } from '@fleet/domain/proof';
-import { fromIso } from '@fleet/domain/time';
+import { countPoints, hasEnoughPoints, type Strokes } from '@fleet/domain/proof';
 import { refuseStart, refuseStop, type Visit } from '@fleet/domain/trip';
 import type { CancelFields } from '@fleet/domain/wire/crew-actions';
 import type { Delivery } from '@fleet/domain/wire/deliveries';
@@ -103,10 +102,9 @@ export async function queueCancel(context: CrewContext, ref: StopRef, fields: Ca
 }
 
 /** A signature is queued whatever has become of the stop, since the server keeps one that cannot deliver. */
-export async function queueProof(context: CrewContext, ref: StopRef, proof: SignedProof): Promise<{ held: boolean }> {
+export async function queueProof(context: CrewContext, ref: StopRef, proof: SignedProof): Promise<void> {
   refuseIf(hasEnoughPoints(countPoints(proof.strokes)) ? null : 'blank_signature');
-  const found = findStop(context.state.getState(), ref);
-  const checkInAt = fromIso(found?.stop.checkInAt ?? null);
+  const stop = findStop(context.state.getState(), ref)?.stop;
   const lines = proof.strokes.lines.map((line) =>
     line.map(([x, y]): [number, number] => [rounded(x, 1), rounded(y, 1)]),
   );
@@ -119,12 +117,11 @@ export async function queueProof(context: CrewContext, ref: StopRef, proof: Sign
       receiverName: proof.receiverName,
       strokes: { ...proof.strokes, lines },
       position: pointOf(proof.position),
-      checkedIn: checkInAt !== null,
+      checkedIn: Boolean(stop?.checkInAt),
     },
-    found?.stop.customerName ?? proof.receiverName,
+    stop?.customerName ?? proof.receiverName,
   );
   // The strokes are safe by now, and are enough if the file does not fit.
   const png = proof.pngBase64?.replace(/^data:.*?,/, '');
   if (png) await saveSignatureFile(signatureFileOf(item), png).catch(() => undefined);
-  return { held: found === null || holdReason(found.visit, checkInAt) !== null };
 }

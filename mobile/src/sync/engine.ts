@@ -62,8 +62,7 @@ export class CrewEngine implements CrewContext {
     return this.act(() => actions.queueCheckIn(this, stop, fix));
   }
 
-  /** `held`: it goes to the dispatcher for review instead of delivering. */
-  confirmDelivery(stop: actions.StopRef, proof: actions.SignedProof): Promise<{ held: boolean }> {
+  confirmDelivery(stop: actions.StopRef, proof: actions.SignedProof): Promise<void> {
     return this.act(() => actions.queueProof(this, stop, proof));
   }
 

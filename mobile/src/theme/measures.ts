@@ -1,4 +1,4 @@
-export const gaps = { hair: 4, tight: 8, snug: 12, gutter: 16, roomy: 20, wide: 24, vast: 32 } as const;
+export const gaps = { hair: 4, tight: 8, snug: 12, gutter: 16, wide: 24, vast: 32 } as const;
 
 export const corners = { control: 12, panel: 16, mainButton: 18, dialog: 24, round: 999 } as const;
 

@@ -5,14 +5,11 @@ import { IconButton } from '../Button';
 import { TypingBox, type TypingBoxProps } from '../TypingBox';
 import { FieldFrame, type BoundFieldProps } from './FieldFrame';
 
-interface TextFieldProps<Values extends FieldValues, Output>
-  extends BoundFieldProps<Values, Output>, Omit<TypingBoxProps, 'value' | 'onChangeText' | 'ref'> {
-  /** The form holds null while the field is empty. */
-  emptyAsNull?: boolean;
-}
+type TextFieldProps<Values extends FieldValues, Output> = BoundFieldProps<Values, Output> &
+  Omit<TypingBoxProps, 'value' | 'onChangeText' | 'ref'>;
 
 export function TextField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>): ReactElement {
-  const { form, name, hint, grow, emptyAsNull, ...box } = props;
+  const { form, name, hint, grow, ...box } = props;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -26,7 +23,7 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
         value={value ?? ''}
         invalid={fieldState.invalid}
         onBlur={onBlur}
-        onChangeText={(typed) => onChange(emptyAsNull && typed === '' ? null : typed)}
+        onChangeText={onChange}
       />
     </FieldFrame>
   );

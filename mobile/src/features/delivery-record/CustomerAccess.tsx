@@ -9,6 +9,7 @@ import { callServer } from '../../api/http';
 import { Notice } from '../../components';
 import { newClientId } from '../../services/ids';
 import { useServerQuery } from '../data';
+import { personPath } from '../data/record-paths';
 import { InviteCodeDialog } from '../fleet/InviteCodeDialog';
 import { requestCode } from '../fleet/request-code';
 
@@ -16,7 +17,7 @@ import { requestCode } from '../fleet/request-code';
 export function CustomerAccess({ delivery }: { delivery: Delivery }): ReactElement {
   const { t } = useTranslation();
   const { customerUserId: id, customerName: name, customerEmail: email } = delivery;
-  const account = useServerQuery<User>(`/users/${id}`, { enabled: id !== null }).data;
+  const account = useServerQuery<User>(personPath(id ?? ''), { enabled: id !== null }).data;
   const [clientId] = useState(newClientId);
   const invitation = useMutation({
     mutationFn: () =>

@@ -4,10 +4,10 @@ import { siftNotices, type SeenNotices } from '@fleet/domain/unseen-notices';
 import type { Paged } from '@fleet/domain/wire/fields';
 import type { Notice } from '@fleet/domain/wire/overview';
 import { say } from '@fleet/domain/wording/say';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Mutex } from 'async-mutex';
 import { callServer } from '../../api/http';
 import { speak, spokenLanguage, translator } from '../../locales';
+import { readValue, writeValue } from '../../services/key-value';
+import { withLock } from '../../services/lock';
 import type { PopUp } from '../../services/pop-up-types';
 import { popUpDevice } from '../../services/pop-ups';
 import { wantWakeUps } from '../../services/wake-ups';
@@ -16,9 +16,6 @@ import { ownerKeyOf, readAccount, type Account } from '../../store/stored-accoun
 
 /** More than this at once, as when a whole trip is planned, become one pop-up. */
 const MOST_POP_UPS = 5;
-
-// The timer and the background check can overlap.
-const announcing = new Mutex();
 
 const hearsNotices = (role: Role): boolean => role === 'customer' || role === 'dispatcher';
 
@@ -41,16 +38,17 @@ async function takeUnseen(account: Account): Promise<Notice[]> {
   if (as === null) return [];
   const { items } = await callServer<Paged<Notice>>('GET', '/notifications', { as, timeoutMs: 8 * SECOND });
   const key = `notices/${ownerKeyOf(account)}`;
-  const stored = await AsyncStorage.getItem(key);
-  const { unseen, seen } = siftNotices(items, stored === null ? null : (JSON.parse(stored) as SeenNotices));
+  const stored = await readValue<SeenNotices>(key);
+  const { unseen, seen } = siftNotices(items, stored);
   // Stored before anything shows, so that a full disk cannot repeat a pop-up for ever.
-  if (JSON.stringify(seen) !== stored) await AsyncStorage.setItem(key, JSON.stringify(seen));
+  if (JSON.stringify(seen) !== JSON.stringify(stored)) await writeValue(key, seen);
   return unseen;
 }
 
 /** Pops up what is new and wanted, and tells whether anything was new. It needs no screen. */
 export const announceNewNotices = (): Promise<boolean> =>
-  announcing.runExclusive(async () => {
+  // The timer, the background check and another tab can overlap.
+  withLock('notices', async () => {
     const account = await readAccount();
     if (account === null || !hearsNotices(account.user.role)) {
       await wantWakeUps('notices', false);

@@ -1,7 +1,7 @@
 import { SECOND } from '@fleet/domain/time';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { callServer } from '../../api/http';
+import { readValue, writeValue } from '../../services/key-value';
 import { popUpDevice } from '../../services/pop-ups';
 import { wantWakeUps } from '../../services/wake-ups';
 import { credentialsOf } from '../../store/session';
@@ -23,8 +23,8 @@ export async function registerPushToken(): Promise<void> {
 
 /** A phone asks by itself, but only once. After that, asking is left to Settings. */
 export async function isTimeToAsk(): Promise<boolean> {
-  if (!popUpDevice.asksWithoutTap || (await AsyncStorage.getItem(ASKED_KEY)) !== null) return false;
-  await AsyncStorage.setItem(ASKED_KEY, 'yes');
+  if (!popUpDevice.asksWithoutTap || (await readValue<boolean>(ASKED_KEY))) return false;
+  await writeValue(ASKED_KEY, true);
   return (await popUpDevice.readPermission()) === 'unasked';
 }
 

@@ -39,7 +39,7 @@ export function TripPill({ status, large }: { status: TripStatus; large?: boolea
   return <Pill label={label} tone={tripTones[status]} icon={tripGlyphs[status]} large={large} />;
 }
 
-export function TrackingPill({ state, large }: { state: TrackingState; large?: boolean }): ReactElement {
+export function TrackingPill({ state }: { state: TrackingState }): ReactElement {
   const label = useSay()({ key: `state.${state}` });
-  return <Pill label={label} tone={trackingTones[state]} icon={trackingGlyphs[state]} large={large} />;
+  return <Pill label={label} tone={trackingTones[state]} icon={trackingGlyphs[state]} />;
 }
