@@ -43,6 +43,8 @@ const DAYS: [story: string, aheadMs: number, happenings: (Happening | typeof SIG
   ['reset by a flat battery', 0, [SIGN, setClock(-900 * DAY), sleep(HOUR), restart, SIGN], ['ok', 'skewed']],
   ['right, through sleeps and restarts', 0, [sleep(HOUR), SIGN, sleep(DAY), restart, SIGN, sleep(HOUR)], ['ok', 'ok']],
   ['wrong, through sleeps', -HOUR, [sleep(HOUR), SIGN, sleep(HOUR), SIGN, sleep(HOUR)], ['skewed', 'skewed']],
+  ['slow by as much as its last sleep', -HOUR, [sleep(5 * MINUTE), SIGN, sleep(HOUR), SIGN], ['skewed', 'skewed']],
+  ['slow by as much as its first sleep', -HOUR, [sleep(HOUR), SIGN, sleep(5 * MINUTE), SIGN], ['skewed', 'skewed']],
 ];
 
 test.each(DAYS)('signatures keep their true time under a clock that is %s', async (_, aheadMs, happenings, checks) => {

@@ -30,13 +30,21 @@ export function afterLeap(spells: readonly ClockSpell[], from: number, leapMs: n
   return [...spells, { from, skewMs: skewMs + (mends ? leapMs : Math.min(leapMs, 0)), leapMs }];
 }
 
+/** A leap that seemed to put the clock right, and that this change shows to have been a sleep after all. */
+function falseMending(spells: readonly ClockSpell[], changeMs: number): ClockSpell | undefined {
+  return spells.findLast(({ skewMs, leapMs }, index) => {
+    const seemedToMend = leapMs !== null && leapMs > 0 && skewMs !== spells[index - 1]?.skewMs;
+    return seemedToMend && Math.abs(leapMs + changeMs) < CLOCK_TOLERANCE_MS;
+  });
+}
+
 /** Where an unexplained change began: at the smallest leap that could hide it, or else at the last measurement. */
 function startOfChange(spells: readonly ClockSpell[], changeMs: number): number {
   const [hiding] = spells
     .flatMap(({ from, leapMs }) => (leapMs === null ? [] : [{ from, sleptMs: Math.max(leapMs, 0) - changeMs }]))
     .filter(({ sleptMs }) => sleptMs > -CLOCK_TOLERANCE_MS)
     .sort((a, b) => a.sleptMs - b.sleptMs);
-  return (hiding ?? spells.filter(({ leapMs }) => leapMs === null).at(-1))?.from ?? 0;
+  return (falseMending(spells, changeMs) ?? hiding ?? spells.findLast(({ leapMs }) => leapMs === null))?.from ?? 0;
 }
 
 export function afterMeasuring(spells: readonly ClockSpell[], measuredSkewMs: number): ClockSpell[] {
