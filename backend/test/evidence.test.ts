@@ -11,6 +11,7 @@ beforeEach(async () => {
   [stop, now] = [stops[0], fleet.server.now()];
 });
 const read = () => fleet.company.dispatcher.get(`/deliveries/${stop.id}`);
+const movePin = (metres) => fleet.company.dispatcher.patch(`/deliveries/${stop.id}`, travel(stop, 0, metres));
 const review = (verdict, { body }) =>
   fleet.company.dispatcher.call('POST', `/deliveries/${stop.id}/held-proofs/${body.proofId}/${verdict}`, {
     note: 'Rang the shop',
@@ -34,7 +35,6 @@ test('a refusal says how far, is kept with its pin, and is an exception until on
 });
 
 test('a check-in outlasts a nudge of the pin, but not a move to another place', async () => {
-  const movePin = (metres) => fleet.company.dispatcher.patch(`/deliveries/${stop.id}`, travel(stop, 0, metres));
   await driver.checkIn(stop, { at: now - 30 * MINUTE });
   expect(await movePin(150)).toMatchObject({ status: 'arrived', checkInAt: toIso(now - 30 * MINUTE) });
   const moved = await movePin(11_000);
@@ -43,6 +43,23 @@ test('a check-in outlasts a nudge of the pin, but not a move to another place', 
 
   await driver.deliver(moved, { at: now, dwellMs: MINUTE });
   expect(await read()).toMatchObject({ checkInAt: toIso(now - MINUTE), proof: { lat: moved.lat } });
+});
+
+test('a check-in at a moved pin is flagged, and does not back a signature taken at the old one', async () => {
+  await driver.checkIn(stop, { at: now - 30 * MINUTE });
+  const moved = await movePin(11_000);
+  expect((await driver.checkIn(moved, { at: now - MINUTE })).body.checkIn.flags).toEqual(['pin_moved']);
+  expect(verdictOf(await helper.sendProof(stop, { at: now - 25 * MINUTE }))).toBe('409 not_checked_in');
+  expect((await driver.sendProof(moved, { at: now })).body.delivery.status).toBe('delivered');
+});
+
+test('moving the pin back restores the check-in, and delivers a proof that was held meanwhile', async () => {
+  await driver.checkIn(stop, { at: now - 30 * MINUTE });
+  await movePin(11_000);
+  expect(await movePin(0)).toMatchObject({ status: 'arrived', checkInAt: toIso(now - 30 * MINUTE) });
+  await movePin(11_000);
+  expect(verdictOf(await helper.sendProof(stop, { at: now - 25 * MINUTE }))).toBe('409 not_checked_in');
+  expect(await movePin(0)).toMatchObject({ status: 'delivered', deliveredAt: toIso(now - 25 * MINUTE) });
 });
 
 test('the witness changes as nearer fixes upload', async () => {

@@ -25,8 +25,8 @@ export interface Attempt {
   /** This person's last good fix before the attempt. */
   lastGoodFix: Reading | null;
   pin: Point;
-  /** The pin as it stood at each earlier refusal. */
-  refusedPins: readonly Point[];
+  /** The pin as it stood at each earlier attempt that was refused, or that no longer counts. */
+  missedPins: readonly Point[];
 }
 
 /** Doubts that refuse nothing: they are hints for the dispatcher. */
@@ -36,7 +36,7 @@ export function flagsOf(attempt: Attempt): CheckInFlag[] {
     old_fix: attempt.at - attempt.fix.recordedAt > OLD_FIX_MS,
     jump: attempt.lastGoodFix !== null && isJump(attempt.lastGoodFix, attempt.fix),
     clock_skewed: isClockWrong(attempt.skewMs),
-    pin_moved: attempt.refusedPins.some((pin) => distanceM(pin, attempt.pin) > 0),
+    pin_moved: attempt.missedPins.some((pin) => distanceM(pin, attempt.pin) > 0),
   };
   return CHECK_IN_FLAGS.filter((flag) => raised[flag]);
 }

@@ -1,5 +1,6 @@
 import type { Reading } from './fixes.ts';
 import { distanceM, type Point } from './geo.ts';
+import type { Instant } from './time.ts';
 import { refuseVisit, type Visit } from './trip.ts';
 import type { Phrase } from './wording/say.ts';
 
@@ -41,14 +42,20 @@ export function isClearlyTooFar(pin: Point, fix: Position): boolean {
 export const isBadPosition = ({ result }: { result: CheckInResult }): boolean =>
   result === 'too_far' || result === 'weak_gps';
 
-/** The earliest accepted attempt on this trip that the pin has not since left behind. `attempts` are oldest first. */
-export function standingCheckIn<Attempt extends Position & { tripId: string; result: CheckInResult }>(
+export type KeptAttempt = Position & { tripId: string; result: CheckInResult; at: Instant };
+
+/** It passed, but the pin has since been moved out of its reach. */
+export const isLeftBehind = (attempt: KeptAttempt, pin: Point): boolean =>
+  attempt.result === 'accepted' && isClearlyTooFar(pin, attempt);
+
+/** The earliest accepted attempt on this trip that still counts. `attempts` are oldest first. */
+export function standingCheckIn<Attempt extends KeptAttempt>(
   attempts: readonly Attempt[],
-  tripId: string | null,
+  tripId: string,
   pin: Point,
 ): Attempt | undefined {
   return attempts.find(
-    (attempt) => attempt.tripId === tripId && attempt.result === 'accepted' && !isClearlyTooFar(pin, attempt),
+    (attempt) => attempt.tripId === tripId && attempt.result === 'accepted' && !isLeftBehind(attempt, pin),
   );
 }
 

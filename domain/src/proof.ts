@@ -1,4 +1,6 @@
+import { isLeftBehind, standingCheckIn, type KeptAttempt } from './check-in.ts';
 import { CLOCK_TOLERANCE_MS } from './clock.ts';
+import type { Point } from './geo.ts';
 import type { Instant } from './time.ts';
 import { refuseVisit, type Visit } from './trip.ts';
 import type { Phrase } from './wording/say.ts';
@@ -46,6 +48,17 @@ export function holdReason(visit: Visit, checkInAt: Instant | null): HoldReason 
 /** A check-in that uploads after a held proof releases it only if it came first. */
 export const releasesProof = (checkInAt: Instant, signedAt: Instant): boolean =>
   checkInAt <= signedAt + CLOCK_TOLERANCE_MS;
+
+/** The check-in that backs a signature. One made at a moved pin does not back what was signed at the old pin. */
+export function checkInBehindProof<Attempt extends KeptAttempt>(
+  attempts: readonly Attempt[],
+  { tripId, signedAt }: { tripId: string; signedAt: Instant },
+  pin: Point,
+): Attempt | undefined {
+  const standing = standingCheckIn(attempts, tripId, pin);
+  const pinMoved = attempts.some((attempt) => attempt.tripId === tripId && isLeftBehind(attempt, pin));
+  return standing && pinMoved && !releasesProof(standing.at, signedAt) ? undefined : standing;
+}
 
 export const deliveryTime = (signedAt: Instant, checkInAt: Instant): Instant => Math.max(signedAt, checkInAt);
 

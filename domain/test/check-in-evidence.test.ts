@@ -10,7 +10,7 @@ const honest = {
   skewMs: 0,
   lastGoodFix: fixAt(-15, 80),
   pin: HOME,
-  refusedPins: [],
+  missedPins: [],
 };
 
 test.each([
@@ -22,8 +22,8 @@ test.each([
   ['5 km in 15 s', { lastGoodFix: fixAt(-15, 5000) }, ['jump']],
   ['a clock 2 minutes off', { skewMs: 120_000 }, []],
   ['a clock further behind', { skewMs: -120_001 }, ['clock_skewed']],
-  ['a refusal at the same pin', { refusedPins: [HOME] }, []],
-  ['a refusal at another pin', { refusedPins: [HOME, away(HOME, 450)] }, ['pin_moved']],
+  ['a refusal at the same pin', { missedPins: [HOME] }, []],
+  ['a refusal at another pin', { missedPins: [HOME, away(HOME, 450)] }, ['pin_moved']],
 ])('the flags of %s', (_, changes, flags) => {
   expect(flagsOf({ ...honest, ...changes })).toEqual(flags);
 });

@@ -64,7 +64,7 @@ export const english = {
   'refusal.trip_not_active': 'The trip was not active at that time',
   'refusal.weak_gps': 'GPS is too weak ({accuracyM} m). Step outside',
   'refusal.too_far': 'You are {distanceM} m away. Get within 200 m',
-  'refusal.not_checked_in': 'Nobody has checked in at this stop',
+  'refusal.not_checked_in': 'There is no valid check-in at this stop',
   'refusal.blank_signature': 'The signature is blank or too short. Ask the receiver to sign',
 
   'phone.driver': 'driver phone',
@@ -87,7 +87,7 @@ export const english = {
   'flag.old_fix': 'Position was over 2 minutes old',
   'flag.jump': "Position jumped from this phone's trail",
   'flag.clock_skewed': "Phone's clock was wrong, and the time was corrected",
-  'flag.pin_moved': 'Pin was moved after a refused attempt',
+  'flag.pin_moved': 'Pin was moved after an earlier attempt',
   'witness.driver': "driver's phone",
   'witness.helper': "helper's phone",
   'witness.none': 'No second phone had a position at that time',

@@ -66,7 +66,7 @@ export const spanish: Record<keyof typeof english, string> = {
   'refusal.trip_not_active': 'El viaje no estaba activo en ese momento',
   'refusal.weak_gps': 'La señal GPS es débil ({accuracyM} m). Sal al exterior',
   'refusal.too_far': 'Estás a {distanceM} m. Acércate a menos de 200 m',
-  'refusal.not_checked_in': 'Nadie ha registrado la llegada a esta parada',
+  'refusal.not_checked_in': 'No hay una llegada válida en esta parada',
   'refusal.blank_signature': 'La firma está vacía o es muy corta. Pide que firmen',
 
   'phone.driver': 'el teléfono del conductor',
@@ -89,7 +89,7 @@ export const spanish: Record<keyof typeof english, string> = {
   'flag.old_fix': 'La posición tenía más de 2 minutos',
   'flag.jump': 'La posición se alejó de golpe del recorrido del teléfono',
   'flag.clock_skewed': 'El reloj del teléfono estaba mal y se corrigió la hora',
-  'flag.pin_moved': 'El punto se movió tras un intento rechazado',
+  'flag.pin_moved': 'El punto se movió tras un intento anterior',
   'witness.driver': 'el teléfono del conductor',
   'witness.helper': 'el teléfono del ayudante',
   'witness.none': 'Ningún otro teléfono tenía posición en ese momento',

@@ -22,9 +22,10 @@ import { calendarOf } from '../common/calendar.ts';
 import { inTransaction, once, type Call } from '../common/call.ts';
 import { recordEvent } from '../common/history.ts';
 import { invalidField, Refusal } from '../common/refusal.ts';
+import { reconsiderArrival } from '../evidence/moved-pin.ts';
 import { refreshPlannedDuration } from '../trips/etas.ts';
 import { readDelivery } from './delivery-reading.ts';
-import { checkInFields, reconsiderArrival } from './stop-changes.ts';
+import { checkInFields } from './stop-changes.ts';
 
 type Details = Pick<
   DeliveryRow,
@@ -110,7 +111,7 @@ export async function editDelivery(call: Call, id: string, edits: DeliveryChange
     const changes = await describeChanges(tx, before, { ...after, customerEmail: body.customerEmail });
     if (changes.length > 0)
       await recordEvent(tx, { kind: 'edited', phrase: { key: 'event.edited', values: { changes } }, deliveryId: id });
-    await reconsiderArrival(tx, { ...before, ...after });
+    await reconsiderArrival(tx, { ...before, ...after }, before);
     await refreshPlannedDuration(tx, before.tripId);
   });
   return readDelivery(call, id);

@@ -1,5 +1,4 @@
 import type { CancelReason } from '@fleet/domain/cancellation';
-import { standingCheckIn } from '@fleet/domain/check-in';
 import { missesWindow } from '@fleet/domain/eta';
 import { isOnTime } from '@fleet/domain/reports';
 import { isFinal, type DeliveryStatus, type NoticeKind } from '@fleet/domain/statuses';
@@ -7,7 +6,6 @@ import { settleStops, type OrderedStop } from '@fleet/domain/stop-order';
 import { SECOND, type Instant } from '@fleet/domain/time';
 import type { CheckInRow, DeliveryRow } from '../../database/tables.ts';
 import { routeStopsOf } from '../../repositories/deliveries.ts';
-import { checkInsOf } from '../../repositories/evidence.ts';
 import { insertNotice } from '../../repositories/notices.ts';
 import { findRecord, updateRecord } from '../../repositories/records.ts';
 import { insertOutcome } from '../../repositories/reports.ts';
@@ -69,15 +67,6 @@ export async function settleTrip(
       });
     } else await updateRecord(call, 'deliveries', id, { status });
   }
-}
-
-/** After an edit: a crew whose check-in the pin has left behind is no longer at the stop. */
-export async function reconsiderArrival(call: Call, stop: DeliveryRow): Promise<void> {
-  if (stop.status !== 'arrived') return;
-  const standing = standingCheckIn(await checkInsOf(call, stop.id), stop.tripId, stop);
-  const status = standing ? 'arrived' : 'assigned';
-  await updateRecord(call, 'deliveries', stop.id, { ...checkInFields(standing), status });
-  await settleTrip(call, stop.tripId);
 }
 
 export const openOnly = <Stop extends { status: DeliveryStatus }>(stops: readonly Stop[]): Stop[] =>

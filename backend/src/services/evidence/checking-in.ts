@@ -1,4 +1,4 @@
-import { describeAttempt, figuresOf, isBadPosition, judgeCheckIn, standingCheckIn } from '@fleet/domain/check-in';
+import { describeAttempt, figuresOf, isBadPosition, isLeftBehind, judgeCheckIn, standingCheckIn } from '@fleet/domain/check-in';
 import { flagsOf, WITNESS_WINDOW_MS } from '@fleet/domain/check-in-evidence';
 import { actionTime, corrected } from '@fleet/domain/clock';
 import { fromIso, type Instant } from '@fleet/domain/time';
@@ -27,8 +27,8 @@ async function keepAttempt(
   const { lat, lon, accuracyM } = sent;
   const fix = { lat, lon, accuracyM, recordedAt: corrected(fromIso(sent.recordedAt), call.arrival) };
   const [lastGoodFix = null] = await lastGoodFixes(call.db, own.id, at, 1);
-  const refusedPins = (await checkInsOf(call, stop.id))
-    .filter(isBadPosition)
+  const missedPins = (await checkInsOf(call, stop.id))
+    .filter((earlier) => isBadPosition(earlier) || isLeftBehind(earlier, stop))
     .map(({ pinLat, pinLon }) => ({ lat: pinLat, lon: pinLon }));
   const flags = JSON.stringify(
     flagsOf({
@@ -38,7 +38,7 @@ async function keepAttempt(
       skewMs: call.arrival.skewMs,
       lastGoodFix,
       pin: stop,
-      refusedPins,
+      missedPins,
     }),
   );
   const { result, distanceM } = judgeCheckIn(visit, stop, fix);

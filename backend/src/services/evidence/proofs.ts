@@ -1,6 +1,5 @@
-import { standingCheckIn } from '@fleet/domain/check-in';
 import { actionTime, isClockWrong } from '@fleet/domain/clock';
-import { countPoints, describeHold, hasEnoughPoints, holdReason } from '@fleet/domain/proof';
+import { checkInBehindProof, countPoints, describeHold, hasEnoughPoints, holdReason } from '@fleet/domain/proof';
 import { fromIso } from '@fleet/domain/time';
 import type { ProofAnswer, ProofBody } from '@fleet/domain/wire/crew-actions';
 import { checkInsOf, insertSignature, proofsOf } from '../../repositories/evidence.ts';
@@ -34,7 +33,7 @@ export async function submitProof(
     const capturedAt = fromIso(body.capturedAt);
     const signedAt = actionTime(capturedAt, tx.arrival);
     const { stop, trip, visit } = await reachVisit(tx, id, tripId, signedAt);
-    const checkIn = standingCheckIn(await checkInsOf(tx, id), tripId, stop);
+    const checkIn = checkInBehindProof(await checkInsOf(tx, id), { tripId, signedAt }, stop);
     const reason = holdReason(visit, checkIn?.at ?? null);
     const proof = await insertRecord(tx, 'proofs', {
       ...{ id: newId(), deliveryId: id, tripId, receiverName, lat, lon, capturedAt, signedAt, capturedBy: tx.userId },

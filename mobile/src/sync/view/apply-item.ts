@@ -1,4 +1,5 @@
 import { refuseCancel } from '@fleet/domain/cancellation';
+import { isClearlyTooFar } from '@fleet/domain/check-in';
 import { holdReason } from '@fleet/domain/proof';
 import { isFinal } from '@fleet/domain/statuses';
 import { settleStops } from '@fleet/domain/stop-order';
@@ -21,7 +22,7 @@ function changesToStop(trip: Trip, stop: Delivery, item: QueueItem, at: Instant,
   switch (item.kind) {
     case 'check_in':
       if (refuseVisit(visit) !== null || stop.checkInAt !== null) return {};
-      if (!item.accepted) return { checkInRefused: true };
+      if (!item.accepted || isClearlyTooFar(stop, item.fix)) return { checkInRefused: true };
       return {
         status: 'arrived',
         checkInAt: toIso(at),

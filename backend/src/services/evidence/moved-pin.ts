@@ -1,0 +1,25 @@
+import { standingCheckIn } from '@fleet/domain/check-in';
+import type { Point } from '@fleet/domain/geo';
+import type { DeliveryRow } from '../../database/tables.ts';
+import { checkInsOf } from '../../repositories/evidence.ts';
+import { findRecord, updateRecord } from '../../repositories/records.ts';
+import type { Call } from '../common/call.ts';
+import { found } from '../common/refusal.ts';
+import { checkInFields, settleTrip } from '../deliveries/stop-changes.ts';
+import { releaseHeldProof } from './proof-effects.ts';
+
+/** A pin that moves away takes the crew's arrival with it, and one that moves back restores it. */
+export async function reconsiderArrival(call: Call, stop: DeliveryRow, formerPin: Point): Promise<void> {
+  if (stop.tripId === null) return;
+  const attempts = await checkInsOf(call, stop.id);
+  const standing = standingCheckIn(attempts, stop.tripId, stop);
+  if (standing === standingCheckIn(attempts, stop.tripId, formerPin)) return;
+
+  const trip = found(await findRecord(call, 'trips', stop.tripId));
+  if (trip.status === 'active') {
+    const status = standing ? 'arrived' : 'assigned';
+    await updateRecord(call, 'deliveries', stop.id, { ...checkInFields(standing), status });
+    await settleTrip(call, trip.id);
+  }
+  if (standing) await releaseHeldProof(call, stop, trip, standing);
+}
