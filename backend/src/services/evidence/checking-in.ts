@@ -1,4 +1,11 @@
-import { describeAttempt, figuresOf, isBadPosition, isLeftBehind, judgeCheckIn, standingCheckIn } from '@fleet/domain/check-in';
+import {
+  describeAttempt,
+  figuresOf,
+  isBadPosition,
+  isLeftBehind,
+  judgeCheckIn,
+  standingCheckIn,
+} from '@fleet/domain/check-in';
 import { flagsOf, WITNESS_WINDOW_MS } from '@fleet/domain/check-in-evidence';
 import { actionTime, corrected } from '@fleet/domain/clock';
 import { fromIso, type Instant } from '@fleet/domain/time';
