@@ -2,20 +2,14 @@ import { ROLES, type Role } from '@fleet/domain/statuses';
 import type { User } from '@fleet/domain/wire/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, Chips, Pill, SideBySide, type Glyph } from '../../components';
+import { Blank, Chips, Column, Pill } from '../../components';
 import { useSay } from '../../locales';
-import { useIsLaptop, type Tone } from '../../theme';
+import { useIsLaptop } from '../../theme';
 import { useAccount } from '../account/use-account';
 import { PagedList, usePagedQuery } from '../data';
 import { SearchFilter } from '../filters/SearchFilter';
 import { FleetCard } from './FleetCard';
-
-const ROLE_FACES: Record<Role, { icon: Glyph; tone: Tone }> = {
-  dispatcher: { icon: 'headset-outline', tone: 'violet' },
-  driver: { icon: 'speedometer-outline', tone: 'blue' },
-  helper: { icon: 'walk-outline', tone: 'cyan' },
-  customer: { icon: 'storefront-outline', tone: 'green' },
-};
+import { ROLE_FACES } from './role-faces';
 
 interface PeopleRosterProps {
   role: Role | undefined;
@@ -49,7 +43,7 @@ export function PeopleRoster({ role, q, onFilter, onOpen }: PeopleRosterProps): 
       query={people}
       keyOf={({ id }) => id}
       header={
-        <SideBySide gap="snug">
+        <Column>
           <SearchFilter label={t('fleet.searchPeople')} value={q} onChange={(text) => onFilter({ q: text })} />
           <Chips
             wrap={laptop}
@@ -58,7 +52,7 @@ export function PeopleRoster({ role, q, onFilter, onOpen }: PeopleRosterProps): 
             value={role}
             onChange={(chosen) => onFilter({ role: chosen })}
           />
-        </SideBySide>
+        </Column>
       }
       empty={<Blank icon="people-outline" title={t('fleet.noMatch')} message={t('fleet.noMatchHint')} />}
       row={(person) => (

@@ -6,6 +6,7 @@ import { CallButton, Row } from '../../components';
 import { useSay } from '../../locales';
 import { trackingTones } from '../../theme';
 import { useCrewmate, useDrives } from '../crew-trips/use-schedule';
+import { ROLE_FACES } from '../fleet/role-faces';
 import { useFormats } from '../format';
 
 export function CrewmateRow({ trip, live }: { trip: Trip; live: LiveTrip | undefined }): ReactElement | null {
@@ -27,7 +28,7 @@ export function CrewmateRow({ trip, live }: { trip: Trip; live: LiveTrip | undef
 
   return (
     <Row
-      icon="person-outline"
+      icon={ROLE_FACES[role].icon}
       tone={seen ? trackingTones[seen.state] : 'grey'}
       label={name}
       hint={facts.join(' · ')}

@@ -6,6 +6,7 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField, Words } from '../../components';
 import { Loaded, NextPage, usePagedQuery, useSettled } from '../data';
+import { ROLE_FACES } from '../fleet/role-faces';
 import type { TripForm } from './use-trip-form';
 
 type Searching = Pick<ComponentProps<typeof PickerField>, 'search' | 'ending'>;
@@ -54,18 +55,17 @@ export function PersonPicker({ role, edited, ...field }: PickerProps & { role: C
     label: name,
     hint: joined ? email : t('tripPlanner.notJoined'),
   }));
-  const shared = { ...field, ...searching, firstLabel: edited?.[role]?.name };
+  const shared = { ...field, ...searching, icon: ROLE_FACES[role].icon, firstLabel: edited?.[role]?.name };
   if (role === 'helper') {
     const label = t('common.optional', { label: t('tripPlanner.helper') });
     const choices = [{ value: null, label: t('trips.record.noHelper') }, ...people];
-    return <PickerField {...shared} name="helperId" icon="people-outline" label={label} choices={choices} />;
+    return <PickerField {...shared} name="helperId" label={label} choices={choices} />;
   }
   const fixed = edited?.status === 'active';
   return (
     <PickerField
       {...shared}
       name="driverId"
-      icon="person-outline"
       label={t('tripPlanner.driver')}
       choices={people}
       disabled={fixed}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallButton, Card, Column, Inline, ProgressBar, Row, SideBySide, Words } from '../../components';
 import { useSay } from '../../locales';
+import { ROLE_FACES } from '../fleet/role-faces';
 import { useFormats } from '../format';
 import { useStack, type DispatcherRoutes } from '../routes';
 import { TripPill } from '../status';
@@ -13,7 +14,7 @@ function CrewMemberRow({ role, member }: { role: CrewRole; member: Trip['driver'
   const { name, phone } = member;
   return (
     <Row
-      icon={role === 'driver' ? 'person-outline' : 'people-outline'}
+      {...ROLE_FACES[role]}
       label={name}
       hint={phone ? `${roleName} · ${phone}` : roleName}
       trailing={<CallButton name={name} phone={phone} />}
