@@ -127,13 +127,34 @@ test('a proof brings a deleted delivery back, and accepting it delivers as of th
   });
 });
 
-test('accepting a proof for a stop that was planned anew shortens that plan', async () => {
+test('a signed stop is not offered for replanning until its signature is rejected', async () => {
+  const isListed = async (status) =>
+    (await fleet.company.dispatcher.get(`/deliveries?status=${status}`)).items.some(({ id }) => id === stop.id);
+  const offers = async () => [
+    (await read()).needsReplanning,
+    await isListed('plannable'),
+    await isListed('needs_replanning'),
+    await exceptionKinds(fleet.company, stop.id),
+  ];
   const held = await driver.sendProof(stop);
   await driver.stopTrip(trip);
-  const replanned = await fleet.company.planTrip({ stops: [stop], driver, helper });
+  expect(await offers()).toEqual([false, false, false, ['proof_held']]);
+  await review('dismiss', held);
+  expect(await offers()).toEqual([true, true, true, ['needs_replanning']]);
+});
+
+test('a late signature keeps the next van away, and once accepted returns the stop to the trip that made it', async () => {
+  const tripNow = ({ id }) => fleet.company.dispatcher.get(`/trips/${id}`);
+  await driver.stopTrip(trip);
+  const { trip: replanned } = await fleet.company.planTrip({ stops, driver, helper });
+  const held = await helper.sendProof(stop, { at: now - 10 * MINUTE });
+  const waiting = await tripNow(replanned);
+  expect(waiting.stops[0]).toMatchObject({ proofHeld: true, etaAt: null });
+  expect(waiting.plannedDurationSec).toBeLessThan(replanned.plannedDurationSec);
+
   await review('accept', held);
-  const after = await fleet.company.dispatcher.get(`/trips/${replanned.trip.id}`);
-  expect([replanned.trip.plannedDurationSec, after.plannedDurationSec]).toEqual([300, 0]);
+  expect((await tripNow(trip)).stops).toMatchObject([{ id: stop.id, status: 'delivered', stopOrder: 1 }]);
+  expect((await tripNow(replanned)).stops[0]).toMatchObject({ id: stops[1].id, stopOrder: 1 });
 });
 
 test("a held proof delivers when the other phone's earlier check-in uploads", async () => {

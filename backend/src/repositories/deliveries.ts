@@ -41,6 +41,8 @@ export interface DeliveryCriteria {
   customerIds?: string[];
   customerUserId?: string;
   crewUserId?: string;
+  /** Leaves out those whose signature waits for review. */
+  unsigned?: boolean;
 }
 
 export function listDeliveries(
@@ -49,7 +51,7 @@ export function listDeliveries(
   slice: Slice,
   direction: 'asc' | 'desc',
 ): Promise<DeliveryRecord[]> {
-  const { status, window, q, customerIds, customerUserId, crewUserId } = criteria;
+  const { status, window, q, customerIds, customerUserId, crewUserId, unsigned } = criteria;
   const { db, companyId } = scope;
   let query = withCustomer(scope).where('hidden', '=', 0);
   // Where another test picks far fewer rows than the company has, its index should lead.
@@ -63,6 +65,7 @@ export function listDeliveries(
       db.selectFrom('deliveries').select('id').where('companyId', '=', companyId).where('leftAt', 'is not', null),
     );
   } else if (status) query = query.where('status', '=', status);
+  if (unsigned) query = query.where('proofHeld', '=', 0);
   if (window) query = query.where('windowStart', '>=', window.from).where('windowStart', '<', window.to);
   if (q) query = query.where(contains('deliveries.searchText', q));
   if (customerIds) query = query.where(isAmong(db, 'customerId', customerIds));

@@ -42,6 +42,7 @@ export function leftDeliveries({ db, companyId }: Scope): Promise<Trouble[]> {
     .select([...SUBJECT, sql<Instant>`"leftAt"`.as('at')])
     .where('companyId', '=', companyId)
     .where('leftAt', 'is not', null)
+    .where('proofHeld', '=', 0)
     .execute();
 }
 

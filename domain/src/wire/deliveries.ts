@@ -58,8 +58,9 @@ export const delivery = z.object({
   checkInRole: z.enum(CREW_ROLES).nullable(),
   deliveredAt: time.nullable(),
   etaAt: time.nullable(),
+  /** Its trip stopped while it was open, and no signature for it waits. */
   needsReplanning: z.boolean(),
-  /** A signature taken on its present trip waits for the dispatcher. */
+  /** A signature waits for the dispatcher, whichever trip it was taken on. */
   proofHeld: z.boolean(),
   /** An attempt was refused, and none has been accepted since. */
   checkInRefused: z.boolean(),

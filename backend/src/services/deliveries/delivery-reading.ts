@@ -35,6 +35,7 @@ export async function browseDeliveries(call: Call, query: DeliveryQuery): Promis
     window: date === undefined ? undefined : (await calendarOf(call)).bounds(date),
     customerUserId: call.role === 'customer' ? call.userId : undefined,
     crewUserId: isCrewRole(call.role) ? call.userId : undefined,
+    unsigned: status === 'plannable' || status === 'needs_replanning',
   };
   const rows = await (status === 'plannable'
     ? listPlannable(call, criteria, slice)

@@ -53,7 +53,7 @@ export async function presentDeliveries(call: Call, rows: readonly DeliveryRecor
     checkInRole: row.checkInRole,
     deliveredAt: row.status === 'delivered' ? toIso(row.closedAt) : null,
     etaAt: toIso(etas.get(row.id) ?? null),
-    needsReplanning: row.leftAt !== null,
+    needsReplanning: row.leftAt !== null && row.proofHeld === 0,
     proofHeld: staff && row.proofHeld === 1,
     checkInRefused: staff && row.refusedAt !== null,
   }));

@@ -48,12 +48,10 @@ export async function releaseHeldProof(
   if (waiting) await deliver(call, stop, waiting, trip.driverId, checkIn);
 }
 
-/** Brings back a deleted delivery, and has the van pass over a stop while its signature waits. */
+/** Brings back a deleted delivery, and has every van pass over a stop while its signature waits. */
 export async function markHeld(call: Call, stop: DeliveryRow): Promise<void> {
   if (isFinal(stop.status)) return;
-  const waiting = (await proofsOf(call, stop.id)).some(
-    ({ state, tripId }) => state === 'held' && tripId === stop.tripId,
-  );
+  const waiting = (await proofsOf(call, stop.id)).some(({ state }) => state === 'held');
   await updateRecord(call, 'deliveries', stop.id, { proofHeld: waiting ? 1 : 0, hidden: 0 });
   await settleTrip(call, stop.tripId);
 }

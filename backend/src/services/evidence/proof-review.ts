@@ -6,6 +6,7 @@ import { inTransaction, type Call } from '../common/call.ts';
 import { recordEvent } from '../common/history.ts';
 import { found, Refusal } from '../common/refusal.ts';
 import { refreshPlannedDuration } from '../trips/etas.ts';
+import { returnToTrip } from '../trips/trip-stops.ts';
 import { deliver, markHeld } from './proof-effects.ts';
 import { answerWithProof } from './proofs.ts';
 
@@ -29,7 +30,9 @@ export function reviewProof(
     });
     await updateRecord(tx, 'proofs', proof.id, { reviewNote: note });
     if (verdict === 'accepted') {
-      await deliver(tx, stop, proof, (await findRecord(tx, 'trips', proof.tripId))?.driverId ?? proof.capturedBy);
+      const trip = found(await findRecord(tx, 'trips', proof.tripId));
+      await deliver(tx, stop, proof, trip.driverId);
+      await returnToTrip(tx, stop, trip);
     } else {
       await updateRecord(tx, 'proofs', proof.id, { state: 'dismissed' });
       await markHeld(tx, stop);

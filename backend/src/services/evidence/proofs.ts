@@ -11,6 +11,7 @@ import { once, type Call } from '../common/call.ts';
 import { recordEvent } from '../common/history.ts';
 import { found, Refusal } from '../common/refusal.ts';
 import { presentDelivery, presentProof } from '../deliveries/delivery-views.ts';
+import { refreshPlannedDuration } from '../trips/etas.ts';
 import { deliver, markHeld } from './proof-effects.ts';
 import { blankSignature, signatureImage } from './signature-image.ts';
 
@@ -56,6 +57,7 @@ export async function submitProof(
         at: signedAt,
       });
       await markHeld(tx, stop);
+      await refreshPlannedDuration(tx, stop.tripId);
     }
     return { proofId: proof.id, held: reason };
   });

@@ -69,10 +69,7 @@ export function removeTrip(call: Call, id: string): Promise<void> {
 
 export async function previewPlan(call: Call, plan: PlanBody): Promise<PlanPreview> {
   const from = plan.tripId ? vanPosition(await livePulses(call, [plan.tripId])) : null;
-  const stops = (await deliveriesInOrder(call, plan.deliveryIds)).map((stop) =>
-    stop.tripId === plan.tripId ? stop : { ...stop, proofHeld: 0 as const },
-  );
-  const legs = await legsThrough(call, stops, from);
+  const legs = await legsThrough(call, await deliveriesInOrder(call, plan.deliveryIds), from);
   const others = plan.date ? (await unfinishedTripsOn(call, plan.date)).filter(({ id }) => id !== plan.tripId) : [];
   return {
     plannedDurationSec: durationOf(legs),

@@ -10,7 +10,7 @@ import { recordEvent } from '../common/history.ts';
 import { found, invalidField, Refusal } from '../common/refusal.ts';
 import { changeAndNotify, checkInFields, settleTrip } from '../deliveries/stop-changes.ts';
 
-const FRESH_VISIT = { ...checkInFields(undefined), leftAt: null, proofHeld: 0 } as const;
+const FRESH_VISIT = { ...checkInFields(undefined), leftAt: null } as const;
 
 export async function deliveriesInOrder(call: Call, ids: readonly string[]): Promise<DeliveryRecord[]> {
   const rows = new Map((await findDeliveries(call, ids)).filter(({ hidden }) => !hidden).map((row) => [row.id, row]));
@@ -65,4 +65,18 @@ export async function arrangeStops(
 
 export async function releaseStops(call: Call, tripId: string): Promise<void> {
   for (const stop of await stopsOf(call, tripId)) await takeOff(call, stop);
+}
+
+async function closeGaps(call: Call, tripId: string): Promise<void> {
+  for (const [index, stop] of (await stopsOf(call, tripId)).entries())
+    if (stop.stopOrder !== index + 1) await updateRecord(call, 'deliveries', stop.id, { stopOrder: index + 1 });
+}
+
+/** A delivery belongs to the trip that made it, wherever it has been planned since. It goes last there. */
+export async function returnToTrip(call: Call, stop: DeliveryRow, trip: TripRow): Promise<void> {
+  if (stop.tripId === trip.id || trip.startedAt === null) return;
+  if ((await stopsOf(call, trip.id)).length >= MAX_STOPS) return;
+  await updateRecord(call, 'deliveries', stop.id, { tripId: trip.id, stopOrder: MAX_STOPS + 1 });
+  await closeGaps(call, trip.id);
+  if (stop.tripId !== null) await closeGaps(call, stop.tripId);
 }

@@ -49,7 +49,7 @@ const LEFT_OPEN = { etaAt: null, checkInAt: null, checkInLat: null, checkInLon: 
 function settled(trip: Trip): Trip {
   const stops = settleStops(trip.status, trip.stops).map((stop) => {
     if (isFinal(stop.status)) return { ...stop, etaAt: null, needsReplanning: false };
-    return trip.status === 'stopped' ? { ...stop, ...LEFT_OPEN, needsReplanning: true } : stop;
+    return trip.status === 'stopped' ? { ...stop, ...LEFT_OPEN, needsReplanning: !stop.proofHeld } : stop;
   });
   return { ...trip, stops, closedStopCount: stops.filter((stop) => isFinal(stop.status)).length };
 }
