@@ -1,3 +1,4 @@
+import { plainText } from './plain-text.ts';
 import { fromIso, type Instant } from './time.ts';
 import { STALE_AFTER_MS, type TrackingState } from './tracking-status.ts';
 import type { LiveMember, LiveTrip } from './wire/tracking.ts';
@@ -57,11 +58,7 @@ export function watchTrips(trips: readonly LiveTrip[], serverNow: Instant): Watc
     .sort((a, b) => b.urgency - a.urgency);
 }
 
-const plain = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f-]/g, '')
-    .toLowerCase();
+const plain = (text: string): string => plainText(text).replace(/-/g, '');
 
 /** Every typed word is in the vehicle, a name or the next stop, whatever the case, accents and hyphens. */
 export function searchTrips<Found extends LiveTrip>(trips: Found[], typed: string): Found[] {

@@ -1,8 +1,8 @@
+import { plainText } from '@fleet/domain/plain-text';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
-/** Case is folded here, since the engines fold it differently. A Greek sigma has a second form at a word's end. */
-export const searchTextOf = (...parts: string[]): string =>
-  parts.join('\n').normalize('NFC').toLowerCase().replaceAll('ς', 'σ');
+/** Folded here, since the engines fold differently. */
+export const searchTextOf = (...parts: string[]): string => plainText(parts.join('\n'));
 
 export function contains(column: string, typed: string): Expression<SqlBool> {
   const pattern = `%${searchTextOf(typed).replace(/[!%_]/g, '!$&')}%`;

@@ -1,3 +1,4 @@
+import { plainText } from '@fleet/domain/plain-text';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -23,11 +24,7 @@ export interface PickerSheetProps<Value> {
 }
 
 /** Without case, accents or separators, so that "sao paulo" finds "America/São_Paulo". */
-const folded = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s_/-]/g, '')
-    .toLowerCase();
+const folded = (text: string): string => plainText(text).replace(/[\s_/-]/g, '');
 
 /** Open for as long as it is mounted. */
 export function PickerSheet<Value>(props: PickerSheetProps<Value>): ReactElement {
