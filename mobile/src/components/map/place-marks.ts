@@ -25,8 +25,8 @@ function stancesOf(marks: readonly MapMark[], zoom: number): Map<string, Stance>
 }
 
 /**
- * Gives each mark its stance, and keeps words off its neighbours. A caption that would cover one is dropped, unless
- * its mark is selected. A badge moves to a free place, and stays even if there is none.
+ * Gives each mark its stance, and moves its words off its neighbours. With no free place a caption is dropped, unless
+ * its mark is selected, and a badge stays.
  */
 export function placeMarks(marks: readonly MapMark[], window: MapWindow): PlacedMark[] {
   const { zoom } = window;
@@ -43,7 +43,7 @@ export function placeMarks(marks: readonly MapMark[], window: MapWindow): Placed
   const worded = choices.filter(({ placed }) => hasWords(placed));
   for (const choice of worded.sort((a, b) => layerOf(b.placed) - layerOf(a.placed))) {
     const { placed: best, places } = choice;
-    const tried = best.badge ? [...places, ...places.map(briefly)] : [best];
+    const tried = best.badge ? [...places, ...places.map(briefly)] : places;
     choice.placed = tried.find(isFree) ?? briefly(best);
     if (hasWords(choice.placed)) taken.push(footprintOfWords(choice.placed, zoom));
   }
