@@ -159,6 +159,22 @@ test('a refused check-in uploads outside the banner, and a signature then goes f
   expect(phone.shown.trips![0].stops).toMatchObject(offline);
 });
 
+test('the crew hears that a signature was rejected, and no more of it once another is accepted', async () => {
+  const { stops, driver } = await depot.company.activeTrip();
+  const phone = await depot.phoneOf(driver);
+  async function signAndHaveReviewed(verdict) {
+    await phone.sign(stops[0]);
+    await phone.settle();
+    const { id, heldProofs } = await depot.delivery(stops[0]);
+    const held = heldProofs.find(({ state }) => state === 'held');
+    await depot.company.dispatcher.post(`/deliveries/${id}/held-proofs/${held.id}/${verdict}`, { note: 'Rang them' });
+    await phone.engine.refresh();
+    return phone.shown.items.map(({ progress }) => progress);
+  }
+  expect(await signAndHaveReviewed('dismiss')).toEqual(['declined']);
+  expect(await signAndHaveReviewed('accept')).toEqual([]);
+});
+
 test('what still waits after Stop uploads when the system next wakes the app', async () => {
   const { trip, stops, driver } = await depot.company.activeTrip();
   const phone = await depot.phoneOf(driver);

@@ -156,7 +156,7 @@ export const spanish: Record<keyof typeof english, string> = {
   'event.delivered': 'Firmada por {receiver}',
   'event.proof_held': 'Firma de {receiver} retenida para revisión: {why}',
   'event.proof_accepted': 'Firma retenida aceptada: {note}',
-  'event.proof_dismissed': 'Firma retenida descartada: {note}',
+  'event.proof_dismissed': 'Firma retenida rechazada: {note}',
   'event.cancelled': 'Cancelada ({reason}): {note}',
   'event.trip_started': 'Viaje iniciado',
   'event.trip_stopped': 'Viaje terminado',

@@ -29,8 +29,9 @@ export type CrewAction = { tripId: string } & (
  * - `blocked`: a Start that waits for another trip's Stop, and holds back its own trip's work.
  * - `sent`: the server has it. It stays until a later answer of the server shows it.
  * - `held`: a proof that the server keeps for review.
+ * - `declined`: a held proof that the dispatcher has rejected.
  */
-export type ItemProgress = 'waiting' | 'blocked' | 'sent' | 'held' | 'rejected';
+export type ItemProgress = 'waiting' | 'blocked' | 'sent' | 'held' | 'declined' | 'rejected';
 
 export type QueueItem = CrewAction & {
   clientId: string;
@@ -50,3 +51,7 @@ export type QueueItem = CrewAction & {
 };
 
 export const isUnsent = ({ progress }: QueueItem): boolean => progress === 'waiting' || progress === 'blocked';
+
+export const isOnServer = (progress: ItemProgress): boolean => ['sent', 'held', 'declined'].includes(progress);
+
+export const isTurnedDown = ({ progress }: QueueItem): boolean => progress === 'rejected' || progress === 'declined';

@@ -9,5 +9,7 @@ export function useOutlook({ status, deliveredAt, etaAt, needsReplanning }: Deli
   if (deliveredAt !== null) return t('customer.outlook.delivered', { time: dayAndTime(deliveredAt) });
   if (status === 'cancelled' || status === 'arrived') return t(`customer.outlook.${status}`);
   if (etaAt !== null) return t('customer.outlook.eta', { time: dayAndTime(etaAt) });
-  return t(needsReplanning ? 'customer.outlook.rescheduling' : 'customer.outlook.waiting');
+  if (status === 'pending') return t('customer.outlook.waiting');
+  // Any other stop with no ETA was left by its trip, or has a signature that waits for review.
+  return t(needsReplanning ? 'customer.outlook.rescheduling' : 'customer.outlook.confirming');
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Icon, Inline, Tap, Words } from '../../components';
 import { columnOf } from '../../components/page-frame';
 import { useCrew } from '../../store/crew';
-import { isUnsent, type ItemProgress } from '../../store/queue-items';
+import { isTurnedDown, isUnsent, type ItemProgress } from '../../store/queue-items';
 import { gaps, useLook } from '../../theme';
 import { useStack, type CrewRoutes } from '../routes';
 
@@ -36,7 +36,7 @@ export function QueueBanner(): ReactElement | null {
   const { items, waitingCount, waitingPositions, upload, storageFailing } = useCrew();
   const stalled = useIsOverdue(items.find(isUnsent)?.at) || upload === 'failing';
   const countOf = (progress: ItemProgress): number => items.filter((item) => item.progress === progress).length;
-  const [rejected, held] = [countOf('rejected'), countOf('held')];
+  const [rejected, held] = [items.filter(isTurnedDown).length, countOf('held')];
 
   const [headline, ...rest] = [
     storageFailing && t('queue.storageFailing'),

@@ -33,6 +33,7 @@ const PROGRESS_TONES: Record<ItemProgress, Tone> = {
   blocked: 'amber',
   sent: 'green',
   held: 'violet',
+  declined: 'red',
   rejected: 'red',
 };
 
@@ -80,7 +81,9 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
         </Column>
       </Inline>
       {refusal && <Words tone={progress === 'rejected' ? 'red' : undefined}>{refusal.message}</Words>}
-      {(progress === 'held' || progress === 'blocked') && <Words tone="soft">{t(`queue.${progress}Body`)}</Words>}
+      {(progress === 'held' || progress === 'declined' || progress === 'blocked') && (
+        <Words tone="soft">{t(`queue.${progress}Body`)}</Words>
+      )}
       <Notice tone="red" message={problem} />
       {progress === 'blocked' && (
         <Button small kind="tinted" label={t('queue.giveUp')} busy={busy} onPress={() => void offerReview()} />

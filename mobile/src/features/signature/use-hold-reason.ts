@@ -10,5 +10,7 @@ export const useHoldReason = (ref: StopRef): HoldReason | null =>
   useCrew((state) => {
     const [trip, stop] = [tripWithId(state, ref.tripId), stopAt(state, ref)];
     if (!trip || !stop) return state.trips && 'not_on_trip';
-    return holdReason(visitOf(trip, stop, Date.now() - state.skewMs), fromIso(stop.checkInAt));
+    const reason = holdReason(visitOf(trip, stop, Date.now() - state.skewMs), fromIso(stop.checkInAt));
+    // Stop clears the check-in, so the Stop is the cause to name.
+    return reason === 'not_checked_in' && trip.status === 'stopped' ? 'trip_not_active' : reason;
   });

@@ -8,6 +8,7 @@ export const customerEn = {
   outlook: {
     waiting: 'Waiting to be scheduled',
     rescheduling: 'Being rescheduled',
+    confirming: 'Delivery being confirmed',
     eta: 'ETA · {{time}}',
     arrived: 'The crew is at your address',
     delivered: 'Delivered · {{time}}',

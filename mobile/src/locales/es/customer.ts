@@ -10,6 +10,7 @@ export const customerEs: typeof customerEn = {
   outlook: {
     waiting: 'Pendiente de programar',
     rescheduling: 'Se está reprogramando',
+    confirming: 'Se está confirmando la entrega',
     eta: 'Prevista · {{time}}',
     arrived: 'El equipo está en tu dirección',
     delivered: 'Entregada · {{time}}',

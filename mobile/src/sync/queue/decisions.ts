@@ -1,4 +1,4 @@
-import { isUnsent } from '../../store/queue-items';
+import { isTurnedDown, isUnsent } from '../../store/queue-items';
 import type { Account } from '../../store/stored-account';
 import { amendItem, eraseItem, listSlots, readItems } from './items';
 
@@ -6,7 +6,7 @@ import { amendItem, eraseItem, listSlots, readItems } from './items';
 
 export async function dismissItem(owner: Account, clientId: string): Promise<void> {
   const stored = (await readItems(await listSlots(owner))).find(({ item }) => item.clientId === clientId);
-  if (stored?.item.progress === 'rejected') await eraseItem(stored);
+  if (stored && isTurnedDown(stored.item)) await eraseItem(stored);
   // Out of the list at once, though the stop reads as signed until the server's answer says so too.
   if (stored?.item.progress === 'held') await amendItem(stored, { quiet: true });
 }

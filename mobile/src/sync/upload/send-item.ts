@@ -1,7 +1,7 @@
 import { MINUTE } from '@fleet/domain/time';
 import { CallFailure } from '../../api/failure';
 import { signatureFormPart } from '../../services/signature-files';
-import { isUnsent, type ItemProgress, type QueueItem } from '../../store/queue-items';
+import { isOnServer, isUnsent, type ItemProgress, type QueueItem } from '../../store/queue-items';
 import type { Account } from '../../store/stored-account';
 import { callAsOwner, type CrewContext } from '../context';
 import { amendItem, eraseItem, listSlots, readItems, signatureFileOf, type StoredItem } from '../queue/items';
@@ -55,7 +55,7 @@ export async function sendItem(
 
     const progress = progressAfter(refused, stored, queue);
     const refusal = refused && { code: refused.code ?? 'invalid', message: reasonIn(refused) };
-    const serverHasIt = progress === 'sent' || progress === 'held';
+    const serverHasIt = isOnServer(progress);
     if (item.kind === 'status') await eraseItem(stored);
     // A refused attempt is kept by the server too, and still opens the way to a signature for review.
     else if (stored.item.quiet) await amendItem(stored, { progress: 'sent' });

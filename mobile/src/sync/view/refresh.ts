@@ -1,22 +1,18 @@
-import { DAY, SECOND } from '@fleet/domain/time';
+import { SECOND } from '@fleet/domain/time';
 import type { CrewSchedule, Trip } from '@fleet/domain/wire/trips';
 import { readValue } from '../../services/key-value';
 import { withLock } from '../../services/lock';
+import { isOnServer } from '../../store/queue-items';
 import type { Account } from '../../store/stored-account';
 import { lookAtClock } from '../clock/clock-log';
 import { callAsOwner, type CrewContext } from '../context';
-import { amendItem, eraseItem, listSlots, readItems, type StoredItem } from '../queue/items';
+import { listSlots, readItems } from '../queue/items';
 import { writeMakingRoom } from '../queue/room';
 import { withStorageLock } from '../queue/storage-lock';
 import { scheduleKeyOf, showStored, type StoredSchedule } from './crew-view';
+import { retire } from './retire';
 
 const REFRESH_TIMEOUT_MS = 12 * SECOND;
-
-async function retire(stored: StoredItem): Promise<void> {
-  const { progress, at, shownByServer } = stored.item;
-  if (progress === 'sent' || Date.now() - at > DAY) await eraseItem(stored);
-  else if (!shownByServer) await amendItem(stored, { shownByServer: true });
-}
 
 /** The server takes a trip whose Start it has not heard of for planned, and stops listing it after its date. */
 async function startedUnheard(owner: Account, listed: readonly Trip[], received: readonly string[]): Promise<Trip[]> {
@@ -33,7 +29,7 @@ async function fetchSchedule(context: CrewContext): Promise<void> {
   const { owner } = context;
   // Only what the server had before we asked is sure to be in its answer. The rest stays applied on top.
   const received = (await readItems(await listSlots(owner)))
-    .filter(({ item }) => item.progress === 'sent' || item.progress === 'held')
+    .filter(({ item }) => isOnServer(item.progress))
     .map(({ key }) => key);
 
   const { body: schedule, skewMs } = await callAsOwner<CrewSchedule>(owner, 'GET', '/me/trips', {
@@ -47,7 +43,7 @@ async function fetchSchedule(context: CrewContext): Promise<void> {
     const trips = [...listed, ...(await startedUnheard(owner, listed, received))];
     await writeMakingRoom(scheduleKeyOf(owner), { trips, refreshedAt } satisfies StoredSchedule);
     const slots = (await listSlots(owner)).filter(({ key }) => received.includes(key));
-    for (const stored of await readItems(slots)) await retire(stored);
+    for (const stored of await readItems(slots)) await retire(stored, listed);
     await showStored(context);
   });
 }
