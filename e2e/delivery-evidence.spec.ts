@@ -26,7 +26,7 @@ test('a wrong pin is mended in one tap, and the retry passes', async ({ company,
   await expect.poll(read).toMatchObject({ status: 'delivered' });
   await desk.page.reload();
   await expect(words(desk, 'Signed for by Rosa Vidal')).toBeVisible();
-  await expect(words(desk, 'Pin was moved after an earlier attempt').first()).toBeVisible();
+  await expect(words(desk, 'Pin was moved during the visit').first()).toBeVisible();
 });
 
 test('a moved pin can be put back, and a weak reading cannot move it', async ({ company, openDevice }) => {

@@ -53,6 +53,12 @@ test('a check-in at a moved pin is flagged, and does not back a signature taken 
   expect((await driver.sendProof(moved, { at: now })).body.delivery.status).toBe('delivered');
 });
 
+test('a check-in that the pin left while it waited to upload is refused, with the move as its flag', async () => {
+  await movePin(450);
+  expect(verdictOf(await driver.checkIn(stop, { at: now - 5 * MINUTE }))).toBe('422 too_far');
+  expect((await read()).checkIns).toMatchObject([{ flags: ['pin_moved'] }]);
+});
+
 test('moving the pin back restores the check-in, and delivers a proof that was held meanwhile', async () => {
   await driver.checkIn(stop, { at: now - 30 * MINUTE });
   await movePin(11_000);

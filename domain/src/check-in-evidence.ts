@@ -27,6 +27,8 @@ export interface Attempt {
   pin: Point;
   /** The pin as it stood at each earlier attempt that was refused, or that no longer counts. */
   missedPins: readonly Point[];
+  /** It was too far from a pin that moved while the attempt waited to upload. */
+  overtaken: boolean;
 }
 
 /** Doubts that refuse nothing: they are hints for the dispatcher. */
@@ -36,7 +38,7 @@ export function flagsOf(attempt: Attempt): CheckInFlag[] {
     old_fix: attempt.at - attempt.fix.recordedAt > OLD_FIX_MS,
     jump: attempt.lastGoodFix !== null && isJump(attempt.lastGoodFix, attempt.fix),
     clock_skewed: isClockWrong(attempt.skewMs),
-    pin_moved: attempt.missedPins.some((pin) => distanceM(pin, attempt.pin) > 0),
+    pin_moved: attempt.overtaken || attempt.missedPins.some((pin) => distanceM(pin, attempt.pin) > 0),
   };
   return CHECK_IN_FLAGS.filter((flag) => raised[flag]);
 }

@@ -45,7 +45,7 @@ export const isBadPosition = ({ result }: { result: CheckInResult }): boolean =>
 export type KeptAttempt = Position & { tripId: string; result: CheckInResult; at: Instant };
 
 /** It passed, but the pin has since been moved out of its reach. */
-export const isLeftBehind = (attempt: KeptAttempt, pin: Point): boolean =>
+export const isLeftBehind = (attempt: Omit<KeptAttempt, 'at'>, pin: Point): boolean =>
   attempt.result === 'accepted' && isClearlyTooFar(pin, attempt);
 
 /** The earliest accepted attempt on this trip that still counts. `attempts` are oldest first. */

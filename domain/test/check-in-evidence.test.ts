@@ -11,6 +11,7 @@ const honest = {
   lastGoodFix: fixAt(-15, 80),
   pin: HOME,
   missedPins: [],
+  overtaken: false,
 };
 
 test.each([

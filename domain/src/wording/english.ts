@@ -87,7 +87,7 @@ export const english = {
   'flag.old_fix': 'Position was over 2 minutes old',
   'flag.jump': "Position jumped from this phone's trail",
   'flag.clock_skewed': "Phone's clock was wrong, and the time was corrected",
-  'flag.pin_moved': 'Pin was moved after an earlier attempt',
+  'flag.pin_moved': 'Pin was moved during the visit',
   'witness.driver': "driver's phone",
   'witness.helper': "helper's phone",
   'witness.none': 'No second phone had a position at that time',

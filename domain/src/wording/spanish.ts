@@ -89,7 +89,7 @@ export const spanish: Record<keyof typeof english, string> = {
   'flag.old_fix': 'La posición tenía más de 2 minutos',
   'flag.jump': 'La posición se alejó de golpe del recorrido del teléfono',
   'flag.clock_skewed': 'El reloj del teléfono estaba mal y se corrigió la hora',
-  'flag.pin_moved': 'El punto se movió tras un intento anterior',
+  'flag.pin_moved': 'El punto se movió durante la visita',
   'witness.driver': 'el teléfono del conductor',
   'witness.helper': 'el teléfono del ayudante',
   'witness.none': 'Ningún otro teléfono tenía posición en ese momento',

@@ -22,6 +22,7 @@ import { recordEvent } from '../common/history.ts';
 import { found, Refusal } from '../common/refusal.ts';
 import { presentCheckIn, presentDelivery } from '../deliveries/delivery-views.ts';
 import { changeAndNotify, checkInFields } from '../deliveries/stop-changes.ts';
+import { wasPinMovedAfter } from './moved-pin.ts';
 import { releaseHeldProof } from './proof-effects.ts';
 import { hearWitness } from './witnessing.ts';
 
@@ -37,6 +38,7 @@ async function keepAttempt(
   const missedPins = (await checkInsOf(call, stop.id))
     .filter((earlier) => isBadPosition(earlier) || isLeftBehind(earlier, stop))
     .map(({ pinLat, pinLon }) => ({ lat: pinLat, lon: pinLon }));
+  const { result, distanceM } = judgeCheckIn(visit, stop, fix);
   const flags = JSON.stringify(
     flagsOf({
       at,
@@ -46,9 +48,9 @@ async function keepAttempt(
       lastGoodFix,
       pin: stop,
       missedPins,
+      overtaken: result === 'too_far' && (await wasPinMovedAfter(call, stop.id, at)),
     }),
   );
-  const { result, distanceM } = judgeCheckIn(visit, stop, fix);
   const attempt = { role: own.role, at, lat, lon, flags };
 
   await lockTrails(call.db, [trip.id]);

@@ -1,6 +1,9 @@
 import { standingCheckIn } from '@fleet/domain/check-in';
 import type { Point } from '@fleet/domain/geo';
+import type { Instant } from '@fleet/domain/time';
+import type { Phrase } from '@fleet/domain/wording/say';
 import type { DeliveryRow } from '../../database/tables.ts';
+import { eventsOf } from '../../repositories/events.ts';
 import { checkInsOf } from '../../repositories/evidence.ts';
 import { findRecord, updateRecord } from '../../repositories/records.ts';
 import type { Call } from '../common/call.ts';
@@ -22,4 +25,13 @@ export async function reconsiderArrival(call: Call, stop: DeliveryRow, formerPin
     await settleTrip(call, trip.id);
   }
   if (standing) await releaseHeldProof(call, stop, trip, standing);
+}
+
+export async function wasPinMovedAfter(call: Call, deliveryId: string, since: Instant): Promise<boolean> {
+  const edits = (await eventsOf(call, 'deliveryId', deliveryId)).filter(
+    ({ kind, at }) => kind === 'edited' && at > since,
+  );
+  return edits
+    .flatMap(({ phrase }) => (JSON.parse(phrase) as { values: { changes: Phrase[] } }).values.changes)
+    .some(({ key }) => key === 'change.pin');
 }

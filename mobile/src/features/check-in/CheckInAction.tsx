@@ -12,11 +12,12 @@ import type { CheckInAttempt } from './use-check-in';
 interface CheckInActionProps {
   stop: Delivery;
   attempt: CheckInAttempt;
+  pinMoved: boolean;
   onSignForReview: () => void;
 }
 
 /** Out of range the button is muted, yet a tap still gives the distance. */
-export function CheckInAction({ stop, attempt, onSignForReview }: CheckInActionProps): ReactElement {
+export function CheckInAction({ stop, attempt, pinMoved, onSignForReview }: CheckInActionProps): ReactElement {
   const { t } = useTranslation();
   const ready = useOwnPosition(({ live }) => live !== null && judgePosition(stop, live).result === 'accepted');
   const { sampledMs, outcome } = attempt;
@@ -38,6 +39,7 @@ export function CheckInAction({ stop, attempt, onSignForReview }: CheckInActionP
   return (
     <>
       <Notice tone="red" message={attempt.problem} />
+      {pinMoved && !refusal && <Notice tone="amber" icon="pin-outline" message={t('checkIn.pinMoved')} />}
       {refusal && <CheckInRefusal outcome={refusal} remembered={attempt.remembered} />}
       {!ready && (refusal !== null || stop.checkInRefused) && (
         <Button kind="link" icon="create-outline" label={t('checkIn.forReview')} onPress={onSignForReview} />

@@ -7,6 +7,7 @@ import { Button } from '../../components';
 import { CheckInAction } from '../check-in/CheckInAction';
 import { CheckedIn } from '../check-in/CheckedIn';
 import { useCheckIn } from '../check-in/use-check-in';
+import { usePinMovedAway } from '../check-in/use-pin-moved-away';
 import { useStack, type CrewRoutes } from '../routes';
 import { shortName } from './short-name';
 import { refOf } from './use-schedule';
@@ -22,10 +23,12 @@ export function StopNextAction({ trip, stop }: StopNextActionProps): ReactElemen
   const stack = useStack<CrewRoutes>();
   const ref = refOf(trip, stop);
   const attempt = useCheckIn(ref);
+  const pinMoved = usePinMovedAway(stop);
   const sign = (): void => stack.navigate('Signature', ref);
 
   if (trip.status === 'active' && isStillToVisit(stop)) {
-    if (stop.checkInAt === null) return <CheckInAction stop={stop} attempt={attempt} onSignForReview={sign} />;
+    if (stop.checkInAt === null)
+      return <CheckInAction stop={stop} attempt={attempt} pinMoved={pinMoved} onSignForReview={sign} />;
     return (
       <>
         <CheckedIn trip={trip} role={stop.checkInRole} at={stop.checkInAt} remembered={attempt.remembered} />

@@ -1,3 +1,4 @@
+import { isLeftBehind } from '@fleet/domain/check-in';
 import { doubtsOf } from '@fleet/domain/check-in-evidence';
 import type { Point } from '@fleet/domain/geo';
 import { isFinal } from '@fleet/domain/statuses';
@@ -32,6 +33,9 @@ export function CheckInSection({ delivery }: { delivery: DeliveryDetail }): Reac
       )}
       {attempts.map((attempt, index) => (
         <AttemptCard key={attempt.id} attempt={attempt} number={index + 1}>
+          {isLeftBehind(attempt, delivery) && (
+            <Notice tone="amber" icon="pin-outline" message={t('deliveryRecord.attempts.leftBehind')} />
+          )}
           {movable.includes(attempt) && (
             <Button
               kind="tinted"
@@ -47,7 +51,7 @@ export function CheckInSection({ delivery }: { delivery: DeliveryDetail }): Reac
       {undoTo && (
         <Notice
           tone="green"
-          message={t('deliveryRecord.attempts.pinMoved')}
+          message={t(`deliveryRecord.attempts.${delivery.proofHeld ? 'pinMovedSigned' : 'pinMoved'}`)}
           action={{ label: t('deliveryRecord.attempts.undo'), onPress: () => move.mutate({ to: undoTo }) }}
         />
       )}

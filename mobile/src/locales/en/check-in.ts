@@ -15,6 +15,7 @@ export const checkInEn = {
   noPosition: 'No GPS position. Step outside or near a window',
   remembered: 'No new GPS reading, so this phone’s last position was used',
   wrongPin: 'At the right door? Ask your dispatcher to move the pin, then retry.',
+  pinMoved: 'Your dispatcher moved the pin. Check in again at its new place.',
   forReview: 'Take signature for review',
   formerHelper: 'The helper',
   byYou: 'You checked in at {{time}}',

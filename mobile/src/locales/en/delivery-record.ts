@@ -41,6 +41,8 @@ export const deliveryRecordEn = {
     hints: 'Flags are hints, not accusations. An honest phone can raise them too.',
     movePin: 'Move pin here',
     pinMoved: 'Pin moved. The crew can now retry the check-in.',
+    pinMovedSigned: 'Pin moved. The crew has already taken a signature: accept or reject it.',
+    leftBehind: 'The pin has since been moved away, so this check-in no longer counts.',
     undo: 'Undo',
   },
   history: { heading: 'Timeline' },

@@ -17,6 +17,7 @@ export const checkInEs: typeof checkInEn = {
   noPosition: 'Sin posición GPS. Sal al exterior o acércate a una ventana',
   remembered: 'Sin lectura nueva del GPS: se usó la última posición de este teléfono',
   wrongPin: '¿Estás en la puerta correcta? Pide a tu coordinador que mueva el punto y reintenta.',
+  pinMoved: 'Tu coordinador movió el punto. Registra la llegada en el nuevo lugar.',
   forReview: 'Tomar firma para revisión',
   formerHelper: 'El ayudante',
   byYou: 'Registraste la llegada a las {{time}}',

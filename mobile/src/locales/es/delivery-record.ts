@@ -43,6 +43,8 @@ export const deliveryRecordEs: typeof deliveryRecordEn = {
     hints: 'Las señales son indicios, no acusaciones. También pueden aparecer sin mala fe.',
     movePin: 'Mover el punto aquí',
     pinMoved: 'Punto movido. El equipo ya puede reintentar el registro.',
+    pinMovedSigned: 'Punto movido. El equipo ya recogió una firma: acéptala o recházala.',
+    leftBehind: 'El punto se movió después a otro lugar, y esta llegada ya no cuenta.',
     undo: 'Deshacer',
   },
   history: { heading: 'Historial' },
