@@ -1,5 +1,6 @@
 import { travel } from '../domain/src/geo.ts';
-import { button, deliver, openStop, openTrip, sign, words } from './support/crew-steps.ts';
+import { SECOND } from '../domain/src/time.ts';
+import { button, deliver, openFirstStop, openStop, openTrip, sign, words } from './support/crew-steps.ts';
 import { confirmWithNote, openDelivery } from './support/delivery-steps.ts';
 import { LAPTOP_SIZE } from './support/device.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -42,6 +43,37 @@ test('a moved pin can be put back, and a weak reading cannot move it', async ({ 
   await button(desk, 'Undo').click();
   await expect(button(desk, 'Move pin here')).toBeVisible();
   expect(await company.dispatcher.get(`/deliveries/${stop.id}`)).toMatchObject({ lat: stop.lat, lon: stop.lon });
+});
+
+test('both sides are told when a moved pin costs a check-in', async ({ company, openDevice, passTime }) => {
+  const { phone, stop } = await openFirstStop(company, openDevice, { checkedIn: true, clock: true });
+  await company.dispatcher.patch(`/deliveries/${stop.id}`, travel(stop, 0, 1100));
+  await passTime(31 * SECOND);
+  await expect(words(phone, 'Your dispatcher moved the pin')).toBeVisible();
+  const desk = await openDevice(company.dispatcher);
+  await openDelivery(desk, stop);
+  await expect(words(desk, 'this check-in no longer counts')).toBeVisible();
+});
+
+test('the customer and the crew learn where a held signature stands', async ({ company, openDevice, passTime }) => {
+  const { phone, stop, read } = await openFirstStop(company, openDevice, { metresAway: 600, clock: true });
+  await button(phone, 'Check In').click();
+  await button(phone, 'Take signature for review').click();
+  await sign(phone);
+  await expect.poll(read).toMatchObject({ proofHeld: true });
+  const shop = await openDevice(await company.addCustomerOf(stop));
+  await expect(words(shop, 'Delivery being confirmed')).toBeVisible();
+
+  const desk = await openDevice(company.dispatcher);
+  await openDelivery(desk, stop);
+  await button(desk, 'Move pin here').click();
+  await expect(words(desk, 'already taken a signature')).toBeVisible();
+  await button(desk, 'Reject').click();
+  await confirmWithNote(desk, 'Reject', 'Signed at the wrong shop');
+  await expect.poll(read).toMatchObject({ proofHeld: false });
+  await passTime(31 * SECOND);
+  await expect(words(phone, 'Your dispatcher did not accept this signature')).toBeVisible();
+  await expect(words(phone, 'sent for review')).toBeHidden();
 });
 
 test('a held proof is viewed, and accepted with a note', async ({ company, openDevice }) => {
