@@ -46,7 +46,7 @@ export function DeliveryActions({ delivery }: { delivery: Delivery }): ReactElem
             onPress={() => stack.navigate('Trip', { id: tripId })}
           />
         )}
-        {(status === 'pending' || delivery.needsReplanning) && (
+        {(status === 'pending' || delivery.needsReplanning) && !delivery.proofHeld && (
           <Button
             {...plain}
             icon="git-branch-outline"
