@@ -8,7 +8,7 @@ export async function insertEvent({ db, companyId }: Scope, event: Omit<EventRow
     .execute();
 }
 
-type EventRecord = EventRow & { userName: string | null; customerName: string | null };
+export type EventRecord = EventRow & { userName: string | null; customerName: string | null };
 
 /** Oldest first. */
 export function eventsOf(scope: Scope, subject: 'deliveryId' | 'tripId', id: string): Promise<EventRecord[]> {

@@ -42,6 +42,12 @@ export async function reachDelivery(call: Call, id: string): Promise<DeliveryRec
   return delivery;
 }
 
+type OnTrip = Pick<DeliveryRow, 'tripId'>;
+
+/** Of a stop that they read, crew see nothing that happened on its other trips. */
+export const reachesEvidence = (call: Call, stop: OnTrip, { tripId }: OnTrip): boolean =>
+  call.role === 'dispatcher' || tripId === null || tripId === stop.tripId;
+
 /** Crew get a verdict on any stop that was ever on a trip of theirs, even one that is deleted now. */
 export async function reachPastStop(call: Call, id: string): Promise<DeliveryRow> {
   if (!(await wasOnTripOf(call, id, call.userId))) throw new Refusal('not_found');

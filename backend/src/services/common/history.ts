@@ -1,7 +1,7 @@
 import { toIso, type Instant } from '@fleet/domain/time';
 import type { EventKind, HistoryEvent } from '@fleet/domain/wire/evidence';
 import { say, type Phrase } from '@fleet/domain/wording/say';
-import { eventsOf, insertEvent } from '../../repositories/events.ts';
+import { insertEvent, type EventRecord } from '../../repositories/events.ts';
 import { newId } from '../../repositories/scope.ts';
 import type { Call } from './call.ts';
 
@@ -21,17 +21,8 @@ export function recordEvent(call: Call, event: Happening): Promise<void> {
   return insertEvent(call, { id: newId(), kind, deliveryId, tripId, at, userId, phrase: JSON.stringify(phrase) });
 }
 
-export async function readHistory(call: Call, subject: 'deliveryId' | 'tripId', id: string): Promise<HistoryEvent[]> {
-  return (await eventsOf(call, subject, id)).map(
-    ({ id, kind, at, userId, userName, deliveryId, customerName, phrase }) => ({
-      id,
-      kind,
-      at: toIso(at),
-      userId,
-      userName,
-      deliveryId,
-      customerName,
-      description: say(call.language, JSON.parse(phrase) as Phrase),
-    }),
-  );
+export function presentEvent(call: Call, event: EventRecord): HistoryEvent {
+  const { id, kind, at, userId, userName, deliveryId, customerName, phrase } = event;
+  const description = say(call.language, JSON.parse(phrase) as Phrase);
+  return { id, kind, at: toIso(at), userId, userName, deliveryId, customerName, description };
 }

@@ -3,13 +3,14 @@ import type { Delivery, DeliveryDetail, DeliveryQuery } from '@fleet/domain/wire
 import type { Paged } from '@fleet/domain/wire/fields';
 import { fewCustomersMatching } from '../../repositories/customer-texts.ts';
 import { listDeliveries, type DeliveryCriteria, type DeliveryRecord } from '../../repositories/deliveries.ts';
+import { eventsOf } from '../../repositories/events.ts';
 import { cancellationOf, checkInsOf, proofsOf, signatureOf } from '../../repositories/evidence.ts';
 import type { Slice } from '../../repositories/lists.ts';
 import { findRecord } from '../../repositories/records.ts';
-import { reachDelivery } from '../common/access.ts';
+import { reachDelivery, reachesEvidence } from '../common/access.ts';
 import { calendarOf } from '../common/calendar.ts';
 import type { Call } from '../common/call.ts';
-import { readHistory } from '../common/history.ts';
+import { presentEvent } from '../common/history.ts';
 import { pageOf, RANK_SPAN_MS, sliceOf } from '../common/paging.ts';
 import { found, Refusal } from '../common/refusal.ts';
 import { presentCancellation, presentCheckIn, presentDeliveries, presentProof } from './delivery-views.ts';
@@ -46,19 +47,23 @@ export async function browseDeliveries(call: Call, query: DeliveryQuery): Promis
 
 export async function readDelivery(call: Call, id: string): Promise<DeliveryDetail> {
   const [delivery] = await presentDeliveries(call, [await reachDelivery(call, id)]);
-  const proofs = (await proofsOf(call, id)).map((proof) => presentProof(call, proof));
+  const proofs = await proofsOf(call, id);
+  const applied = proofs.find(({ state }) => state === 'applied');
   const cancellation = await cancellationOf(call, id);
   const detail = {
     ...found(delivery),
-    proof: proofs.find(({ state }) => state === 'applied') ?? null,
+    proof: applied ? presentProof(call, applied) : null,
     cancellation: cancellation ? presentCancellation(call, cancellation) : null,
   };
   if (call.role === 'customer') return detail;
+  const reached = <Row extends { tripId: string | null }>(rows: Row[]): Row[] =>
+    rows.filter((row) => reachesEvidence(call, detail, row));
+  const unapplied = proofs.filter((proof) => proof !== applied);
   return {
     ...detail,
-    checkIns: (await checkInsOf(call, id)).map(presentCheckIn),
-    heldProofs: proofs.filter(({ state }) => state !== 'applied'),
-    timeline: await readHistory(call, 'deliveryId', id),
+    checkIns: reached(await checkInsOf(call, id)).map(presentCheckIn),
+    heldProofs: reached(unapplied).map((proof) => presentProof(call, proof)),
+    timeline: reached(await eventsOf(call, 'deliveryId', id)).map((event) => presentEvent(call, event)),
   };
 }
 

@@ -3,11 +3,12 @@ import { toIso } from '@fleet/domain/time';
 import { timeAboard } from '@fleet/domain/trip';
 import type { CrewTrail, TripTrack } from '@fleet/domain/wire/tracking';
 import type { TripRow } from '../../database/tables.ts';
+import { eventsOf } from '../../repositories/events.ts';
 import { allFixes } from '../../repositories/fixes.ts';
 import type { NamedTrail } from '../../repositories/trails.ts';
 import { reachTrip } from '../common/access.ts';
 import type { Call } from '../common/call.ts';
-import { readHistory } from '../common/history.ts';
+import { presentEvent } from '../common/history.ts';
 import { presentPosition } from './live-map.ts';
 
 async function presentTrail(
@@ -38,7 +39,7 @@ export async function readTrack(call: Call, id: string): Promise<TripTrack> {
   const shown = swappedOut
     ? [own]
     : trails.filter((trail) => isSeated(trail) || timeAboard(trip, trail.spells, call.arrival.receivedAt).length > 0);
-  const events = await readHistory(call, 'tripId', id);
+  const events = (await eventsOf(call, 'tripId', id)).map((event) => presentEvent(call, event));
   return {
     crew: await Promise.all(shown.map((trail) => presentTrail(call, trip, trail))),
     events: swappedOut ? events.filter(({ userId }) => userId === call.userId) : events,
