@@ -33,7 +33,7 @@ export const queueEn = {
     rejected: 'Rejected',
   },
   heldBody: 'Your dispatcher has this signature, and will review it.',
-  declinedBody: 'Your dispatcher did not accept this signature, so the delivery is open again.',
+  declinedBody: 'Your dispatcher did not accept this signature, so it does not count as proof.',
   blockedBody: 'This trip’s work uploads as soon as that trip is stopped.',
   dismiss: 'Dismiss',
   eraseSignature: 'Erase signature',

@@ -35,7 +35,7 @@ export const queueEs: typeof queueEn = {
     rejected: 'Rechazado',
   },
   heldBody: 'Tu coordinador tiene esta firma y la revisará.',
-  declinedBody: 'Tu coordinador no aceptó esta firma, así que la entrega vuelve a estar abierta.',
+  declinedBody: 'Tu coordinador no aceptó esta firma, así que no cuenta como comprobante.',
   blockedBody: 'El trabajo de este viaje se enviará en cuanto termine aquel.',
   dismiss: 'Quitar de la lista',
   eraseSignature: 'Borrar la firma',
