@@ -59,13 +59,27 @@ test('a check-in that the pin left while it waited to upload is refused, with th
   expect((await read()).checkIns).toMatchObject([{ flags: ['pin_moved'] }]);
 });
 
-test('moving the pin back restores the check-in, and delivers a proof that was held meanwhile', async () => {
+test('a pin that is mended between two trips casts no doubt on the second crew', async () => {
+  await driver.checkIn(stop, { at: now - 30 * MINUTE });
+  await driver.stopTrip(trip);
+  const second = await fleet.company.activeTrip({ stops: [await movePin(3000)] });
+  expect((await second.driver.checkIn(second.stops[0])).body.checkIn.flags).toEqual([]);
+});
+
+test('moving the pin back restores the check-in, and ends a refusal that came meanwhile', async () => {
   await driver.checkIn(stop, { at: now - 30 * MINUTE });
   await movePin(11_000);
-  expect(await movePin(0)).toMatchObject({ status: 'arrived', checkInAt: toIso(now - 30 * MINUTE) });
-  await movePin(11_000);
-  expect(verdictOf(await helper.sendProof(stop, { at: now - 25 * MINUTE }))).toBe('409 not_checked_in');
-  expect(await movePin(0)).toMatchObject({ status: 'delivered', deliveredAt: toIso(now - 25 * MINUTE) });
+  expect(verdictOf(await driver.checkIn(stop))).toBe('422 too_far');
+  const checkInAt = toIso(now - 30 * MINUTE);
+  expect(await movePin(0)).toMatchObject({ status: 'arrived', checkInAt, checkInRefused: false });
+});
+
+test('a signature from the other place stays held when the pin moves back', async () => {
+  await driver.checkIn(stop, { at: now - 30 * MINUTE });
+  const held = await helper.sendProof(await movePin(11_000));
+  expect(await movePin(0)).toMatchObject({ proof: null, proofHeld: true });
+  await review('accept', held);
+  expect(await read()).toMatchObject({ status: 'delivered', proof: { locationVerified: false } });
 });
 
 test('the witness changes as nearer fixes upload', async () => {
@@ -161,6 +175,18 @@ test('a late signature keeps the next van away, and once accepted returns the st
   await review('accept', held);
   expect((await tripNow(trip)).stops).toMatchObject([{ id: stop.id, status: 'delivered', stopOrder: 1 }]);
   expect((await tripNow(replanned)).stops[0]).toMatchObject({ id: stops[1].id, stopOrder: 1 });
+});
+
+test("crew see nothing of another crew's visit to a stop that returns to them", async () => {
+  await driver.stopTrip(trip);
+  const second = await fleet.company.activeTrip({ stops: [stop] });
+  await second.driver.checkIn(second.stops[0]);
+  await review('accept', await helper.sendProof(stop, { at: now - 10 * MINUTE }));
+  const { checkIns, timeline } = await driver.get(`/deliveries/${stop.id}`);
+  expect(checkIns).toEqual([]);
+  expect(timeline.map(({ kind }) => kind)).toContain('delivered');
+  expect(timeline.map(({ userId }) => userId)).not.toContain(second.driver.id);
+  expect((await read()).checkIns).toHaveLength(1);
 });
 
 test("a held proof delivers when the other phone's earlier check-in uploads", async () => {

@@ -27,8 +27,14 @@ export interface Attempt {
   pin: Point;
   /** The pin as it stood at each earlier attempt that was refused, or that no longer counts. */
   missedPins: readonly Point[];
-  /** It was too far from a pin that moved while the attempt waited to upload. */
-  overtaken: boolean;
+  /** How far the pin was moved while the attempt waited to upload. */
+  pinTravelM: number;
+}
+
+/** Out of range by no more than the pin has travelled, so it may have been in range when it was made. */
+function wasOvertaken({ pin, fix, pinTravelM }: Attempt): boolean {
+  const beyondM = distanceM(pin, fix) - CHECK_IN_RADIUS_M;
+  return beyondM > 0 && beyondM <= pinTravelM;
 }
 
 /** Doubts that refuse nothing: they are hints for the dispatcher. */
@@ -38,7 +44,7 @@ export function flagsOf(attempt: Attempt): CheckInFlag[] {
     old_fix: attempt.at - attempt.fix.recordedAt > OLD_FIX_MS,
     jump: attempt.lastGoodFix !== null && isJump(attempt.lastGoodFix, attempt.fix),
     clock_skewed: isClockWrong(attempt.skewMs),
-    pin_moved: attempt.overtaken || attempt.missedPins.some((pin) => distanceM(pin, attempt.pin) > 0),
+    pin_moved: wasOvertaken(attempt) || attempt.missedPins.some((pin) => distanceM(pin, attempt.pin) > 0),
   };
   return CHECK_IN_FLAGS.filter((flag) => raised[flag]);
 }

@@ -11,7 +11,7 @@ const honest = {
   lastGoodFix: fixAt(-15, 80),
   pin: HOME,
   missedPins: [],
-  overtaken: false,
+  pinTravelM: 0,
 };
 
 test.each([
@@ -23,6 +23,8 @@ test.each([
   ['5 km in 15 s', { lastGoodFix: fixAt(-15, 5000) }, ['jump']],
   ['a clock 2 minutes off', { skewMs: 120_000 }, []],
   ['a clock further behind', { skewMs: -120_001 }, ['clock_skewed']],
+  ['a miss that the travel of the pin explains', { pin: away(HOME, 450), pinTravelM: 450 }, ['pin_moved']],
+  ['a miss far wider than the travel of the pin', { pin: away(HOME, 5000), pinTravelM: 5 }, []],
   ['a refusal at the same pin', { missedPins: [HOME] }, []],
   ['a refusal at another pin', { missedPins: [HOME, away(HOME, 450)] }, ['pin_moved']],
 ])('the flags of %s', (_, changes, flags) => {

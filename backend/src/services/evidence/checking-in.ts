@@ -22,7 +22,7 @@ import { recordEvent } from '../common/history.ts';
 import { found, Refusal } from '../common/refusal.ts';
 import { presentCheckIn, presentDelivery } from '../deliveries/delivery-views.ts';
 import { changeAndNotify, checkInFields } from '../deliveries/stop-changes.ts';
-import { wasPinMovedAfter } from './moved-pin.ts';
+import { pinTravelSinceM } from './moved-pin.ts';
 import { releaseHeldProof } from './proof-effects.ts';
 import { hearWitness } from './witnessing.ts';
 
@@ -36,7 +36,7 @@ async function keepAttempt(
   const fix = { lat, lon, accuracyM, recordedAt: corrected(fromIso(sent.recordedAt), call.arrival) };
   const [lastGoodFix = null] = await lastGoodFixes(call.db, own.id, at, 1);
   const missedPins = (await checkInsOf(call, stop.id))
-    .filter((earlier) => isBadPosition(earlier) || isLeftBehind(earlier, stop))
+    .filter((earlier) => isBadPosition(earlier) || (earlier.tripId === trip.id && isLeftBehind(earlier, stop)))
     .map(({ pinLat, pinLon }) => ({ lat: pinLat, lon: pinLon }));
   const { result, distanceM } = judgeCheckIn(visit, stop, fix);
   const flags = JSON.stringify(
@@ -48,7 +48,7 @@ async function keepAttempt(
       lastGoodFix,
       pin: stop,
       missedPins,
-      overtaken: result === 'too_far' && (await wasPinMovedAfter(call, stop.id, at)),
+      pinTravelM: result === 'too_far' ? await pinTravelSinceM(call, stop.id, at) : 0,
     }),
   );
   const attempt = { role: own.role, at, lat, lon, flags };
