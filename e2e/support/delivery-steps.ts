@@ -34,7 +34,7 @@ export async function printWith(device: Device, buttonName: string): Promise<Pri
         frame.print = () =>
           opened({
             html: target.srcdoc,
-            text: sheet.body.innerText,
+            text: sheet.body.innerText.replaceAll('\u00a0', ' '),
             imageWidths: [...sheet.images].map((image) => image.naturalWidth),
             styled: frame.getComputedStyle(sheet.body).margin === '0px',
           });
