@@ -104,6 +104,34 @@ test("nothing is sent after a leap until the server's time has been read", async
   expectNear((await depot.delivery(stops[0])).deliveredAt, signedAt);
 });
 
+// The token is read after the queue has looked at the clock, and before the request is stamped.
+test.each([1, 2, 3, 4])('a clock that mends itself as request %i is being prepared misdates nothing', async (nth) => {
+  const { trip, stops, driver } = await depot.company.activeTrip({ helper: null });
+  await depot.server.advanceClock(2 * HOUR);
+  const phone = await depot.phoneOf(driver, { clockAheadMs: -HOUR });
+  phone.online = false;
+  const signedAt = depot.server.now();
+  await phone.stand(30 * SECOND);
+  await phone.deliver(stops[0]);
+  await phone.settle();
+  const fixesBefore = (await depot.trailOf(trip, driver)).length;
+
+  let reads = 0;
+  jest.spyOn(phone.secrets, 'get').mockImplementation((key) => {
+    if (++reads === nth) phone.clockAheadMs = 0;
+    return Map.prototype.get.call(phone.secrets, key);
+  });
+  phone.online = true;
+  await phone.engine.uploader.now();
+  expect(phone.clockAheadMs).toBe(0);
+  await phone.settle();
+
+  const { checkInAt, deliveredAt } = await depot.delivery(stops[0]);
+  const trail = await depot.trailOf(trip, driver);
+  expect(trail.length).toBeGreaterThan(fixesBefore);
+  for (const time of [checkInAt, deliveredAt, ...trail.map(({ recordedAt }) => recordedAt)]) expectNear(time, signedAt);
+});
+
 test('the Date header, which a proxy writes by its own clock, makes no phone seem wrong', async () => {
   // Node goes on dating its answers by the real clock.
   await depot.server.advanceClock(HOUR);

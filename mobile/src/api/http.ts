@@ -1,4 +1,4 @@
-import { SECOND, toIso } from '@fleet/domain/time';
+import { SECOND, toIso, type Instant } from '@fleet/domain/time';
 import type { ErrorAnswer } from '@fleet/domain/wire/fields';
 import { say } from '@fleet/domain/wording/say';
 import { create, type AxiosResponse } from 'axios';
@@ -27,8 +27,8 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** For a file. The default is JSON. */
   responseType?: 'arraybuffer';
-  /** How far the clock has been moved since the body's times were taken. The server corrects them by the old one. */
-  clockMovedMs?: number;
+  /** Reads the clock that the body's times are on, by which the server corrects them. Defaults to the present one. */
+  bodyClock?: () => Instant;
 }
 
 export interface Answer<Body> {
@@ -66,7 +66,7 @@ export async function exchange<Body>(verb: Verb, path: string, options: CallOpti
       headers: {
         'Accept-Language': spokenLanguage(),
         ...(token !== null && { Authorization: `Bearer ${token}` }),
-        ...(verb !== 'GET' && { 'X-Device-Time': toIso(askedAt - (options.clockMovedMs ?? 0)) }),
+        ...(verb !== 'GET' && { 'X-Device-Time': toIso(options.bodyClock?.() ?? askedAt) }),
         ...(options.body === undefined && { 'Content-Type': false }),
       },
     })

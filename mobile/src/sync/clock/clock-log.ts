@@ -14,31 +14,44 @@ interface ClockLog {
   spells: ClockSpell[];
 }
 
+/** The clock and the monotonic timer, read together. */
+interface Look {
+  seenAt: Instant;
+  timerMs: number;
+}
+
+export type SeenClock = ClockLog & Look;
+
 const clockKeyOf = (owner: Account): string => `${rootOf(owner)}clock`;
 
-let ownLook: { seenAt: Instant; timerMs: number } | null = null;
+const lookNow = (): Look => ({ seenAt: Date.now(), timerMs: performance.now() });
+
+const leapBetween = (from: Look, to: Look): number => Math.round(to.seenAt - from.seenAt - (to.timerMs - from.timerMs));
+
+export const hasLeaptSince = (look: Look): boolean => Math.abs(leapBetween(look, lookNow())) >= CLOCK_TOLERANCE_MS;
+
+let ownLook: Look | null = null;
 
 export const readSpells = async (owner: Account): Promise<ClockSpell[]> =>
   (await readValue<ClockLog>(clockKeyOf(owner)))?.spells ?? [];
 
-function lookedAgain({ seenAt, spell, spells }: ClockLog): ClockLog {
-  const look = { seenAt: Date.now(), timerMs: performance.now() };
+function lookedAgain({ seenAt, spell, spells }: ClockLog, look: Look): ClockLog {
   // The timer says nothing of a look taken by another tab, or before a restart.
-  const awakeMs = ownLook?.seenAt === seenAt ? look.timerMs - ownLook.timerMs : 0;
-  const leapMs = Math.round(look.seenAt - seenAt - awakeMs);
+  const leapMs = leapBetween(ownLook?.seenAt === seenAt ? ownLook : { ...look, seenAt }, look);
   ownLook = look;
   if (Math.abs(leapMs) < CLOCK_TOLERANCE_MS) return { seenAt: look.seenAt, spell, spells };
   return { seenAt: look.seenAt, spell: spell + 1, spells: afterLeap(spells, spell + 1, leapMs) };
 }
 
 /** Notes any leap since the last look, and what an answer has just measured. Call it inside the storage lock. */
-export async function lookAtClock(owner: Account, measuredSkewMs: number | null = null): Promise<ClockLog> {
+export async function lookAtClock(owner: Account, measuredSkewMs: number | null = null): Promise<SeenClock> {
   const stored = await readValue<ClockLog>(clockKeyOf(owner));
-  const log = lookedAgain(stored ?? { seenAt: Date.now(), spell: 0, spells: [] });
+  const look = lookNow();
+  const log = lookedAgain(stored ?? { seenAt: look.seenAt, spell: 0, spells: [] }, look);
   if (measuredSkewMs !== null) {
     log.spells = afterMeasuring(stored ? log.spells : [{ from: 0, skewMs: 0, leapMs: null }], measuredSkewMs);
   }
   // It begins with a measurement. On a full phone it gives way to the queue, and the next look finds the leap again.
   if (stored || measuredSkewMs !== null) await writeValue(clockKeyOf(owner), log).catch(() => undefined);
-  return log;
+  return { ...log, ...look };
 }

@@ -1,8 +1,9 @@
+import type { Instant } from '@fleet/domain/time';
 import type { FixBody, FixesAnswer } from '@fleet/domain/wire/tracking';
 import { CallFailure } from '../../api/failure';
 import { isUnsent } from '../../store/queue-items';
-import { lookAtClock } from '../clock/clock-log';
-import { isInDoubt, movedSince, type ClockSpell } from '../clock/spells';
+import { hasLeaptSince, lookAtClock, type SeenClock } from '../clock/clock-log';
+import { isInDoubt, movedSince } from '../clock/spells';
 import { callAsOwner, type CrewContext } from '../context';
 import { eraseFixBatch, readFixBatch, type FixBatch } from '../queue/fix-chunks';
 import { toFixBody } from '../queue/fix-rows';
@@ -19,8 +20,12 @@ interface DrainHooks {
 }
 
 /** Sends fixes, or none. Either way the answer says which trip is active, so a phone in a pocket learns of changes. */
-export async function postFixes(context: CrewContext, fixes: FixBody[]): Promise<{ hasNews: boolean }> {
-  const { body } = await callAsOwner<FixesAnswer>(context.owner, 'POST', '/fixes', { body: { fixes } });
+export async function postFixes(
+  context: CrewContext,
+  fixes: FixBody[],
+  bodyClock?: () => Instant,
+): Promise<{ hasNews: boolean }> {
+  const { body } = await callAsOwner<FixesAnswer>(context.owner, 'POST', '/fixes', { body: { fixes }, bodyClock });
   return { hasNews: body.activeTripId !== (activeTripIn(context.state.getState().trips)?.id ?? null) };
 }
 
@@ -39,13 +44,22 @@ async function nextUp({ owner }: CrewContext, heldBack: Set<string>): Promise<St
 }
 
 /** After a leap, only the server's time can tell a sleep from a clock that was put forward. */
-async function settledSpells({ owner }: CrewContext): Promise<ClockSpell[]> {
-  const { spells } = await withStorageLock(() => lookAtClock(owner));
-  if (!isInDoubt(spells)) return spells;
+async function settledClock({ owner }: CrewContext): Promise<SeenClock> {
+  const clock = await withStorageLock(() => lookAtClock(owner));
+  if (!isInDoubt(clock.spells)) return clock;
   // Not /health, which a load balancer may keep to itself.
   const { skewMs } = await callAsOwner(owner, 'GET', '/server');
   if (skewMs === null) throw new CallFailure('offline');
-  return (await withStorageLock(() => lookAtClock(owner, skewMs))).spells;
+  return withStorageLock(() => lookAtClock(owner, skewMs));
+}
+
+/** A phone often sets its clock just as the signal returns. A request that is being prepared then waits for a retry. */
+function clockOfSpell(clock: SeenClock, spell: number): () => Instant {
+  return () => {
+    const now = Date.now();
+    if (hasLeaptSince(clock)) throw new CallFailure('offline');
+    return now - movedSince(clock.spells, spell);
+  };
 }
 
 /** Sends the queue in order, one request at a time. Rejects at the first that gets no verdict. */
@@ -55,14 +69,14 @@ export async function drainQueue(context: CrewContext, hooks: DrainHooks): Promi
     const next = await withStorageLock(() => nextUp(context, heldBack));
     if (next === null) return { blocked: heldBack.size > 0 };
     hooks.onSending();
-    const spells = await settledSpells(context);
+    const clock = await settledClock(context);
     if ('item' in next) {
-      const progress = await sendItem(context, next, movedSince(spells, next.item.spell));
+      const progress = await sendItem(context, next, clockOfSpell(clock, next.item.spell));
       if (progress === 'blocked') heldBack.add(next.item.tripId);
       else hooks.onNews();
     } else {
-      const fixes = next.fixes.map(({ tripId, row }) => toFixBody(tripId, row, spells));
-      const { hasNews } = await postFixes(context, fixes).catch((failure: unknown) =>
+      const fixes = next.fixes.map(({ tripId, row }) => toFixBody(tripId, row, clock.spells));
+      const { hasNews } = await postFixes(context, fixes, clockOfSpell(clock, clock.spell)).catch((failure: unknown) =>
         isVerdict(failure) ? { hasNews: true } : Promise.reject(failure),
       );
       await eraseFixBatch(next);

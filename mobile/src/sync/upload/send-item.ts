@@ -1,4 +1,4 @@
-import { MINUTE } from '@fleet/domain/time';
+import { MINUTE, type Instant } from '@fleet/domain/time';
 import { CallFailure } from '../../api/failure';
 import { signatureFormPart } from '../../services/signature-files';
 import { isOnServer, isUnsent, type ItemProgress, type QueueItem } from '../../store/queue-items';
@@ -12,11 +12,11 @@ import { isVerdict } from './retry';
 
 const PROOF_TIMEOUT_MS = MINUTE;
 
-async function post(owner: Account, item: QueueItem, clockMovedMs: number): Promise<void> {
+async function post(owner: Account, item: QueueItem, bodyClock: () => Instant): Promise<void> {
   const timeoutMs = item.kind === 'proof' ? PROOF_TIMEOUT_MS : undefined;
   const send = (signature: Blob | null): Promise<unknown> => {
     const { path, body } = requestFor(item, signature);
-    return callAsOwner(owner, 'POST', path, { body, timeoutMs, clockMovedMs });
+    return callAsOwner(owner, 'POST', path, { body, timeoutMs, bodyClock });
   };
   // The server draws the signature from its strokes when the file is missing, damaged or too large.
   const signature = item.kind === 'proof' ? await signatureFormPart(signatureFileOf(item)).catch(() => null) : null;
@@ -41,9 +41,9 @@ function progressAfter(refusal: CallFailure | null, { key, item }: StoredItem, q
 export async function sendItem(
   context: CrewContext,
   { key, item }: StoredItem,
-  clockMovedMs: number,
+  bodyClock: () => Instant,
 ): Promise<ItemProgress> {
-  const refused = await post(context.owner, item, clockMovedMs).then(
+  const refused = await post(context.owner, item, bodyClock).then(
     () => null,
     (failure: unknown) => (isVerdict(failure) ? failure : Promise.reject(failure)),
   );
