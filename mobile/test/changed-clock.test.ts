@@ -132,6 +132,30 @@ test.each([1, 2, 3, 4])('a clock that mends itself as request %i is being prepar
   for (const time of [checkInAt, deliveredAt, ...trail.map(({ recordedAt }) => recordedAt)]) expectNear(time, signedAt);
 });
 
+test("a clock that mends itself just after the server's time was read misdates nothing", async () => {
+  const { stops, driver } = await depot.company.activeTrip({ helper: null });
+  await depot.server.advanceClock(2 * HOUR);
+  const phone = await depot.phoneOf(driver, { clockAheadMs: -HOUR });
+  phone.online = false;
+  await phone.deliver(stops[0]);
+  await phone.settle();
+  const signedAt = depot.server.now();
+
+  phone.beforeAnswer = async () => {
+    jest.spyOn(phone.storage, 'get').mockImplementationOnce((key) => {
+      phone.clockAheadMs = 0;
+      return phone.storage.get(key);
+    });
+  };
+  phone.online = true;
+  await phone.engine.refresh();
+  expect(phone.clockAheadMs).toBe(0);
+  await phone.engine.uploader.now();
+
+  const { checkInAt, deliveredAt } = await depot.delivery(stops[0]);
+  for (const time of [checkInAt, deliveredAt]) expectNear(time, signedAt);
+});
+
 test('the Date header, which a proxy writes by its own clock, makes no phone seem wrong', async () => {
   // Node goes on dating its answers by the real clock.
   await depot.server.advanceClock(HOUR);

@@ -7,7 +7,7 @@ import { readCredentials } from '../services/credentials';
 import { readServerAddress } from '../services/server-address';
 import { announceExpiry } from './expiry';
 import { CallFailure } from './failure';
-import { measureSkew } from './server-time';
+import { measureSkew, type Measurement } from './server-time';
 
 type Verb = 'GET' | 'POST' | 'PATCH' | 'DELETE';
 
@@ -33,8 +33,7 @@ export interface CallOptions {
 
 export interface Answer<Body> {
   body: Body;
-  /** How far this device's clock runs ahead of the server's, if the answer tells. */
-  skewMs: number | null;
+  measured: Measurement | null;
 }
 
 // Pinned, because XMLHttpRequest and Expo's fetch want a form's file in opposite shapes.
@@ -77,8 +76,8 @@ export async function exchange<Body>(verb: Verb, path: string, options: CallOpti
   const { status } = response;
   const headers = { ...response.headers } as Record<string, string>;
   if (headers['x-fleet-api'] === undefined) throw new CallFailure('not_ours', { status, headers });
-  const skewMs = measureSkew(askedAt, headers['x-server-time']);
-  if (status < 400) return { skewMs, body: response.data as Body };
+  const measured = measureSkew(askedAt, headers['x-server-time']);
+  if (status < 400) return { measured, body: response.data as Body };
   if (status === 401 && token !== null) announceExpiry(token);
   throw new CallFailure('refused', { status, headers, body: refusalIn(response) });
 }

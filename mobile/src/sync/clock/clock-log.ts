@@ -1,5 +1,6 @@
 import { CLOCK_TOLERANCE_MS } from '@fleet/domain/clock';
 import type { Instant } from '@fleet/domain/time';
+import type { Measurement } from '../../api/server-time';
 import { readValue, writeValue } from '../../services/key-value';
 import type { Account } from '../../store/stored-account';
 import { rootOf } from '../queue/keys';
@@ -44,14 +45,16 @@ function lookedAgain({ seenAt, spell, spells }: ClockLog, look: Look): ClockLog 
 }
 
 /** Notes any leap since the last look, and what an answer has just measured. Call it inside the storage lock. */
-export async function lookAtClock(owner: Account, measuredSkewMs: number | null = null): Promise<SeenClock> {
+export async function lookAtClock(owner: Account, measured: Measurement | null = null): Promise<SeenClock> {
   const stored = await readValue<ClockLog>(clockKeyOf(owner));
   const look = lookNow();
   const log = lookedAgain(stored ?? { seenAt: look.seenAt, spell: 0, spells: [] }, look);
-  if (measuredSkewMs !== null) {
-    log.spells = afterMeasuring(stored ? log.spells : [{ from: 0, skewMs: 0, leapMs: null }], measuredSkewMs);
+  // A measurement from before a leap is of another clock.
+  const applies = measured !== null && Math.abs(look.seenAt - measured.at) < CLOCK_TOLERANCE_MS;
+  if (applies) {
+    log.spells = afterMeasuring(stored ? log.spells : [{ from: 0, skewMs: 0, leapMs: null }], measured.skewMs);
   }
   // It begins with a measurement. On a full phone it gives way to the queue, and the next look finds the leap again.
-  if (stored || measuredSkewMs !== null) await writeValue(clockKeyOf(owner), log).catch(() => undefined);
+  if (stored || applies) await writeValue(clockKeyOf(owner), log).catch(() => undefined);
   return { ...log, ...look };
 }

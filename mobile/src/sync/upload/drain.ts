@@ -48,9 +48,10 @@ async function settledClock({ owner }: CrewContext): Promise<SeenClock> {
   const clock = await withStorageLock(() => lookAtClock(owner));
   if (!isInDoubt(clock.spells)) return clock;
   // Not /health, which a load balancer may keep to itself.
-  const { skewMs } = await callAsOwner(owner, 'GET', '/server');
-  if (skewMs === null) throw new CallFailure('offline');
-  return withStorageLock(() => lookAtClock(owner, skewMs));
+  const { measured } = await callAsOwner(owner, 'GET', '/server');
+  const settled = await withStorageLock(() => lookAtClock(owner, measured));
+  if (isInDoubt(settled.spells)) throw new CallFailure('offline');
+  return settled;
 }
 
 /** A phone often sets its clock just as the signal returns. A request that is being prepared then waits for a retry. */

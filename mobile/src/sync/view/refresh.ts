@@ -32,14 +32,14 @@ async function fetchSchedule(context: CrewContext): Promise<void> {
     .filter(({ item }) => isOnServer(item.progress))
     .map(({ key }) => key);
 
-  const { body: schedule, skewMs } = await callAsOwner<CrewSchedule>(owner, 'GET', '/me/trips', {
+  const { body: schedule, measured } = await callAsOwner<CrewSchedule>(owner, 'GET', '/me/trips', {
     timeoutMs: REFRESH_TIMEOUT_MS,
   });
   // A helper who was swapped out is no longer tracked, though the trip goes on.
   const listed = schedule.trips.filter(({ driverId, helperId }) => [driverId, helperId].includes(owner.user.id));
 
   await withStorageLock(async () => {
-    const { seenAt: refreshedAt } = await lookAtClock(owner, skewMs);
+    const { seenAt: refreshedAt } = await lookAtClock(owner, measured);
     const trips = [...listed, ...(await startedUnheard(owner, listed, received))];
     await writeMakingRoom(scheduleKeyOf(owner), { trips, refreshedAt } satisfies StoredSchedule);
     const slots = (await listSlots(owner)).filter(({ key }) => received.includes(key));
