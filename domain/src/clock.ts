@@ -4,6 +4,8 @@ import { MINUTE, SECOND, type Instant } from './time.ts';
 export const CLOCK_TOLERANCE_MS = 30 * SECOND;
 const FLAGGED_SKEW_MS = 2 * MINUTE;
 
+export const clocksDiffer = (byMs: number): boolean => Math.abs(byMs) >= CLOCK_TOLERANCE_MS;
+
 /** How a request arrived. `skewMs` is how far the phone's clock runs ahead of the server's. */
 export interface Arrival {
   receivedAt: Instant;
@@ -12,7 +14,7 @@ export interface Arrival {
 
 export function arrivalOf(deviceTime: Instant | null, receivedAt: Instant): Arrival {
   const skewMs = (deviceTime ?? receivedAt) - receivedAt;
-  return { receivedAt, skewMs: Math.abs(skewMs) >= CLOCK_TOLERANCE_MS ? skewMs : 0 };
+  return { receivedAt, skewMs: clocksDiffer(skewMs) ? skewMs : 0 };
 }
 
 export const isClockWrong = (skewMs: number): boolean => Math.abs(skewMs) > FLAGGED_SKEW_MS;

@@ -1,4 +1,4 @@
-import { CLOCK_TOLERANCE_MS } from '@fleet/domain/clock';
+import { clocksDiffer } from '@fleet/domain/clock';
 import type { Instant } from '@fleet/domain/time';
 import { create } from 'zustand';
 
@@ -16,8 +16,8 @@ export interface Measurement {
 export function measureSkew(askedAt: Instant, serverTime: string | undefined): Measurement | null {
   const now = Date.now();
   const skewMs = now - Date.parse(serverTime ?? '');
-  if (Number.isNaN(skewMs) || Math.abs(now - askedAt) >= CLOCK_TOLERANCE_MS) return null;
+  if (Number.isNaN(skewMs) || clocksDiffer(now - askedAt)) return null;
   // Screens hear only of a real change.
-  if (Math.abs(skewMs - useMeasuredSkew.getState()) >= CLOCK_TOLERANCE_MS) useMeasuredSkew.setState(skewMs);
+  if (clocksDiffer(skewMs - useMeasuredSkew.getState())) useMeasuredSkew.setState(skewMs);
   return { skewMs, at: now };
 }

@@ -1,4 +1,4 @@
-import { CLOCK_TOLERANCE_MS } from '@fleet/domain/clock';
+import { clocksDiffer } from '@fleet/domain/clock';
 import type { Instant } from '@fleet/domain/time';
 import type { Measurement } from '../../api/server-time';
 import { readValue, writeValue } from '../../services/key-value';
@@ -29,7 +29,7 @@ const lookNow = (): Look => ({ seenAt: Date.now(), timerMs: performance.now() })
 
 const leapBetween = (from: Look, to: Look): number => Math.round(to.seenAt - from.seenAt - (to.timerMs - from.timerMs));
 
-export const hasLeaptSince = (look: Look): boolean => Math.abs(leapBetween(look, lookNow())) >= CLOCK_TOLERANCE_MS;
+export const hasLeaptSince = (look: Look): boolean => clocksDiffer(leapBetween(look, lookNow()));
 
 let ownLook: Look | null = null;
 
@@ -40,7 +40,7 @@ function lookedAgain({ seenAt, spell, spells }: ClockLog, look: Look): ClockLog 
   // The timer says nothing of a look taken by another tab, or before a restart.
   const leapMs = leapBetween(ownLook?.seenAt === seenAt ? ownLook : { ...look, seenAt }, look);
   ownLook = look;
-  if (Math.abs(leapMs) < CLOCK_TOLERANCE_MS) return { seenAt: look.seenAt, spell, spells };
+  if (!clocksDiffer(leapMs)) return { seenAt: look.seenAt, spell, spells };
   return { seenAt: look.seenAt, spell: spell + 1, spells: afterLeap(spells, spell + 1, leapMs) };
 }
 
@@ -50,7 +50,7 @@ export async function lookAtClock(owner: Account, measured: Measurement | null =
   const look = lookNow();
   const log = lookedAgain(stored ?? { seenAt: look.seenAt, spell: 0, spells: [] }, look);
   // A measurement from before a leap is of another clock.
-  const applies = measured !== null && Math.abs(look.seenAt - measured.at) < CLOCK_TOLERANCE_MS;
+  const applies = measured !== null && !clocksDiffer(look.seenAt - measured.at);
   if (applies) {
     log.spells = afterMeasuring(stored ? log.spells : [{ from: 0, skewMs: 0, leapMs: null }], measured.skewMs);
   }

@@ -1,4 +1,4 @@
-import { CLOCK_TOLERANCE_MS } from '@fleet/domain/clock';
+import { CLOCK_TOLERANCE_MS, clocksDiffer } from '@fleet/domain/clock';
 
 /**
  * A stretch of time in which the phone's clock ran steadily. A leap ends it: the clock moved, and the monotonic timer
@@ -26,7 +26,7 @@ export function movedSince(spells: readonly ClockSpell[], spell: number): number
 
 export function afterLeap(spells: readonly ClockSpell[], from: number, leapMs: number): ClockSpell[] {
   const skewMs = presentSkew(spells);
-  const mends = Math.abs(skewMs + leapMs) < CLOCK_TOLERANCE_MS;
+  const mends = !clocksDiffer(skewMs + leapMs);
   return [...spells, { from, skewMs: skewMs + (mends ? leapMs : Math.min(leapMs, 0)), leapMs }];
 }
 
@@ -34,7 +34,7 @@ export function afterLeap(spells: readonly ClockSpell[], from: number, leapMs: n
 function falseMending(spells: readonly ClockSpell[], changeMs: number): ClockSpell | undefined {
   return spells.findLast(({ skewMs, leapMs }, index) => {
     const seemedToMend = leapMs !== null && leapMs > 0 && skewMs !== spells[index - 1]?.skewMs;
-    return seemedToMend && Math.abs(leapMs + changeMs) < CLOCK_TOLERANCE_MS;
+    return seemedToMend && !clocksDiffer(leapMs + changeMs);
   });
 }
 
@@ -49,7 +49,7 @@ function startOfChange(spells: readonly ClockSpell[], changeMs: number): number 
 
 export function afterMeasuring(spells: readonly ClockSpell[], measuredSkewMs: number): ClockSpell[] {
   const changeMs = measuredSkewMs - presentSkew(spells);
-  const start = Math.abs(changeMs) < CLOCK_TOLERANCE_MS ? Infinity : startOfChange(spells, changeMs);
+  const start = clocksDiffer(changeMs) ? startOfChange(spells, changeMs) : Infinity;
   return spells
     .map(({ from, skewMs }) => ({ from, skewMs: from < start ? skewMs : skewMs + changeMs, leapMs: null }))
     .filter(({ skewMs }, index, settled) => skewMs !== settled[index - 1]?.skewMs);
