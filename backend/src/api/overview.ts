@@ -23,6 +23,6 @@ export function overviewRoutes(api: Api, { reporter }: Parts): void {
   api.get(
     '/reports',
     { config: DISPATCHERS, schema: { querystring: reportQuery, response: { 200: report } } },
-    ({ call, query }) => reporter(call.companyId, query),
+    ({ call, query }) => reporter({ companyId: call.companyId, range: query }),
   );
 }

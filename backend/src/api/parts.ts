@@ -10,11 +10,13 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { FrontDesk } from '../services/accounts/front-desk.ts';
 import type { Reporter } from '../services/overview/reports.ts';
+import type { FixStore } from '../services/tracking/fix-store.ts';
 import type { Router } from '../services/trips/router.ts';
 
 /** What the API is built from. */
 export interface Parts extends FrontDesk {
   router: Router;
+  fixStore: FixStore;
   reporter: Reporter;
   version: string;
   rateLimitPerMinute: number;

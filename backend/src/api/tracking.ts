@@ -1,18 +1,16 @@
 import * as wire from '@fleet/domain/wire/tracking';
-import { openFixIntake } from '../services/tracking/fix-intake.ts';
+import { takeFixes } from '../services/tracking/fix-intake.ts';
 import { readLiveMap } from '../services/tracking/live-map.ts';
 import { reportStatus } from '../services/tracking/status-reports.ts';
 import { readTrack } from '../services/tracking/trip-track.ts';
 import { CREW, STAFF } from './guards.ts';
 import { params, type Api, type Parts } from './parts.ts';
 
-export async function trackingRoutes(api: Api, { db }: Parts): Promise<void> {
-  const intake = await openFixIntake(db);
-  api.addHook('onClose', () => intake.close());
+export function trackingRoutes(api: Api, { fixStore }: Parts): void {
   api.post(
     '/fixes',
     { config: CREW, compress: false, schema: { body: wire.fixesBody, response: { 200: wire.fixesAnswer } } },
-    ({ call, body }) => intake.take(call, body.fixes),
+    ({ call, body }) => takeFixes(call, fixStore, body.fixes),
   );
   api.post(
     '/trips/:id/tracking-status',

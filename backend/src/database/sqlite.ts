@@ -6,21 +6,33 @@ import {
   type DatabaseConnection,
   type Dialect,
   type SqliteDatabase,
+  type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-/** Takes the write lock at once: a transaction that upgrades later can fail halfway. */
+/** Takes the write lock at once, unless it only reads: a transaction that upgrades later can fail halfway. */
 class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+    await connection.executeQuery(
+      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    );
   }
 }
 
-export function sqliteDialect(file: string, cacheKb = 16_000): Dialect {
+const TUNING = {
+  requests: ['cache_size = -16000'],
+  // A statement that writes many rows keeps its undo log in a temporary file otherwise.
+  fixes: ['cache_size = -16000', 'temp_store = MEMORY'],
+  // A report reads each page once, and SQLite sorts in as much memory again as its cache has. A small one is no slower.
+  reports: ['cache_size = -2000'],
+};
+export type Workload = keyof typeof TUNING;
+
+export function sqliteDialect(file: string, workload: Workload = 'requests'): Dialect {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
-  connection.pragma(`cache_size = -${cacheKb}`);
+  for (const setting of TUNING[workload]) connection.pragma(setting);
   // Each phone rewrites the same page, so that a longer log has far fewer pages to copy back.
   connection.pragma('wal_autocheckpoint = 4000');
   const statements = new LRUCache<string, Sqlite.Statement>({

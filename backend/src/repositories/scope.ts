@@ -40,9 +40,6 @@ export function belongsTo({ db, companyId }: Scope, table: string): Expression<S
   return sql<SqlBool>`${sql.raw(engineOf(db) === 'sqlite' ? '+' : '')}${sql.ref(`${table}.companyId`)} = ${companyId}`;
 }
 
-/** On SQLite, holding the one connection keeps writers out. */
 export function readConsistently<Result>(db: Db, read: (db: Db) => Promise<Result>): Promise<Result> {
-  return engineOf(db) === 'sqlite'
-    ? db.connection().execute(read)
-    : db.transaction().setIsolationLevel('repeatable read').execute(read);
+  return db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(read);
 }

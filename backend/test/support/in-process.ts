@@ -7,8 +7,8 @@ import { buildServer } from '../../src/api/build-server.ts';
 import type { DatabaseAddress } from '../../src/database/connect.ts';
 import { openDatabase } from '../../src/database/open.ts';
 import { createSessions } from '../../src/services/accounts/sessions.ts';
-import { reporterOn } from '../../src/services/overview/reports.ts';
 import { fixedRouter } from '../../src/services/trips/router.ts';
+import { heavyWorkOn } from '../../src/workers/heavy-work.ts';
 import { onPostgres } from './fleet.ts';
 
 export function scratchFolder() {
@@ -36,7 +36,7 @@ export async function serveInProcess(address: DatabaseAddress) {
     db,
     sessions: await createSessions(db),
     router: fixedRouter(60),
-    reporter: reporterOn(db),
+    ...heavyWorkOn(db),
     signUp: 'open',
     version: 'test',
     rateLimitPerMinute: 1e6,

@@ -8,7 +8,11 @@ import type { Db } from '../common/call.ts';
 const MOST_TRIPS = 50;
 const MOST_STOPS = 20;
 
-export type Reporter = (companyId: string, range: ReportQuery) => Promise<Report>;
+export interface ReportOrder {
+  companyId: string;
+  range: ReportQuery;
+}
+export type Reporter = (order: ReportOrder) => Promise<Report>;
 
 function ratesOf(days: readonly figures.DayTotals[]): Omit<Report['byDay'][number], 'date'> {
   const total = (part: Exclude<keyof figures.DayTotals, 'day'>): number =>
@@ -24,7 +28,7 @@ function ratesOf(days: readonly figures.DayTotals[]): Omit<Report['byDay'][numbe
 
 export const reporterOn =
   (db: Db): Reporter =>
-  async (companyId, range) => {
+  async ({ companyId, range }) => {
     const scope = { db, companyId };
     // One after another, so that a report holds one connection and one core.
     const days = await figures.deliveredByDay(scope, range);

@@ -1,146 +1,23 @@
-import { corrected, type Arrival } from '@fleet/domain/clock';
-import { dropReason } from '@fleet/domain/fixes';
-import { fromIso } from '@fleet/domain/time';
-import { wasAboardAt } from '@fleet/domain/trip';
-import { fixBody, type FixBody, type FixesAnswer } from '@fleet/domain/wire/tracking';
+import { fixBody, type FixesAnswer } from '@fleet/domain/wire/tracking';
 import { compile } from 'zod';
-import { deferredSync } from '../../database/deferred-sync.ts';
-import { insertFixes, intakeTrails, knownFixes, saveHeads, type IntakeTrail } from '../../repositories/fix-intake.ts';
-import { activeTripIdOf, lockTrails } from '../../repositories/trails.ts';
-import type { Db } from '../common/call.ts';
-import { groupBy } from '../common/group-by.ts';
-import { grouped } from '../common/grouped.ts';
-import { rehearWitnesses } from '../evidence/witnessing.ts';
-import { growTrail, type NewFix } from './trail-growth.ts';
+import { activeTripIdOf } from '../../repositories/trails.ts';
+import type { Call } from '../common/call.ts';
+import type { FixStore, Upload } from './fix-store.ts';
 
-const MOST_UPLOADS_A_COMMIT = 128;
 const wholeFix = compile(fixBody);
 const namedFix = fixBody.pick({ clientId: true });
 
-interface Upload {
-  companyId: string;
-  userId: string;
-  arrival: Arrival;
-}
-interface ReadUpload extends Upload {
-  fixes: FixBody[];
-  unreadable: FixesAnswer['dropped'];
-}
-type TrailFinder = (upload: Upload, fix: FixBody) => IntakeTrail | undefined;
-
-function readFixes(sent: readonly unknown[]): Pick<ReadUpload, 'fixes' | 'unreadable'> {
-  const read: Pick<ReadUpload, 'fixes' | 'unreadable'> = { fixes: [], unreadable: [] };
+export async function takeFixes(call: Call, fixStore: FixStore, sent: readonly unknown[]): Promise<FixesAnswer> {
+  const upload: Upload = { userId: call.userId, arrival: call.arrival, fixes: [] };
+  const unreadable: FixesAnswer['dropped'] = [];
   for (const each of sent) {
     const { data } = wholeFix.safeParse(each);
-    if (data) read.fixes.push(data);
-    else
-      read.unreadable.push({
-        clientId: namedFix.safeParse(each).data?.clientId ?? null,
-        reason: 'invalid',
-      });
+    if (data) upload.fixes.push(data);
+    else unreadable.push({ clientId: namedFix.safeParse(each).data?.clientId ?? null, reason: 'invalid' });
   }
-  return read;
-}
-
-async function loadTrails(db: Db, uploads: readonly ReadUpload[]): Promise<TrailFinder> {
-  const keys = uploads.flatMap(({ userId, fixes }) =>
-    [...new Set(fixes.map(({ tripId }) => tripId))].map((tripId): [string, string] => [tripId, userId]),
-  );
-  await lockTrails(
-    db,
-    keys.map(([tripId]) => tripId),
-  );
-  const byUser = groupBy(await intakeTrails(db, keys), ({ userId }) => userId);
-  return ({ userId }, { tripId }) => byUser.get(userId)?.find((trail) => trail.tripId === tripId);
-}
-
-async function loadKnown(db: Db, uploads: readonly ReadUpload[], trailOf: TrailFinder): Promise<Set<string>> {
-  const keys = uploads.flatMap((upload) =>
-    upload.fixes.map((fix): [string, number] => [fix.clientId, trailOf(upload, fix)?.id ?? 0]),
-  );
-  return new Set((await knownFixes(db, keys)).map(({ trailId, clientId }) => `${trailId} ${clientId}`));
-}
-
-/** Sorts one upload's fixes into repeats, dropped ones, and new ones, which it adds to `fresh`. */
-function sift(
-  upload: ReadUpload,
-  trailOf: TrailFinder,
-  known: Set<string>,
-  fresh: [IntakeTrail, NewFix][],
-): FixesAnswer {
-  const answer: FixesAnswer = { accepted: 0, duplicates: 0, dropped: [...upload.unreadable], activeTripId: null };
-  const uploadedAt = upload.arrival.receivedAt;
-  for (const fix of upload.fixes) {
-    const { clientId, lat, lon, accuracyM, speedMps = null, batteryPct = null } = fix;
-    const trail = trailOf(upload, fix);
-    const key = `${trail?.id} ${clientId}`;
-    const recordedAt = corrected(fromIso(fix.recordedAt), upload.arrival);
-    const reason = dropReason(
-      { lat, lon, accuracyM, recordedAt },
-      uploadedAt,
-      trail !== undefined && wasAboardAt(trail, trail.spells, recordedAt),
-    );
-    if (trail?.live) answer.activeTripId = trail.tripId;
-    if (known.has(key)) answer.duplicates++;
-    else if (reason) answer.dropped.push({ clientId, reason });
-    else if (trail) {
-      known.add(key);
-      fresh.push([
-        trail,
-        { trailId: trail.id, clientId, recordedAt, lat, lon, accuracyM, speedMps, batteryPct, suspect: 0, uploadedAt },
-      ]);
-      answer.accepted++;
-    }
-  }
+  const answer: FixesAnswer =
+    upload.fixes.length > 0 ? await fixStore(upload) : { accepted: 0, duplicates: 0, dropped: [], activeTripId: null };
+  answer.dropped.unshift(...unreadable);
+  answer.activeTripId ??= (await activeTripIdOf(call, call.userId)) ?? null;
   return answer;
-}
-
-async function store(db: Db, uploads: readonly ReadUpload[]): Promise<FixesAnswer[]> {
-  const trailOf = await loadTrails(db, uploads);
-  const known = await loadKnown(db, uploads, trailOf);
-  const fresh: [IntakeTrail, NewFix][] = [];
-  const answers = uploads.map((upload) => sift(upload, trailOf, known, fresh));
-  const grown = [...groupBy(fresh, ([trail]) => trail)].map(([trail, pairs]) => ({
-    trail,
-    fixes: pairs.map(([, fix]) => fix),
-    doubtedSince: trail.head.doubt?.since ?? Infinity,
-  }));
-  for (const { trail, fixes } of grown) await growTrail(db, trail, fixes);
-  await insertFixes(
-    db,
-    grown.flatMap(({ fixes }) => fixes),
-  );
-  await saveHeads(
-    db,
-    grown.map(({ trail }) => trail),
-  );
-  for (const { trail, fixes, doubtedSince } of grown) {
-    const from = Math.min(doubtedSince, fixes[0]?.recordedAt ?? Infinity);
-    if (from <= trail.witnessUntil)
-      await rehearWitnesses({ db, companyId: trail.companyId }, trail.tripId, from, fixes.at(-1)?.recordedAt ?? from);
-  }
-  return answers;
-}
-
-interface FixIntake {
-  take(upload: Upload, sent: readonly unknown[]): Promise<FixesAnswer>;
-  close(): void;
-}
-
-export async function openFixIntake(db: Db): Promise<FixIntake> {
-  const writer = await deferredSync(db);
-  const commit = grouped(MOST_UPLOADS_A_COMMIT, (uploads: ReadUpload[]) => writer.commit((tx) => store(tx, uploads)));
-  const onDisk = grouped(Infinity, (answers: FixesAnswer[]) => writer.onDisk().then(() => answers));
-  return {
-    async take({ companyId, userId, arrival }, sent) {
-      const { fixes, unreadable } = readFixes(sent);
-      const answer: FixesAnswer =
-        fixes.length > 0
-          ? await onDisk(await commit({ companyId, userId, arrival, fixes, unreadable }))
-          : { accepted: 0, duplicates: 0, dropped: unreadable, activeTripId: null };
-      answer.activeTripId ??= (await activeTripIdOf({ db, companyId }, userId)) ?? null;
-      return answer;
-    },
-    close: () => writer.close(),
-  };
 }

@@ -1,0 +1,32 @@
+import type { Report } from '@fleet/domain/wire/reports';
+import type { FixesAnswer } from '@fleet/domain/wire/tracking';
+import type { Db } from '../services/common/call.ts';
+import { reporterOn, type Reporter, type ReportOrder } from '../services/overview/reports.ts';
+import { fixStoreOn, MOST_UPLOADS_A_COMMIT, type FixStore, type Upload } from '../services/tracking/fix-store.ts';
+import { threadOf } from './thread.ts';
+
+interface HeavyWork {
+  fixStore: FixStore;
+  /** Reports take turns, so that however many are asked for, they hold one connection and one core. */
+  reporter: Reporter;
+  close?: () => Promise<unknown>;
+}
+
+function inTurns(report: Reporter): Reporter {
+  let queue: Promise<unknown> = Promise.resolve();
+  return (order) => {
+    const answer = queue.then(() => report(order));
+    queue = answer.catch(() => undefined);
+    return answer;
+  };
+}
+
+export const heavyWorkOn = (db: Db): HeavyWork => ({ fixStore: fixStoreOn(db), reporter: inTurns(reporterOn(db)) });
+
+/** SQLite blocks the thread that calls it, for as long as a report reads or a commit waits for the disk. */
+export function heavyWorkInThreads(databaseFile: string): HeavyWork {
+  // The rest of a backlog waits out here, so any other write gets the lock after at most this many uploads.
+  const fixes = threadOf<Upload, FixesAnswer>('./fix-thread.js', databaseFile, MOST_UPLOADS_A_COMMIT);
+  const reports = threadOf<ReportOrder, Report>('./report-thread.js', databaseFile, 1);
+  return { fixStore: fixes.ask, reporter: reports.ask, close: () => Promise.all([fixes.close(), reports.close()]) };
+}
