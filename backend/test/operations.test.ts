@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { copyFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { Caller } from '../../testing/caller.ts';
 import { DEPOT, foundCompany } from '../../testing/company.ts';
@@ -109,6 +110,35 @@ describe.skipIf(onPostgres)('the command, on the embedded database', () => {
     expect(verdictOf(await driver.sendFixes(trip, fixes))).toBe('503 unavailable');
     await sql`pragma max_page_count = 100000`.execute(server.db);
     expect((await driver.sendFixes(trip, fixes)).body.accepted).toBe(400);
+  });
+
+  test('fixes that wait for another program’s lock hold up no read, answer 503, and work once it is gone', async () => {
+    const server = await ownServer();
+    const { trip, driver } = await (await foundCompany(server)).activeTrip();
+    await driver.sendFixes(trip, [DEPOT]);
+    const other = new Sqlite(join(server.dataDir, 'fleet.db')).exec('begin immediate');
+    const fixes = [{ ...DEPOT, clientId: 'behind-a-lock' }];
+    const upload = driver.sendFixes(trip, fixes);
+    const read = sleep(200).then(() => driver.get(`/trips/${trip.id}`));
+    expect(await Promise.race([upload, read])).toMatchObject({ id: trip.id });
+    expect(verdictOf(await upload)).toBe('503 unavailable');
+    other.close();
+    expect((await driver.sendFixes(trip, fixes)).body.accepted).toBe(1);
+  });
+
+  test('an upload that cannot be stored fails alone, among those that arrive with it', async () => {
+    const server = await ownServer();
+    const { trip, stops, driver } = await (await foundCompany(server)).activeTrip();
+    const other = new Sqlite(join(server.dataDir, 'fleet.db')).exec(
+      `create trigger fault before insert on fixes when new."clientId" = 'together-13' begin select raise(abort, 'broken'); end`,
+    );
+    const answers = await Promise.all(
+      Array.from({ length: 40 }, (_, index) => driver.sendFixes(trip, [{ ...DEPOT, clientId: `together-${index}` }])),
+    );
+    expect(answers.map(({ status }) => status)).toEqual(answers.map((_, index) => (index === 13 ? 500 : 200)));
+    expect(other.prepare('select count(*) from fixes').pluck().get()).toBe(39);
+    other.close();
+    expect((await driver.checkIn(stops[0])).status).toBe(200);
   });
 });
 

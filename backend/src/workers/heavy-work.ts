@@ -1,9 +1,15 @@
 import type { Report } from '@fleet/domain/wire/reports';
 import type { FixesAnswer } from '@fleet/domain/wire/tracking';
 import type { Db } from '../services/common/call.ts';
+import { grouped } from '../services/common/grouped.ts';
 import { reporterOn, type Reporter, type ReportOrder } from '../services/overview/reports.ts';
 import { fixStoreOn, MOST_UPLOADS_A_COMMIT, type FixStore, type Upload } from '../services/tracking/fix-store.ts';
 import { threadOf } from './thread.ts';
+
+/** Enough to share a message's cost, and few enough that the thread stores them while the next are being read. */
+const UPLOADS_A_MESSAGE = 8;
+/** The rest of a backlog waits outside the thread, so that any other write waits for one commit's worth at most. */
+const MESSAGES_AT_ONCE = MOST_UPLOADS_A_COMMIT / UPLOADS_A_MESSAGE;
 
 interface HeavyWork {
   fixStore: FixStore;
@@ -25,8 +31,11 @@ export const heavyWorkOn = (db: Db): HeavyWork => ({ fixStore: fixStoreOn(db), r
 
 /** SQLite blocks the thread that calls it, for as long as a report reads or a commit waits for the disk. */
 export function heavyWorkInThreads(databaseFile: string): HeavyWork {
-  // The rest of a backlog waits out here, so any other write gets the lock after at most this many uploads.
-  const fixes = threadOf<Upload, FixesAnswer>('./fix-thread.js', databaseFile, MOST_UPLOADS_A_COMMIT);
+  const fixes = threadOf<Upload[], FixesAnswer[]>('./fix-thread.js', databaseFile, MESSAGES_AT_ONCE);
   const reports = threadOf<ReportOrder, Report>('./report-thread.js', databaseFile, 1);
-  return { fixStore: fixes.ask, reporter: reports.ask, close: () => Promise.all([fixes.close(), reports.close()]) };
+  return {
+    fixStore: grouped(UPLOADS_A_MESSAGE, fixes.ask, MESSAGES_AT_ONCE),
+    reporter: reports.ask,
+    close: () => Promise.all([fixes.close(), reports.close()]),
+  };
 }

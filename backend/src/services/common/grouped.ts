@@ -8,14 +8,16 @@ interface Waiting<Job, Result> {
 
 /**
  * Serves jobs that arrive together with one call, so that they share one query or commit. `serve` answers in order.
+ * A full group goes at once, and any other when this turn of the event loop ends.
  * A group that fails is tried again one job at a time, so that a bad job fails alone.
  */
 export function grouped<Job, Result>(
   most: number,
   serve: (jobs: Job[]) => Promise<Result[]>,
+  groupsAtOnce = 1,
 ): (job: Job) => Promise<Result> {
   const waiting: Waiting<Job, Result>[] = [];
-  let running = false;
+  let running = 0;
 
   async function settle(group: Waiting<Job, Result>[]): Promise<void> {
     try {
@@ -27,15 +29,17 @@ export function grouped<Job, Result>(
   }
 
   async function run(): Promise<void> {
+    if (waiting.length === 0 || running === groupsAtOnce) return;
+    running++;
     await settle(waiting.splice(0, most));
-    running = waiting.length > 0;
-    if (running) setImmediate(() => void run());
+    running--;
+    if (waiting.length > 0) setImmediate(() => void run());
   }
 
   return (job) =>
     new Promise((resolve, reject) => {
       waiting.push({ job, resolve, reject });
-      if (!running) setImmediate(() => void run());
-      running = true;
+      if (waiting.length >= most) void run();
+      else if (waiting.length === 1) setImmediate(() => void run());
     });
 }
