@@ -135,7 +135,9 @@ describe.skipIf(onPostgres)('the command, on the embedded database', () => {
     const answers = await Promise.all(
       Array.from({ length: 40 }, (_, index) => driver.sendFixes(trip, [{ ...DEPOT, clientId: `together-${index}` }])),
     );
-    expect(answers.map(({ status }) => status)).toEqual(answers.map((_, index) => (index === 13 ? 500 : 200)));
+    expect(answers.map(({ body }) => body.code ?? body.accepted)).toEqual(
+      answers.map((_, index) => (index === 13 ? 'server_fault' : 1)),
+    );
     expect(other.prepare('select count(*) from fixes').pluck().get()).toBe(39);
     other.close();
     expect((await driver.checkIn(stops[0])).status).toBe(200);

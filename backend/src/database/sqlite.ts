@@ -29,7 +29,7 @@ const TUNING = {
 export type Workload = keyof typeof TUNING;
 
 export function sqliteDialect(file: string, workload: Workload = 'requests'): Dialect {
-  const connection = new Sqlite(file);
+  const connection = new Sqlite(file, { fileMustExist: workload !== 'requests' });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   for (const setting of TUNING[workload]) connection.pragma(setting);
@@ -39,10 +39,6 @@ export function sqliteDialect(file: string, workload: Workload = 'requests'): Di
     max: 500,
     memoMethod: (text) => connection.prepare(text),
   });
-  const database: SqliteDatabase = {
-    // A pragma acts as it is prepared, so that a cached one would do nothing.
-    prepare: (text) => (text.startsWith('pragma') ? connection.prepare(text) : statements.memo(text)),
-    close: () => connection.close(),
-  };
+  const database: SqliteDatabase = { prepare: (text) => statements.memo(text), close: () => connection.close() };
   return Object.assign(new SqliteDialect({ database }), { createDriver: () => new ImmediateDriver({ database }) });
 }

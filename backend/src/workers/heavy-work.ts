@@ -3,12 +3,13 @@ import type { FixesAnswer } from '@fleet/domain/wire/tracking';
 import type { Db } from '../services/common/call.ts';
 import { grouped } from '../services/common/grouped.ts';
 import { reporterOn, type Reporter, type ReportOrder } from '../services/overview/reports.ts';
-import { fixStoreOn, MOST_UPLOADS_A_COMMIT, type FixStore, type Upload } from '../services/tracking/fix-store.ts';
+import { commitUploads, type FixStore, type Upload } from '../services/tracking/fix-store.ts';
 import { threadOf } from './thread.ts';
 
+const MOST_UPLOADS_A_COMMIT = 128;
 /** Enough to share a message's cost, and few enough that the thread stores them while the next are being read. */
 const UPLOADS_A_MESSAGE = 8;
-/** The rest of a backlog waits outside the thread, so that any other write waits for one commit's worth at most. */
+/** Any other write blocks the server until the thread has stored what it holds, so a backlog waits outside it. */
 const MESSAGES_AT_ONCE = MOST_UPLOADS_A_COMMIT / UPLOADS_A_MESSAGE;
 
 interface HeavyWork {
@@ -27,7 +28,10 @@ function inTurns(report: Reporter): Reporter {
   };
 }
 
-export const heavyWorkOn = (db: Db): HeavyWork => ({ fixStore: fixStoreOn(db), reporter: inTurns(reporterOn(db)) });
+export const heavyWorkOn = (db: Db): HeavyWork => ({
+  fixStore: grouped(MOST_UPLOADS_A_COMMIT, (uploads: Upload[]) => commitUploads(db, uploads)),
+  reporter: inTurns(reporterOn(db)),
+});
 
 /** SQLite blocks the thread that calls it, for as long as a report reads or a commit waits for the disk. */
 export function heavyWorkInThreads(databaseFile: string): HeavyWork {

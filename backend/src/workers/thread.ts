@@ -1,29 +1,32 @@
+import { fileURLToPath } from 'node:url';
 import { Piscina } from 'piscina';
 
 type Work<Order, Answer> = (order: Order) => Promise<Answer>;
 
-/** A thread with a connection of its own. It starts at the first order, and again if it ends. */
+// An error loses its code on leaving a thread but keeps its cause, so the code travels as that.
+const packed = ({ message, stack, code }: NodeJS.ErrnoException): Error =>
+  Object.assign(new Error(message, { cause: { code } }), { stack });
+const unpacked = (error: Error): Error => Object.assign(error, error.cause);
+
+/** A thread that runs a script beside this bundle. If it ends, its orders fail and another takes its place. */
 export function threadOf<Order, Answer>(
   script: string,
   databaseFile: string,
   ordersAtOnce: number,
 ): { ask: Work<Order, Answer>; close: () => Promise<void> } {
+  // Given with each order, so that a failure to load it fails that order and not the server.
+  const filename = fileURLToPath(new URL(script, import.meta.url));
   const pool = new Piscina<Order, Answer>({
-    filename: new URL(script, import.meta.url).href,
     workerData: databaseFile,
-    minThreads: 0,
+    minThreads: 1,
     maxThreads: 1,
-    idleTimeout: Infinity,
     concurrentTasksPerWorker: ordersAtOnce,
     stricterFIFO: true,
     recordTiming: false,
     resourceLimits: { maxYoungGenerationSizeMb: 4 },
   });
   return {
-    ask: (order) =>
-      pool.run(order).catch((error: Error) => {
-        throw Object.assign(error, { code: error.cause });
-      }),
+    ask: (order) => pool.run(order, { filename }).catch((error: Error) => Promise.reject(unpacked(error))),
     close: () => pool.close(),
   };
 }
@@ -36,9 +39,7 @@ export function threadWork<Order, Answer>(open: (databaseFile: string) => Work<O
       work ??= open(Piscina.workerData as string);
       return await work(order);
     } catch (error) {
-      // An error loses its code on leaving a thread, but keeps its cause.
-      const { message, stack, code } = error as NodeJS.ErrnoException;
-      throw Object.assign(new Error(message, { cause: code }), { stack });
+      throw packed(error as Error);
     }
   };
 }

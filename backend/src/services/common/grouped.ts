@@ -8,7 +8,7 @@ interface Waiting<Job, Result> {
 
 /**
  * Serves jobs that arrive together with one call, so that they share one query or commit. `serve` answers in order.
- * A full group goes at once, and any other when this turn of the event loop ends.
+ * Unless `groupsAtOnce` are being served, a full group goes at once, and any other when this turn of the loop ends.
  * A group that fails is tried again one job at a time, so that a bad job fails alone.
  */
 export function grouped<Job, Result>(

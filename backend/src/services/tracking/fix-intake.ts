@@ -2,7 +2,7 @@ import { fixBody, type FixesAnswer } from '@fleet/domain/wire/tracking';
 import { compile } from 'zod';
 import { activeTripIdOf } from '../../repositories/trails.ts';
 import type { Call } from '../common/call.ts';
-import type { FixStore, Upload } from './fix-store.ts';
+import { emptyAnswer, type FixStore, type Upload } from './fix-store.ts';
 
 const wholeFix = compile(fixBody);
 const namedFix = fixBody.pick({ clientId: true });
@@ -15,8 +15,7 @@ export async function takeFixes(call: Call, fixStore: FixStore, sent: readonly u
     if (data) upload.fixes.push(data);
     else unreadable.push({ clientId: namedFix.safeParse(each).data?.clientId ?? null, reason: 'invalid' });
   }
-  const answer: FixesAnswer =
-    upload.fixes.length > 0 ? await fixStore(upload) : { accepted: 0, duplicates: 0, dropped: [], activeTripId: null };
+  const answer = upload.fixes.length > 0 ? await fixStore(upload) : emptyAnswer();
   answer.dropped.unshift(...unreadable);
   answer.activeTripId ??= (await activeTripIdOf(call, call.userId)) ?? null;
   return answer;

@@ -3,15 +3,12 @@ import { dropReason } from '@fleet/domain/fixes';
 import { fromIso } from '@fleet/domain/time';
 import { wasAboardAt } from '@fleet/domain/trip';
 import type { FixBody, FixesAnswer } from '@fleet/domain/wire/tracking';
-import { insertFixes, intakeTrails, knownFixes, saveHeads, type IntakeTrail } from '../../repositories/fix-intake.ts';
+import { insertFixes, intakeTrails, knownFixes, saveHeads, type IntakeTrail } from '../../repositories/fix-store.ts';
 import { lockTrails } from '../../repositories/trails.ts';
 import type { Db } from '../common/call.ts';
 import { groupBy } from '../common/group-by.ts';
-import { grouped } from '../common/grouped.ts';
 import { rehearWitnesses } from '../evidence/witnessing.ts';
 import { growTrail, type NewFix } from './trail-growth.ts';
-
-export const MOST_UPLOADS_A_COMMIT = 128;
 
 export interface Upload {
   userId: string;
@@ -21,6 +18,8 @@ export interface Upload {
 /** Answers once the upload is on disk. Those that arrive together share a commit. */
 export type FixStore = (upload: Upload) => Promise<FixesAnswer>;
 type TrailFinder = (upload: Upload, fix: FixBody) => IntakeTrail | undefined;
+
+export const emptyAnswer = (): FixesAnswer => ({ accepted: 0, duplicates: 0, dropped: [], activeTripId: null });
 
 async function loadTrails(db: Db, uploads: readonly Upload[]): Promise<TrailFinder> {
   const keys = uploads.flatMap(({ userId, fixes }) =>
@@ -43,7 +42,7 @@ async function loadKnown(db: Db, uploads: readonly Upload[], trailOf: TrailFinde
 
 /** Sorts one upload's fixes into repeats, dropped ones, and new ones, which it adds to `fresh`. */
 function sift(upload: Upload, trailOf: TrailFinder, known: Set<string>, fresh: [IntakeTrail, NewFix][]): FixesAnswer {
-  const answer: FixesAnswer = { accepted: 0, duplicates: 0, dropped: [], activeTripId: null };
+  const answer = emptyAnswer();
   const uploadedAt = upload.arrival.receivedAt;
   for (const fix of upload.fixes) {
     const { clientId, lat, lon, accuracyM, speedMps = null, batteryPct = null } = fix;
@@ -97,5 +96,5 @@ async function store(db: Db, uploads: readonly Upload[]): Promise<FixesAnswer[]>
   return answers;
 }
 
-export const fixStoreOn = (db: Db): FixStore =>
-  grouped(MOST_UPLOADS_A_COMMIT, (uploads: Upload[]) => db.transaction().execute((tx) => store(tx, uploads)));
+export const commitUploads = (db: Db, uploads: readonly Upload[]): Promise<FixesAnswer[]> =>
+  db.transaction().execute((tx) => store(tx, uploads));

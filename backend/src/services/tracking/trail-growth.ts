@@ -1,7 +1,7 @@
 import type { Reading } from '@fleet/domain/fixes';
 import { EMPTY_TRAIL, extendTrail, type TrailHead } from '@fleet/domain/jumps';
 import type { FixRow } from '../../database/tables.ts';
-import type { IntakeTrail } from '../../repositories/fix-intake.ts';
+import type { IntakeTrail } from '../../repositories/fix-store.ts';
 import { believeFixes, lastGoodFixes } from '../../repositories/fixes.ts';
 import type { Db } from '../common/call.ts';
 
