@@ -13,7 +13,7 @@ test('each count opens its list, and each exception opens what it is about', asy
   for (const [name, address] of [
     ['Active trips: 1', '/trips?status=active'],
     ['Open deliveries: 2', '/deliveries?status=open'],
-    [/^Cancelled.*Shop \d: Cancelled \(Customer absent\)/, `/deliveries/${stops[0].id}`],
+    [/^Cancelled.*Shop \d: Customer absent/, `/deliveries/${stops[0].id}`],
     [/^Tracking lost.*Dev Malhotra/, `/map?tripId=${trip.id}`],
   ] as const) {
     await page.getByRole('button', { name }).click();

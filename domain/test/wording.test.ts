@@ -35,6 +35,14 @@ test('a date in a sentence is written out', () => {
   ]);
 });
 
+test.each([
+  ['en', 999, 'Driver and helper are 999 m apart'],
+  ['en', 48_213, 'Driver and helper are 48 km apart'],
+  ['es', 1512, 'Conductor y ayudante están a 1,5 km'],
+])('in %s, a sentence gives %i m in the unit that suits it', (language, distanceM, sentence) => {
+  expect(say(language, { key: 'exception.crew_apart', values: { distanceM } })).toBe(sentence);
+});
+
 test('refused fields are worded in the language asked for', () => {
   const { error } = signUpBody.safeParse(
     { name: '  ', email: 'ana@shop', password: 'short' },

@@ -1,5 +1,6 @@
 import type { Language } from '../statuses.ts';
 import { formatCalendarDate } from './calendar.ts';
+import { formatDistance } from './distance.ts';
 import { english } from './english.ts';
 import { spanish } from './spanish.ts';
 
@@ -13,10 +14,11 @@ export interface Phrase {
 
 const SENTENCES: Record<Language, Record<PhraseKey, string>> = { en: english, es: spanish };
 
-/** A value named `date` is a `YYYY-MM-DD`, and is written out. */
+/** A value named `date` is a `YYYY-MM-DD`, and is written out. One named `distanceM` gets its unit. */
 export function say(language: Language, { key, values }: Phrase): string {
   return SENTENCES[language][key].replace(/\{(\w+)\}/g, (_, name: string) => {
     const value = values?.[name] ?? '';
+    if (name === 'distanceM') return formatDistance(Number(value), language);
     if (typeof value !== 'object')
       return name === 'date' ? formatCalendarDate(String(value), 'PP', language) : String(value);
     return [value]

@@ -45,6 +45,6 @@ export const useSpokenLanguage = (): Language => useTranslation().i18n.language 
 /** Words a phrase of the shared rules in the current language. */
 export function useSay(): (phrase: Phrase) => string {
   const language = useSpokenLanguage();
-  // A number stays on one line with its metres.
-  return useCallback((phrase) => say(language, phrase).replace(/(\d) m\b/g, '$1\u00a0m'), [language]);
+  // A number stays on one line with its unit.
+  return useCallback((phrase) => say(language, phrase).replace(/(\d) (k?m)\b/g, '$1\u00a0$2'), [language]);
 }

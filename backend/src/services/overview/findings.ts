@@ -1,4 +1,4 @@
-import { describeAttempt } from '@fleet/domain/check-in';
+import { figuresOf } from '@fleet/domain/check-in';
 import { doubtsOf, type CheckInFlag } from '@fleet/domain/check-in-evidence';
 import { describeHold } from '@fleet/domain/proof';
 import type { ExceptionKind } from '@fleet/domain/statuses';
@@ -42,7 +42,7 @@ async function deliveryFindings(call: Call): Promise<Finding[]> {
     ...about(
       'cancelled',
       closed.filter((row) => row.reasonCode),
-      (row) => ({ key: 'exception.cancelled', values: { reason: { key: `reason.${row.reasonCode ?? 'other'}` } } }),
+      (row) => ({ key: `reason.${row.reasonCode ?? 'other'}` }),
     ),
     ...about(
       'late',
@@ -51,7 +51,10 @@ async function deliveryFindings(call: Call): Promise<Finding[]> {
     ),
     ...about('late', await troubles.overdueDeliveries(call, now), () => ({ key: 'exception.overdue' })),
     ...about('needs_replanning', await troubles.leftDeliveries(call), () => ({ key: 'exception.needs_replanning' })),
-    ...about('check_in_refused', await troubles.refusedCheckIns(call), describeAttempt),
+    ...about('check_in_refused', await troubles.refusedCheckIns(call), (row) => ({
+      key: row.result === 'weak_gps' ? 'exception.weak_gps' : 'exception.too_far',
+      values: figuresOf(row),
+    })),
     ...about('check_in_flagged', await troubles.doubtfulCheckIns(call, today), (row) =>
       doubtsOf({ ...row, flags: JSON.parse(row.flags) as CheckInFlag[] }),
     ),

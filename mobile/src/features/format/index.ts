@@ -1,10 +1,11 @@
+import { formatDistance } from '@fleet/domain/wording/distance';
 import { useMemo } from 'react';
 import { useMeasuredSkew } from '../../api/server-time';
 import { useSpokenLanguage } from '../../locales';
 import { useCrew } from '../../store/crew';
 import { useSession } from '../../store/session';
-import { formatDistance, formatDuration } from './amounts';
 import { companyTime, type CompanyTime } from './company-time';
+import { formatDuration } from './duration';
 
 export interface Formats extends CompanyTime {
   distance: (metres: number) => string;
