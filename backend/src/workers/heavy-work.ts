@@ -35,8 +35,14 @@ export const heavyWorkOn = (db: Db): HeavyWork => ({
 
 /** SQLite blocks the thread that calls it, for as long as a report reads or a commit waits for the disk. */
 export function heavyWorkInThreads(databaseFile: string): HeavyWork {
-  const fixes = threadOf<Upload[], FixesAnswer[]>('./fix-thread.js', databaseFile, MESSAGES_AT_ONCE);
-  const reports = threadOf<ReportOrder, Report>('./report-thread.js', databaseFile, 1);
+  const fixes = threadOf<Upload[], FixesAnswer[]>('./fix-thread.js', databaseFile, {
+    ordersAtOnce: MESSAGES_AT_ONCE,
+    youngHeapMb: 16,
+  });
+  const reports = threadOf<ReportOrder, Report>('./report-thread.js', databaseFile, {
+    ordersAtOnce: 1,
+    youngHeapMb: 4,
+  });
   return {
     fixStore: grouped(UPLOADS_A_MESSAGE, fixes.ask, MESSAGES_AT_ONCE),
     reporter: reports.ask,

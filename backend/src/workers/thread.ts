@@ -12,7 +12,7 @@ const unpacked = (error: Error): Error => Object.assign(error, error.cause);
 export function threadOf<Order, Answer>(
   script: string,
   databaseFile: string,
-  ordersAtOnce: number,
+  { ordersAtOnce, youngHeapMb }: { ordersAtOnce: number; youngHeapMb: number },
 ): { ask: Work<Order, Answer>; close: () => Promise<void> } {
   // Given with each order, so that a failure to load it fails that order and not the server.
   const filename = fileURLToPath(new URL(script, import.meta.url));
@@ -23,7 +23,7 @@ export function threadOf<Order, Answer>(
     concurrentTasksPerWorker: ordersAtOnce,
     stricterFIFO: true,
     recordTiming: false,
-    resourceLimits: { maxYoungGenerationSizeMb: 4 },
+    resourceLimits: { maxYoungGenerationSizeMb: youngHeapMb },
   });
   return {
     ask: (order) => pool.run(order, { filename }).catch((error: Error) => Promise.reject(unpacked(error))),
