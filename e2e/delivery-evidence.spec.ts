@@ -134,5 +134,5 @@ test('flags and the second witness are told in words', async ({ company, openDev
   await expect(words(desk, 'Phone reported a mock location')).toBeVisible();
   await expect(words(desk, 'hints, not accusations')).toBeVisible();
   await openDelivery(desk, far);
-  await expect(words(desk, /Far from helper's phone, which was 100\d\sm away/)).toBeVisible();
+  await expect(words(desk, "Far from helper's phone, which was 1 km away")).toBeVisible();
 });
