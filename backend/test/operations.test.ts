@@ -116,7 +116,11 @@ describe.skipIf(onPostgres)('the command, on the embedded database', () => {
     const server = await ownServer();
     const { trip, driver } = await (await foundCompany(server)).activeTrip();
     await driver.sendFixes(trip, [DEPOT]);
-    const other = new Sqlite(join(server.dataDir, 'fleet.db')).exec('begin immediate');
+    const other = new Sqlite(join(server.dataDir, 'fleet.db'));
+    // Sending the Start's notices is a write on the main thread, which the lock would block.
+    const dueNotices = other.prepare('select count(*) from notices where "dueAt" is not null').pluck();
+    await expect.poll(() => dueNotices.get(), SOON).toBe(0);
+    other.exec('begin immediate');
     const fixes = [{ ...DEPOT, clientId: 'behind-a-lock' }];
     const upload = driver.sendFixes(trip, fixes);
     const read = sleep(200).then(() => driver.get(`/trips/${trip.id}`));
